@@ -1,0 +1,118 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+import { pressAll } from "../__tests__/journeys/steps";
+import { aVerdict, fullExample, NOTHING } from "../__tests__/support/records";
+import { test } from "./browserApp";
+import {
+  expectUsableLayout,
+  keepPicture,
+  SIZES,
+  useLargeText,
+} from "./layoutChecks";
+
+const graded = aVerdict({
+  id: "v2",
+  status: "wrong",
+  actualMonth: "2027-05",
+  paidCash: false,
+});
+const FULL = {
+  data: fullExample({ verdicts: [aVerdict(), graded] }),
+  pro: true,
+};
+const FREE = { data: FULL.data };
+const TOKYO = ["Trips", "Tokyo"];
+
+// Each screen: how the app starts, what is pressed, and some text that shows once it is there.
+const SCREENS = {
+  "welcome-1": [{}, [], "You type the balances"],
+  "welcome-2": [{}, ["Next"], "Two lines"],
+  "welcome-3": [{}, ["Next", "Next"], "Arithmetic, not advice"],
+  "currencies-empty": [{ data: NOTHING }, [], "Add the points"],
+  "currencies-damaged": [{ ...FULL, raw: { trips: "{" } }, [], "are damaged"],
+  currencies: [FREE, [], "Loses"],
+  "currency-add": [FREE, ["Add currency", "Save"], "Enter a name."],
+  calendar: [
+    FULL,
+    [
+      "Hôtel Étoile",
+      "Edit currency",
+      "Calendar for Last activity date",
+      "Next month",
+    ],
+    "Apr 2025",
+  ],
+  "currency-detail": [FULL, ["Hôtel Étoile"], "Cost at expiry"],
+  "currency-workings": [
+    FULL,
+    ["Sky Miles Club", "Earning rate"],
+    "First update used",
+  ],
+  sheet: [FULL, ["Hôtel Étoile", "Update balance"], "New balance"],
+  dialog: [FULL, ["Settings", "Erase all data"], "cannot be undone"],
+  trips: [FREE, ["Trips"], "1 trip hidden"],
+  compare: [FULL, ["Trips", "Compare"], "same points"],
+  "trip-edit": [
+    FULL,
+    [...TOKYO, "Edit trip", "Currency: Sky Miles Club"],
+    "Hôtel Étoile",
+  ],
+  "trip-result": [FULL, TOKYO, "Bookable"],
+  "what-moves": [
+    FULL,
+    [...TOKYO, "Try a one-off bonus", "What moves the month"],
+    "Inflation doubled",
+  ],
+  "month-table": [FULL, [...TOKYO, "Month by month"], "Wait, halves"],
+  workings: [FULL, [...TOKYO, "How this was worked out"], "Assumptions"],
+  "workings-row": [FULL, [...TOKYO, "Award inflation"], "Assumptions"],
+  "verdict-workings": [
+    FULL,
+    ["Log", "How this was worked out"],
+    "that day's figures",
+  ],
+  history: [FREE, ["History"], "hidden"],
+  log: [FULL, ["Log"], "Month test"],
+  outcome: [FULL, ["Log", "Record outcome"], "I paid cash"],
+  settings: [FULL, ["Settings"], "Reminders need the phone app."],
+  paywall: [FREE, ["Burn Order"], "sandbox"],
+  "burn-order": [FULL, ["Burn Order"], "Ahead of"],
+  "transfer-paths": [FULL, ["Transfer Paths"], "Direct cost"],
+  "link-edit": [
+    FULL,
+    ["Transfer Paths", "Hôtel Étoile to Sky Miles Club"],
+    "Points sent",
+  ],
+  "second-opinion": [FULL, [...TOKYO, "Second Opinion"], "On these numbers"],
+};
+
+for (const [name, [start, presses, text]] of Object.entries(SCREENS)) {
+  test(`${name} passes axe, and holds at 320 wide and 200% text`, async ({
+    app,
+    page,
+  }) => {
+    const visit = async (size, suffix = "") => {
+      await page.setViewportSize(SIZES[size]);
+      await app.start(start);
+      await pressAll(app, ...presses);
+      await app.see(text);
+      // A sheet or a page may still be sliding in.
+      if (/sheet|welcome/.test(name)) await page.waitForTimeout(900);
+      await expect(() => expectUsableLayout(page)).toPass({ timeout: 3000 });
+      await keepPicture(page, `screen-${name}-${size}${suffix}`);
+    };
+
+    await visit(375);
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations.filter(({ impact }) =>
+      ["serious", "critical"].includes(impact),
+    );
+    expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual(
+      [],
+    );
+
+    await visit(320);
+    await useLargeText(page);
+    await visit(320, "-large");
+  });
+}

@@ -1,0 +1,12 @@
+import { acceptance } from "../__tests__/journeys/acceptance";
+import { editing } from "../__tests__/journeys/editing";
+import { keeping } from "../__tests__/journeys/keeping";
+import { test } from "./browserApp";
+
+for (const [name, journey] of Object.entries({
+  ...acceptance,
+  ...editing,
+  ...keeping,
+})) {
+  test(name, ({ app }) => journey(app));
+}

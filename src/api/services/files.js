@@ -1,0 +1,58 @@
+import {
+  CachesDirectoryPath,
+  readFile,
+  stat,
+  unlink,
+  writeFile,
+} from "@dr.pogodin/react-native-fs";
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+} from "@react-native-documents/picker";
+import Share from "react-native-share";
+
+/** Hands a JSON file to the user. Resolves to false when they cancel. */
+export const offerFile = async (name, text) => {
+  // Android shares only from the cache folder.
+  const path = `${CachesDirectoryPath}/${name}`;
+  await writeFile(path, text, "utf8");
+  const { success } = await Share.open({
+    url: `file://${path}`,
+    type: "application/json",
+    failOnCancel: false,
+  });
+  return success;
+};
+
+const pickOne = async () => {
+  try {
+    // No type filter: providers label JSON inconsistently, and would grey out real backups.
+    const [file] = await pick();
+    return file;
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  }
+};
+
+/** Resolves to `{ text }`, to `{ isTooLarge }`, or to null when the user cancels. */
+export const chooseFile = async (mostBytes) => {
+  const file = await pickOne();
+  if (!file) return null;
+  if (file.size > mostBytes) return { isTooLarge: true };
+
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: file.uri, fileName: "import.json" }],
+    destination: "cachesDirectory",
+  });
+  if (copy.status === "error") throw new Error(copy.copyError);
+  const path = decodeURIComponent(copy.localUri);
+  try {
+    // Some providers give no size, so the copy is measured too.
+    if ((await stat(path)).size > mostBytes) return { isTooLarge: true };
+    return { text: await readFile(path, "utf8") };
+  } finally {
+    await unlink(path);
+  }
+};

@@ -1,0 +1,25 @@
+const DOWNLOAD_GRACE_MS = 60000;
+
+export const offerFile = async (name, text) => {
+  const href = URL.createObjectURL(
+    new Blob([text], { type: "application/json" }),
+  );
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+  return true;
+};
+
+export const chooseFile = async (mostBytes) => {
+  const file = await new Promise((resolve) => {
+    const input = Object.assign(document.createElement("input"), {
+      type: "file",
+    });
+    input.addEventListener("change", () => resolve(input.files[0]));
+    input.addEventListener("cancel", () => resolve(null));
+    input.click();
+  });
+  if (!file) return null;
+  return file.size > mostBytes
+    ? { isTooLarge: true }
+    : { text: await file.text() };
+};

@@ -1,0 +1,9 @@
+const unavailable = async () => "unavailable";
+
+// A page cannot schedule a notification for a time when it is closed.
+export const openReminders = () => ({
+  readPermission: unavailable,
+  askPermission: unavailable,
+  openSettings: unavailable,
+  replaceAll: unavailable,
+});

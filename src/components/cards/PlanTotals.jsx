@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+import Copy from "../Copy";
+
+/** A plan's month and cost, from `summarisePlan`. */
+const PlanTotals = ({ figures, isStacked = false }) => (
+  <View style={isStacked ? styles.stacked : styles.totals}>
+    {figures.map(({ label, value, caption }) => (
+      <View key={label} style={!isStacked && styles.figure}>
+        <Copy look="caption">{label}</Copy>
+        <Copy look={value.length > 14 ? "label" : "section"}>{value}</Copy>
+        {caption ? <Copy look="caption">{caption}</Copy> : null}
+      </View>
+    ))}
+  </View>
+);
+
+export default PlanTotals;
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: "row", gap: 12 },
+  stacked: { gap: 6 },
+  figure: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+import colors from "@assets/colors";
+
+// Plain views, so that a drag moves three boxes and never redraws the chart.
+const ChartCursor = ({ layout: { plot, x, y }, point: { t, held, price } }) => {
+  const at = (value) => ({ transform: [{ translateY: y(value) - plot.top }] });
+  return (
+    <View
+      style={[
+        styles.rule,
+        {
+          top: plot.top,
+          height: plot.bottom - plot.top,
+          transform: [{ translateX: x(t) }],
+        },
+      ]}
+    >
+      <View style={[styles.dot, styles.cost, at(price)]} />
+      {held !== null && <View style={[styles.dot, styles.held, at(held)]} />}
+    </View>
+  );
+};
+
+export default ChartCursor;
+
+const styles = StyleSheet.create({
+  rule: {
+    position: "absolute",
+    left: -0.5,
+    width: 1,
+    backgroundColor: colors.ink,
+    pointerEvents: "none",
+  },
+  dot: {
+    position: "absolute",
+    top: -3.5,
+    left: -3,
+    width: 7,
+    height: 7,
+    borderRadius: 4,
+  },
+  held: { backgroundColor: colors.held },
+  cost: { backgroundColor: colors.cost },
+});

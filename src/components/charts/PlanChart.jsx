@@ -1,0 +1,57 @@
+import { useCallback, useMemo, useState } from "react";
+import { tellMonth } from "@core";
+import { useColumn } from "@utils/useColumn";
+import { clamp } from "./axes";
+import { chartWidth } from "./ChartCard";
+import ChartCursor from "./ChartCursor";
+import MonthReadout from "./MonthReadout";
+import PlanDrawing from "./PlanDrawing";
+import { layOutPlan } from "./planLayout";
+import ScrubSurface from "./ScrubSurface";
+
+/** The two lines up to `lastMonth`, and the figures of the month under the cursor. */
+const PlanChart = ({ plan, lastMonth, onOpenMonth }) => {
+  const column = useColumn();
+  const { fontScale } = column;
+  const width = chartWidth(column);
+  const plotHeight = column.scale(170);
+  const layout = useMemo(
+    () => layOutPlan(plan, { width, plotHeight, lastMonth, fontScale }),
+    [plan, width, plotHeight, lastMonth, fontScale],
+  );
+
+  const [picked, setPicked] = useState(null);
+  const t = Math.min(picked ?? plan.booking?.t ?? 0, lastMonth);
+  const words = tellMonth(plan, t);
+
+  const handlePoint = useCallback(
+    (position) => setPicked(layout.monthAt(position)),
+    [layout],
+  );
+
+  return (
+    <>
+      <ScrubSurface
+        aria-label="Chart of points held and trip cost, by month"
+        aria-valuemin={0}
+        aria-valuemax={lastMonth}
+        aria-valuenow={t}
+        aria-valuetext={words.spoken}
+        onPoint={handlePoint}
+        onStep={(step) => setPicked(clamp(t + step, 0, lastMonth))}
+      >
+        <PlanDrawing layout={layout} />
+        {picked !== null && (
+          <ChartCursor layout={layout} point={plan.months[t]} />
+        )}
+      </ScrubSurface>
+      <MonthReadout
+        words={words}
+        hasLapse={Boolean(plan.lapse)}
+        onPress={() => onOpenMonth(t)}
+      />
+    </>
+  );
+};
+
+export default PlanChart;

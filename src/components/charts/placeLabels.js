@@ -1,0 +1,98 @@
+import { clamp, labelBox, overlaps } from "./axes";
+
+const CLEARANCE = 4;
+const STOPS = 12;
+
+/** Stacks `{ text, at }` flags in as few lanes as keep them apart. The first flag gets the lowest lane. */
+export const stackFlags = (flags, { type, width }) => {
+  const placed = [];
+  for (const flag of flags) {
+    const box = {
+      ...flag,
+      ...labelBox(flag.text, { x: flag.at, y: 0, type, most: width }),
+    };
+    while (placed.some((other) => overlaps(other, box, 2 * CLEARANCE)))
+      box.y -= type.height + 2;
+    placed.push(box);
+  }
+  const top = Math.min(0, ...placed.map(({ y }) => y));
+  return {
+    flags: placed.map((box) => ({ ...box, y: box.y - top })),
+    height: placed.length ? type.height - top + 2 : 0,
+  };
+};
+
+/** The highest and lowest y of a line between two x positions, or null where it is not drawn. */
+const spanOver = (points, from, to) => {
+  const ys = [];
+  points.forEach(([x, y], at) => {
+    if (x >= from && x <= to) ys.push(y);
+    const [nextX, nextY] = points[at + 1] ?? [x, y];
+    for (const edge of [from, to]) {
+      if (x < edge && edge < nextX)
+        ys.push(y + ((nextY - y) * (edge - x)) / (nextX - x));
+    }
+  });
+  return ys.length ? [Math.min(...ys), Math.max(...ys)] : null;
+};
+
+const crosses = (points, box) => {
+  const span = spanOver(
+    points,
+    box.x - CLEARANCE,
+    box.x + box.width + CLEARANCE,
+  );
+  return (
+    span !== null && span[0] < box.y + box.height + 1 && span[1] > box.y - 1
+  );
+};
+
+const candidatesFor = ({ name, points }, { plot, type }) => {
+  const [from, to] = [points[0][0], points[points.length - 1][0]];
+  const boxes = [];
+  for (let stop = 0; stop <= STOPS; stop += 1) {
+    const x = to - ((to - from) * stop) / STOPS;
+    const box = labelBox(name, {
+      x,
+      y: 0,
+      type,
+      least: plot.left + CLEARANCE,
+      most: plot.right - 2,
+    });
+    const [top, bottom] = spanOver(
+      points,
+      box.x - CLEARANCE - 1,
+      box.x + box.width + CLEARANCE + 1,
+    );
+    for (const away of [0, 1, 2, 3]) {
+      const offset = CLEARANCE + away * type.height;
+      for (const y of [top - offset - type.height, bottom + offset]) {
+        // A name sits best beside the end of its line.
+        boxes.push({
+          ...box,
+          y: clamp(y, plot.top, plot.bottom - type.height - 1),
+          cost: away * 20 + stop + (bottom - top) / 8,
+        });
+      }
+    }
+  }
+  return boxes;
+};
+
+/** Puts each line's name beside it, clear of the other names, and of the lines and rules where there is room. */
+export const nameLines = (lines, { plot, type, rules }) => {
+  const placed = [];
+  for (const line of lines) {
+    const costOf = (box) =>
+      box.cost +
+      (placed.some((other) => overlaps(other, box, CLEARANCE)) ? 1e4 : 0) +
+      lines.filter(({ points }) => crosses(points, box)).length * 100 +
+      rules.filter((x) => x > box.x - 2 && x < box.x + box.width + 2).length *
+        8;
+    const [best] = candidatesFor(line, { plot, type })
+      .map((box) => ({ ...box, cost: costOf(box) }))
+      .sort((a, b) => a.cost - b.cost);
+    placed.push({ ...best, kind: line.kind });
+  }
+  return placed;
+};

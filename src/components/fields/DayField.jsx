@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import colors from "@assets/colors";
+import { CalendarIcon } from "@assets/icons";
+import { formatDay, readDay, tidyDay } from "@core";
+import { loadLate } from "@utils/loadLate";
+import IconAction from "../IconAction";
+import TextField from "./TextField";
+
+const DayPicker = loadLate(() => import("./DayPicker"));
+
+/** A date that can be typed, since it may be years back, or picked from a calendar. */
+const DayField = ({ today, latest, ...props }) => {
+  const [isOpen, setIsOpen] = useState(false);
+
+  const handleToggle = () => {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  };
+
+  const handlePick = (day) => {
+    props.onChange(formatDay(day));
+    setIsOpen(false);
+  };
+
+  return (
+    <>
+      <TextField
+        placeholder="Day, month and year"
+        tidy={tidyDay}
+        accessory={
+          <IconAction
+            name={`Calendar for ${props.label}`}
+            Icon={CalendarIcon}
+            fill={colors.white}
+            onPress={handleToggle}
+          />
+        }
+        {...props}
+      />
+      {isOpen && (
+        <DayPicker
+          selected={readDay(props.value).value}
+          today={today}
+          latest={latest}
+          onPick={handlePick}
+        />
+      )}
+    </>
+  );
+};
+
+export default DayField;

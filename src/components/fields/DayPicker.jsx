@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Calendar from "react-native-calendars/src/calendar";
+import { LeftIcon, RightIcon } from "@assets/icons";
+import { GUTTER } from "@assets/theme";
+import { formatMonth, shiftMonths } from "@core";
+import Card from "../cards/Card";
+import Copy from "../Copy";
+import IconAction from "../IconAction";
+import CalendarDay from "./CalendarDay";
+
+const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+const THEME = {
+  "stylesheet.calendar.main": { container: {}, week: { flexDirection: "row" } },
+};
+
+const noHeader = () => null;
+
+// The library's own header and days are too small for a thumb, and unnamed.
+const DayPicker = ({ selected, today, latest, onPick }) => {
+  const [shown, setShown] = useState(selected ?? today);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.head}>
+        <IconAction
+          name="Previous month"
+          Icon={LeftIcon}
+          onPress={() => setShown(shiftMonths(shown, -1))}
+        />
+        <Copy look="title" aria-live="polite">
+          {formatMonth(shown)}
+        </Copy>
+        <IconAction
+          name="Next month"
+          Icon={RightIcon}
+          onPress={() => setShown(shiftMonths(shown, 1))}
+        />
+      </View>
+      <View style={styles.head} aria-hidden>
+        {WEEKDAYS.map((day) => (
+          <Copy
+            key={day}
+            look="caption"
+            numberOfLines={1}
+            style={styles.weekday}
+          >
+            {day}
+          </Copy>
+        ))}
+      </View>
+      <Calendar
+        initialDate={shown}
+        maxDate={latest}
+        markedDates={selected ? { [selected]: { selected: true } } : {}}
+        onDayPress={({ dateString }) => onPick(dateString)}
+        hideExtraDays
+        customHeader={noHeader}
+        dayComponent={CalendarDay}
+        theme={THEME}
+      />
+    </Card>
+  );
+};
+
+export default DayPicker;
+
+const styles = StyleSheet.create({
+  // Seven 44-point days need nearly all of a 320-point screen.
+  card: {
+    marginHorizontal: 4 - GUTTER,
+    paddingHorizontal: 0,
+    paddingVertical: 6,
+    gap: 2,
+  },
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  weekday: { flex: 1, textAlign: "center" },
+});

@@ -1,0 +1,109 @@
+import { useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import colors from "@assets/colors";
+import { sized, typeStyles } from "@assets/theme";
+import Copy from "../Copy";
+import FieldMessage from "./FieldMessage";
+import { fieldStyles } from "./fieldStyles";
+
+/** `tidy` rewrites the text as it was understood once the user leaves the field. */
+const TextField = ({
+  label,
+  tag,
+  unit,
+  hint,
+  error,
+  value,
+  onChange,
+  onFocus,
+  onBlur,
+  tidy,
+  accessory,
+  Input = TextInput,
+  ...inputProps
+}) => {
+  const [isFocused, setIsFocused] = useState(false);
+
+  const handleFocus = () => {
+    setIsFocused(true);
+    onFocus?.();
+  };
+
+  const handleBlur = () => {
+    setIsFocused(false);
+    const tidied = tidy ? tidy(value) : value;
+    if (tidied !== value) onChange(tidied);
+    onBlur?.();
+  };
+
+  return (
+    <View style={fieldStyles.field}>
+      <View style={styles.head}>
+        <Copy look="label" style={styles.label}>
+          {label}
+        </Copy>
+        {tag}
+      </View>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focused,
+          error && fieldStyles.invalid,
+        ]}
+      >
+        <Input
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={value}
+          onChangeText={onChange}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          placeholderTextColor={colors.muted}
+          style={styles.input}
+          {...inputProps}
+        />
+        {unit ? (
+          <Copy
+            look="caption"
+            style={[styles.unit, accessory && styles.beforeAccessory]}
+          >
+            {unit}
+          </Copy>
+        ) : null}
+        {accessory}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+};
+
+export default TextField;
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 6,
+  },
+  label: { flexShrink: 1 },
+  // The box's border shows the focus, in place of the browser's outline.
+  input: {
+    ...typeStyles.body,
+    fontSize: sized(16).fontSize,
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 44,
+    minHeight: 45,
+    paddingLeft: 12,
+    paddingRight: 4,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  unit: { paddingRight: 10 },
+  beforeAccessory: { paddingRight: 0 },
+});

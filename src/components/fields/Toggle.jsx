@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import colors from "@assets/colors";
+import Copy from "../Copy";
+import Tap from "../Tap";
+
+/** A switch whose whole row, label included, is the touch target. */
+const Toggle = ({ label, value, onChange }) => (
+  <Tap
+    role="switch"
+    aria-checked={value}
+    onPress={() => onChange(!value)}
+    style={styles.row}
+  >
+    <Copy look="label" style={styles.label}>
+      {label}
+    </Copy>
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.thumb, value && styles.thumbOn]} />
+    </View>
+  </Tap>
+);
+
+export default Toggle;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 10 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  track: {
+    width: 46,
+    padding: 3,
+    borderRadius: 14,
+    borderWidth: 1.5,
+    borderColor: colors.muted,
+    backgroundColor: colors.white,
+  },
+  trackOn: {
+    alignItems: "flex-end",
+    borderColor: colors.ink,
+    backgroundColor: colors.ink,
+  },
+  thumb: {
+    width: 18,
+    height: 18,
+    borderRadius: 9,
+    backgroundColor: colors.muted,
+  },
+  thumbOn: { backgroundColor: colors.sky },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, ScrollView, View } from "react-native";
+import colors from "@assets/colors";
+import Action from "../Action";
+import Copy from "../Copy";
+import Overlay from "./Overlay";
+
+const Dialog = ({
+  question: { title, message, choices, dismiss = "Cancel" },
+  onAnswer,
+}) => (
+  <Overlay label={title} onDismiss={() => onAnswer()}>
+    <View style={styles.scrim}>
+      <ScrollView style={styles.box} contentContainerStyle={styles.content}>
+        <Copy look="section" role="heading" aria-level={2}>
+          {title}
+        </Copy>
+        <Copy role="alert" style={styles.message}>
+          {message}
+        </Copy>
+        {choices.map(({ label, value, look }) => (
+          <Action
+            key={label}
+            label={label}
+            look={look}
+            onPress={() => onAnswer(value)}
+          />
+        ))}
+        <Action
+          label={dismiss}
+          look={choices.length ? "quiet" : "primary"}
+          onPress={onAnswer}
+        />
+      </ScrollView>
+    </View>
+  </Overlay>
+);
+
+export default Dialog;
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 20,
+    paddingVertical: 56,
+    backgroundColor: colors.scrim,
+  },
+  box: {
+    flexGrow: 0,
+    width: "100%",
+    maxWidth: 380,
+    borderRadius: 16,
+    backgroundColor: colors.white,
+  },
+  content: { gap: 8, padding: 20 },
+  message: { marginBottom: 8 },
+});

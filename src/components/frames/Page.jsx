@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import colors from "@assets/colors";
+import { GUTTER } from "@assets/theme";
+import TitleBar from "./TitleBar";
+
+/** A screen's frame: safe areas, a header, the content, a footer, and a `sheet` over them all. */
+const Page = ({ title, isTab = false, action, footer, sheet, children }) => {
+  const { top, bottom } = useSafeAreaInsets();
+  // The tab bar clears the home bar itself.
+  const insets = { paddingTop: top, paddingBottom: isTab ? 0 : bottom };
+  return (
+    <View style={styles.page}>
+      <View style={[styles.page, insets]} aria-hidden={Boolean(sheet)}>
+        {title ? (
+          <TitleBar title={title} isTab={isTab} action={action} />
+        ) : null}
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+      {sheet}
+    </View>
+  );
+};
+
+export default Page;
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.white },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
+});

@@ -1,0 +1,86 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { Pressable, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import colors from "@assets/colors";
+import { CloseIcon } from "@assets/icons";
+import Copy from "../Copy";
+import IconAction from "../IconAction";
+import { pageContent } from "./pageContent";
+
+/** A bottom sheet, open while it is mounted. `onLeave` is a request to close; `onClosed` follows a swipe down. */
+const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <GestureHandlerRootView
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onLeave}
+        style={styles.scrim}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={null}
+        style={styles.sheet}
+        topInset={top + 24}
+        enablePanDownToClose={canSwipeAway}
+        keyboardBlurBehavior="restore"
+        onClose={onClosed}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            ...styles.content,
+            paddingBottom: bottom + 16,
+          }}
+        >
+          <View style={styles.head}>
+            <View style={styles.grip} />
+            <Copy
+              look="section"
+              role="heading"
+              aria-level={2}
+              style={styles.title}
+            >
+              {title}
+            </Copy>
+            <IconAction name="Close" Icon={CloseIcon} onPress={onLeave} />
+          </View>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+};
+
+export default Sheet;
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    backgroundColor: colors.white,
+  },
+  content: { ...pageContent, flexGrow: 0 },
+  head: { flexDirection: "row", alignItems: "center", paddingTop: 10 },
+  grip: {
+    position: "absolute",
+    top: 4,
+    left: "44%",
+    width: "12%",
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.grey,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import colors from "@assets/colors";
+import Copy from "../Copy";
+
+const config = {
+  done: ({ text1, isVisible }) => (
+    <View style={styles.toast} aria-hidden={!isVisible}>
+      <Copy look="label" role="alert" style={styles.text}>
+        {text1}
+      </Copy>
+    </View>
+  ),
+};
+
+const Toasts = () => {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      type="done"
+      topOffset={top + 8}
+      visibilityTime={3000}
+    />
+  );
+};
+
+export default Toasts;
+
+const styles = StyleSheet.create({
+  // Narrow, so that the header's buttons stay in reach.
+  toast: {
+    maxWidth: "62%",
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    borderRadius: 8,
+    backgroundColor: colors.green,
+  },
+  text: { color: colors.white, textAlign: "center" },
+});

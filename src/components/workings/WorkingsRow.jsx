@@ -1,0 +1,43 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import colors from "@assets/colors";
+import AssumptionRow from "./AssumptionRow";
+import BalanceRow from "./BalanceRow";
+import SumRow from "./SumRow";
+
+const kindOf = ({ edit, source }) => {
+  if (edit) return AssumptionRow;
+  return source ? BalanceRow : SumRow;
+};
+
+/** `onFound` is given only to the row that the user came for, which is marked and reports its place. */
+const WorkingsRow = ({ id, onFound, ...row }) => {
+  const Kind = kindOf(row);
+  return (
+    <View
+      testID={onFound ? `found-${id}` : undefined}
+      onLayout={onFound}
+      style={onFound ? [styles.row, styles.found] : styles.row}
+    >
+      <Kind {...row} />
+    </View>
+  );
+};
+
+export default memo(WorkingsRow);
+
+const styles = StyleSheet.create({
+  row: {
+    gap: 4,
+    paddingBottom: 12,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  found: {
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    paddingTop: 8,
+    borderRadius: 10,
+    backgroundColor: colors.paleAmber,
+  },
+});

@@ -1,0 +1,123 @@
+import { daysBetween, monthSpan, shiftMonths } from "../dates/calendar";
+import { formatDay } from "../dates/format";
+import {
+  countOf,
+  formatDecimal,
+  formatPoints,
+  signedTerm,
+} from "../numbers/format";
+import { roundNearest } from "../numbers/rounding";
+import { inOrder } from "./balances";
+
+const SECTION = "Earning rate";
+const LEAST_DAYS = 28;
+
+const USES = {
+  old: () => "Left out: over 12 months old",
+  first: () => "First update used",
+  last: () => "Last update used",
+  between: () => "Between the first and the last",
+  waiting: () => "Counts once there is a rate",
+  outside: () => "Flagged. Left out: not between the first and the last",
+  flagged: (change) =>
+    change < 0
+      ? `Flagged: ${formatPoints(-change)} spent, added back`
+      : `Flagged: ${formatPoints(change)} not earned, taken out`,
+};
+
+export const describeUse = ({ use, change }) => USES[use](change);
+
+const whyUnknown = (first, last, hasOthers) => {
+  if (first === last) {
+    const kind = hasOthers
+      ? "unflagged update from the last 12 months"
+      : "balance update";
+    return `There is ${first ? "only one" : "no"} ${kind}. A rate needs two, at least ${LEAST_DAYS} days apart.`;
+  }
+  const days = daysBetween(first.date, last.date);
+  return days < LEAST_DAYS
+    ? `Your updates span ${countOf(days, "day")}. A rate needs at least ${LEAST_DAYS}.`
+    : null;
+};
+
+const measureRate = (first, last, entries) => {
+  const { whole, days, outOf } = monthSpan(first.date, last.date);
+  const months = whole + days / outOf;
+  const monthsSum = days ? `${whole} + ${days} ÷ ${outOf}` : null;
+  const flagged = entries.reduce(
+    (sum, { use, change }) => (use === "flagged" ? sum + change : sum),
+    0,
+  );
+  const perMonth = roundNearest(
+    (last.balance - first.balance - flagged) / months,
+  );
+  const gained = `${formatPoints(last.balance)} − ${formatPoints(first.balance)}${flagged ? signedTerm(-flagged, formatPoints) : ""}`;
+  return {
+    rate: Math.max(0, perMonth),
+    rows: [
+      {
+        id: "rateSpan",
+        section: SECTION,
+        label: "Months between the updates",
+        formula: `From ${formatDay(first.date)} to ${formatDay(last.date)}: whole months, plus leftover days as a share of the next month`,
+        arithmetic: monthsSum ?? undefined,
+        result: formatDecimal(months, 4),
+        unit: months === 1 ? "month" : "months",
+      },
+      {
+        id: "derivedRate",
+        section: SECTION,
+        label: "Rate from your updates",
+        formula: "(last balance − first balance − flagged changes) ÷ months",
+        arithmetic: `(${gained}) ÷ ${monthsSum ? `(${monthsSum})` : whole}`,
+        result: formatPoints(perMonth),
+        unit: "points a month",
+        note:
+          perMonth < 0 ? "A falling balance counts as a rate of 0." : undefined,
+        updates: entries,
+      },
+    ],
+  };
+};
+
+/** The monthly rate that the updates show, or why it is unknown, with the part each update played. */
+export const deriveEarningRate = (updates, today) => {
+  const ordered = inOrder(updates);
+  const since = shiftMonths(today, -12);
+  const plain = ordered.filter(
+    ({ date, isRedemption }) => date >= since && !isRedemption,
+  );
+  const first = plain[0];
+  const last = plain[plain.length - 1];
+  const unknownBecause = whyUnknown(first, last, ordered.length > plain.length);
+
+  const firstAt = ordered.indexOf(first);
+  const lastAt = ordered.indexOf(last);
+  const partPlayed = (update, at) => {
+    if (update.date < since) return "old";
+    if (update.isRedemption)
+      return at > firstAt && at < lastAt ? "flagged" : "outside";
+    if (unknownBecause) return "waiting";
+    if (at === firstAt) return "first";
+    return at === lastAt ? "last" : "between";
+  };
+  const entries = ordered
+    .map((update, at) => ({
+      update,
+      use: partPlayed(update, at),
+      change: at ? update.balance - ordered[at - 1].balance : 0,
+    }))
+    .reverse();
+
+  if (!unknownBecause)
+    return { ...measureRate(first, last, entries), entries, unknownBecause };
+  const row = {
+    id: "derivedRate",
+    section: SECTION,
+    label: "Rate from your updates",
+    result: "Unknown",
+    note: unknownBecause,
+    updates: entries,
+  };
+  return { rate: null, rows: [row], entries, unknownBecause };
+};

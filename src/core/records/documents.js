@@ -1,0 +1,38 @@
+import { LIMITS } from "../limits";
+import { checkCollection, COLLECTIONS, FORMAT_VERSION } from "./collections";
+
+// No character takes over three bytes a code unit, so most texts need no count.
+export const isOverBytes = (text, limit) =>
+  text.length * 3 > limit &&
+  (text.length > limit || new TextEncoder().encode(text).length > limit);
+
+export const parseJson = (text) => {
+  try {
+    return { value: JSON.parse(text) };
+  } catch (error) {
+    return { problem: error.message };
+  }
+};
+
+/** A stored collection as `{ value }`, or `{ trouble }`: "damaged" or "newer". */
+export const readDocument = (name, text) => {
+  if (text === null) return { value: COLLECTIONS[name].empty };
+  const { version, data } = parseJson(text).value ?? {};
+  if (Number.isInteger(version) && version > FORMAT_VERSION)
+    return { trouble: "newer" };
+  const { value } =
+    version === FORMAT_VERSION ? checkCollection(name, data) : {};
+  return value ? { value } : { trouble: "damaged" };
+};
+
+/** A collection as `{ value, text }` ready to store, or the `{ problem }` that forbids it. */
+export const writeDocument = (name, input, trusted) => {
+  const { value, problem } = checkCollection(name, input, trusted);
+  if (problem) return { problem };
+  const text = JSON.stringify({ version: FORMAT_VERSION, data: value });
+  return isOverBytes(text, LIMITS.documentBytes)
+    ? {
+        problem: `The limit is ${LIMITS.documentBytes / 1e6} MB of ${COLLECTIONS[name].title}.`,
+      }
+    : { value, text };
+};

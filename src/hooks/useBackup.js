@@ -1,0 +1,64 @@
+import { useDispatch, useStore } from "react-redux";
+import { tellContents, tellTroubles } from "@core";
+import { chooseBackup, exportBackup, exportDamaged } from "@redux/backupThunks";
+import { selectRecords, selectTroubles } from "@redux/selectors";
+import { eraseEverything, replaceEverything } from "@redux/slices/recordsSlice";
+import { catchUp } from "@redux/upkeep";
+import { useDialog } from "./useDialog";
+import { announce, useSave } from "./useSave";
+
+/** Export, import and erase, each with its questions and its errors. */
+export const useBackup = () => {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const save = useSave();
+  const { confirm, tell } = useDialog();
+
+  const offer = async (thunk) => {
+    try {
+      if (await dispatch(thunk())) announce("Exported");
+    } catch (error) {
+      await tell("Not exported", error.message);
+    }
+  };
+
+  const exportAll = async () => {
+    await dispatch(catchUp());
+    const troubles = tellTroubles(selectTroubles(store.getState()));
+    const question = {
+      title: "This backup will be incomplete",
+      message: `${troubles} They will be missing from the file, so keep your older backups.`,
+      action: "Export anyway",
+    };
+    if (!troubles || (await confirm(question))) await offer(exportBackup);
+  };
+
+  const importAll = async () => {
+    const backup = await dispatch(chooseBackup()).catch((error) =>
+      tell("Not imported", `${error.message} Nothing was changed.`),
+    );
+    if (!backup) return;
+    const agreed = await confirm({
+      title: "Replace everything with this backup?",
+      message: `The backup has ${tellContents(backup)}.\n\nIt replaces your ${tellContents(selectRecords(store.getState()))}, and your settings.`,
+      action: "Replace my data",
+    });
+    if (agreed) await save(replaceEverything, backup, "Backup imported");
+  };
+
+  const eraseAll = async () => {
+    const agreed = await confirm({
+      title: "Erase all data?",
+      message: `This erases your ${tellContents(selectRecords(store.getState()))}, your settings and any damaged data. It cannot be undone. A Pro subscription stays.`,
+      action: "Erase everything",
+    });
+    if (agreed) await save(eraseEverything);
+  };
+
+  return {
+    exportAll,
+    importAll,
+    eraseAll,
+    exportDamagedBytes: () => offer(exportDamaged),
+  };
+};

@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useDialog } from "./useDialog";
+
+export const DISCARD_QUESTION = {
+  title: "Discard your changes?",
+  message: "What you typed here has not been saved.",
+  action: "Discard",
+  dismiss: "Keep editing",
+};
+
+/** Asks before typed text is lost. Returns a function that leaves without asking, for after a save. */
+export const useLeaveGuard = (isDirty) => {
+  const navigation = useNavigation();
+  const { confirm } = useDialog();
+  const mayLeave = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (mayLeave.current || (await confirm(DISCARD_QUESTION)))
+      navigation.dispatch(data.action);
+  });
+
+  return (go = navigation.goBack) => {
+    mayLeave.current = true;
+    go();
+  };
+};

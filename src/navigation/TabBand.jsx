@@ -1,0 +1,84 @@
+import { StyleSheet, Text, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import colors from "@assets/colors";
+import fonts from "@assets/fonts";
+import {
+  HistoryIcon,
+  LogIcon,
+  PointsIcon,
+  SettingsIcon,
+  TripIcon,
+} from "@assets/icons";
+import Tap from "@components/Tap";
+import routes from "@config/routes";
+
+const ICONS = {
+  [routes.currencies]: PointsIcon,
+  [routes.trips]: TripIcon,
+  [routes.history]: HistoryIcon,
+  [routes.log]: LogIcon,
+  [routes.settings]: SettingsIcon,
+};
+
+const TabBand = ({ state, navigation, insets }) => (
+  <View role="tablist" style={[styles.band, { paddingBottom: insets.bottom }]}>
+    {state.routes.map(({ key, name }, at) => {
+      const isActive = at === state.index;
+      const Icon = ICONS[name];
+      return (
+        <Tap
+          key={key}
+          role="tab"
+          aria-label={name}
+          aria-selected={isActive}
+          onPress={() => navigation.navigate(name)}
+          style={styles.tab}
+        >
+          {isActive && (
+            <Svg
+              style={styles.dip}
+              width="100%"
+              height={11}
+              viewBox="0 0 80 11"
+              preserveAspectRatio="none"
+              aria-hidden
+            >
+              <Path d="M0 0v1q28 0 40 10Q52 1 80 1V0z" fill={colors.white} />
+            </Svg>
+          )}
+          <Icon
+            size={22}
+            color={isActive ? colors.ink : colors.muted}
+            strokeWidth={isActive ? 2.4 : 1.8}
+            aria-hidden
+          />
+          {/* Five labels cannot grow far, as in the system's own tab bars. */}
+          <Text
+            maxFontSizeMultiplier={1.1}
+            numberOfLines={1}
+            style={[styles.label, isActive && styles.active]}
+          >
+            {name}
+          </Text>
+        </Tap>
+      );
+    })}
+  </View>
+);
+
+export default TabBand;
+
+const styles = StyleSheet.create({
+  band: { flexDirection: "row", backgroundColor: colors.sky },
+  tab: {
+    flex: 1,
+    height: 70,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 3,
+    paddingTop: 6,
+  },
+  dip: { position: "absolute", top: -1, left: 0 },
+  label: { fontSize: 11, fontFamily: fonts.medium, color: colors.muted },
+  active: { fontFamily: fonts.bold, color: colors.ink },
+});

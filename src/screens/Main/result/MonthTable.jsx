@@ -1,0 +1,51 @@
+import { View } from "react-native";
+import FirstFew from "@components/FirstFew";
+import TableRow from "@components/TableRow";
+import { tellMonth } from "@core";
+
+const COLUMNS = [
+  { title: "Month, gap", share: 4 },
+  { title: "Held, cost", share: 4 },
+  { title: "Wait, halves", share: 5 },
+];
+
+const MonthTable = ({ plan, onOpenMonth }) => {
+  const renderMonth = (point) => {
+    const words = tellMonth(plan, point.t);
+    const cells = [
+      { text: words.month, detail: words.gap },
+      {
+        text: words.held,
+        detail: `of ${words.price}${words.ifLapsed ? `\n${words.ifLapsed}` : ""}`,
+      },
+      {
+        text: words.total,
+        detail: `inflation ${words.inflation}\ndevaluation ${words.devaluation}`,
+      },
+    ];
+    return (
+      <TableRow
+        key={point.t}
+        columns={COLUMNS}
+        cells={cells}
+        name={words.spoken}
+        isMarked={point === plan.booking}
+        onPress={() => onOpenMonth(point.t)}
+      />
+    );
+  };
+
+  return (
+    <View>
+      <TableRow columns={COLUMNS} />
+      <FirstFew
+        items={plan.months}
+        count={Math.max(13, (plan.booking?.t ?? 0) + 2)}
+        noun="months"
+        renderItem={renderMonth}
+      />
+    </View>
+  );
+};
+
+export default MonthTable;

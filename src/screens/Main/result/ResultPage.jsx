@@ -1,0 +1,130 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { View } from "react-native";
+import { EditIcon } from "@assets/icons";
+import Action from "@components/Action";
+import HoldingNote from "@components/cards/HoldingNote";
+import Notice from "@components/cards/Notice";
+import Copy from "@components/Copy";
+import Foldout from "@components/Foldout";
+import Page from "@components/frames/Page";
+import Scroll from "@components/frames/Scroll";
+import IconAction from "@components/IconAction";
+import routes from "@config/routes";
+import {
+  CONFIRM_WITH_PROGRAMME,
+  formatMonth,
+  tellHolding,
+  tellNotes,
+  tellStaleness,
+} from "@core";
+import TroubleNotice from "../parts/TroubleNotice";
+import { useBalanceSheet } from "../parts/useBalanceSheet";
+import BonusTrial from "./BonusTrial";
+import CashSection from "./CashSection";
+import ChartSection from "./ChartSection";
+import Headline from "./Headline";
+import MonthTable from "./MonthTable";
+import OpinionLink from "./OpinionLink";
+import RatePrompt from "./RatePrompt";
+import SaveVerdict from "./SaveVerdict";
+import Scenarios from "./Scenarios";
+import WaitingSection from "./WaitingSection";
+
+const ResultPage = ({ tripId, plan }) => {
+  const navigation = useNavigation();
+  const { inputs, answer } = plan;
+  const { sheet, open: openBalanceSheet } = useBalanceSheet(inputs.currencyId);
+  const holding = tellHolding(plan);
+  const staleness = tellStaleness(plan);
+  const needsRate = answer.reach === "needs_rate";
+
+  const openRow = (rowId) =>
+    navigation.navigate(routes.tripWorkings, { tripId, rowId });
+  const openMonth = (t) =>
+    navigation.navigate(routes.fixedWorkings, {
+      inputs,
+      t,
+      intro: `Where ${inputs.tripName} stands in ${formatMonth(plan.months[t].month)}.`,
+    });
+  const openScenario = (scenario) =>
+    navigation.navigate(routes.fixedWorkings, {
+      inputs: scenario.plan.inputs,
+      rowId: "earliestMonth",
+      intro: `${scenario.label}: ${scenario.detail}. Your trip is unchanged.`,
+    });
+
+  return (
+    <Page
+      title={inputs.tripName}
+      action={
+        <IconAction
+          name="Edit trip"
+          Icon={EditIcon}
+          onPress={() => navigation.navigate(routes.tripEdit, { tripId })}
+        />
+      }
+      footer={!needsRate && <SaveVerdict tripId={tripId} plan={plan} />}
+      sheet={sheet}
+    >
+      <Scroll>
+        <TroubleNotice />
+        <Headline plan={plan} onOpenRow={openRow} />
+        {needsRate && <RatePrompt tripId={tripId} plan={plan} />}
+        {staleness && (
+          <Notice tone="warning" text={staleness}>
+            <Action
+              look="small"
+              label="Update balance"
+              onPress={openBalanceSheet}
+            />
+          </Notice>
+        )}
+        <ChartSection
+          plan={plan}
+          onOpenMonth={openMonth}
+          onOpenWorkings={openRow}
+        />
+        {holding && (
+          <HoldingNote {...holding} onPress={() => openRow(holding.rowId)} />
+        )}
+        {tellNotes(plan).map(({ rowId, title, text }) => (
+          <Notice
+            key={title}
+            title={title}
+            text={text}
+            onPress={() =>
+              rowId
+                ? openRow(rowId)
+                : navigation.navigate(routes.currencyDetail, {
+                    currencyId: inputs.currencyId,
+                  })
+            }
+          />
+        ))}
+        {!needsRate && inputs.earningRate === null && (
+          <RatePrompt tripId={tripId} plan={plan} />
+        )}
+        <WaitingSection plan={plan} onOpenRow={openRow} />
+        <CashSection plan={plan} onOpenRow={openRow} />
+        <View>
+          {!needsRate && (
+            <Foldout title="What moves the month">
+              <Scenarios plan={plan} onOpen={openScenario} />
+            </Foldout>
+          )}
+          <Foldout title="Try a one-off bonus">
+            <BonusTrial plan={plan} onOpen={openScenario} />
+          </Foldout>
+          <Foldout title="Month by month">
+            <MonthTable plan={plan} onOpenMonth={openMonth} />
+          </Foldout>
+        </View>
+        <OpinionLink tripId={tripId} />
+        <Copy look="caption">{CONFIRM_WITH_PROGRAMME}</Copy>
+      </Scroll>
+    </Page>
+  );
+};
+
+export default memo(ResultPage);

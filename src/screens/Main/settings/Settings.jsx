@@ -1,0 +1,90 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { useDispatch } from "react-redux";
+import Action from "@components/Action";
+import Copy from "@components/Copy";
+import Segments from "@components/fields/Segments";
+import Page from "@components/frames/Page";
+import Scroll from "@components/frames/Scroll";
+import MenuRow from "@components/MenuRow";
+import Section from "@components/Section";
+import routes from "@config/routes";
+import { DISCLAIMER, DOLLAR_SIGNS } from "@core";
+import { useBackup } from "@hooks/useBackup";
+import { useLive } from "@hooks/useLive";
+import { useSave } from "@hooks/useSave";
+import { findDamaged } from "@redux/backupThunks";
+import { selectDollarSign, selectSubscriptionText } from "@redux/selectors";
+import { saveSettings } from "@redux/slices/recordsSlice";
+import TroubleNotice from "../parts/TroubleNotice";
+import ReminderStatus from "./ReminderStatus";
+
+const SIGN_OPTIONS = DOLLAR_SIGNS.map((sign) => ({ value: sign, label: sign }));
+
+const Settings = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const save = useSave();
+  const { exportAll, importAll, eraseAll, exportDamagedBytes } = useBackup();
+  const dollarSign = useLive(selectDollarSign);
+  const subscription = useLive(selectSubscriptionText);
+  const [hasDamaged, setHasDamaged] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      // When the check itself fails, the row is offered anyway.
+      dispatch(findDamaged())
+        .then(
+          (found) => found.length > 0,
+          () => true,
+        )
+        .then(setHasDamaged);
+    }, [dispatch]),
+  );
+
+  return (
+    <Page title="Settings" isTab>
+      <Scroll>
+        <TroubleNotice />
+        <MenuRow
+          label="Subscription"
+          detail={subscription}
+          onPress={() => navigation.navigate(routes.paywall)}
+        />
+        <Section title="Display">
+          <Segments
+            label="Dollar sign"
+            options={SIGN_OPTIONS}
+            value={dollarSign}
+            onChange={(sign) => save(saveSettings, { dollarSign: sign })}
+          />
+          <Copy look="caption">
+            Every figure is in US dollars. This changes only the sign.
+          </Copy>
+        </Section>
+        <Section title="Expiry reminders">
+          <ReminderStatus />
+        </Section>
+        <Section title="Your data">
+          <Copy look="muted">
+            This device holds the only copy. Export a backup now and then.
+          </Copy>
+          <MenuRow label="Export backup" onPress={exportAll} />
+          <MenuRow label="Import backup" onPress={importAll} />
+          {hasDamaged && (
+            <MenuRow
+              label="Export damaged data"
+              detail="What could not be loaded, exactly as it was stored"
+              onPress={exportDamagedBytes}
+            />
+          )}
+          <Action look="danger" label="Erase all data" onPress={eraseAll} />
+        </Section>
+        <Section title="Disclaimer">
+          <Copy look="muted">{DISCLAIMER}</Copy>
+        </Section>
+      </Scroll>
+    </Page>
+  );
+};
+
+export default Settings;

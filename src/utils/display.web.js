@@ -1,0 +1,16 @@
+const ROOT_SIZE = 16;
+
+export const WIDEST_COLUMN = 480;
+
+// In rem, so that the browser's text size acts as the phone's does.
+export const textSize = (size) => `${size / ROOT_SIZE}rem`;
+
+let fontScale;
+
+export const readFontScale = () => {
+  fontScale ??=
+    parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_SIZE;
+  return fontScale;
+};
+
+export const fontFamily = (name) => `${name}, sans-serif`;
