@@ -63,7 +63,7 @@ const SCREENS = {
     [...TOKYO, "Try a one-off bonus", "What moves the month"],
     "Inflation doubled",
   ],
-  "month-table": [FULL, [...TOKYO, "Month by month"], "Wait, halves"],
+  "month-table": [FULL, [...TOKYO, "Month by month"], "18,245 short"],
   workings: [FULL, [...TOKYO, "How this was worked out"], "Assumptions"],
   "workings-row": [FULL, [...TOKYO, "Award inflation"], "Assumptions"],
   "verdict-workings": [

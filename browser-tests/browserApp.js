@@ -8,7 +8,9 @@ const PRESSABLE = ["button", "tab", "radio", "switch"];
 /** Drives the built app in a page. __tests__/support/nativeApp.js has the same calls. */
 export const driveApp = (page) => {
   // Covered screens and tabs stay in the page, hidden from assistive technology.
-  const inFront = page.locator(':not([aria-hidden="true"] *):visible');
+  const inFront = page.locator(
+    ':not([aria-hidden="true"] *):visible, svg:not([aria-hidden="true"] *) :visible',
+  );
   const field = (label) =>
     page.getByRole("textbox", { name: label, exact: true });
   const withText = (text) => page.getByText(text).and(inFront);

@@ -18,6 +18,7 @@ for (const [name, { data, says }] of Object.entries(PLAN_STATES)) {
         await expect(() =>
           Promise.all([expectChartLabelsClear(page), expectUsableLayout(page)]),
         ).toPass({ timeout: 3000 });
+        if (suffix) await page.getByRole("slider").scrollIntoViewIfNeeded();
         await keepPicture(page, `state-${name}-${size}${suffix}`);
       }
     };
@@ -32,7 +33,7 @@ for (const [name, { data, says }] of Object.entries(PLAN_STATES)) {
     await useLargeText(page);
     await openTrip(app, { data });
     await seeAll(app, ...says);
-    await page.getByRole("slider").scrollIntoViewIfNeeded();
+
     await checkSizes("-large");
   });
 }

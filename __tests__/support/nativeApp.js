@@ -28,6 +28,8 @@ const launch = async (now) => {
   await settle();
 };
 
+let focused;
+
 const field = (label) => screen.getByLabelText(label);
 
 /** Drives the whole app on its phone code path. browser-tests/browserApp.js has the same calls. */
@@ -47,12 +49,15 @@ export const app = {
     await settle();
   },
   type: async (label, text) => {
-    fireEvent(await screen.findByLabelText(label), "focus");
+    const input = await screen.findByLabelText(label);
+    if (input !== focused) fireEvent(input, "focus");
+    focused = input;
     fireEvent.changeText(field(label), text);
     await settle();
   },
   leave: async (label) => {
     fireEvent(field(label), "blur");
+    focused = null;
     await settle();
   },
   seeValue: async (label, value) =>

@@ -105,30 +105,35 @@ export const openRepository = ({ storage, windows, newId }) => {
 
     refresh: () => exclusively(catchUp),
 
-    /** `edit` takes the stored collections and returns the ones that it changes. */
+    /** `edit` takes the stored collections and returns the ones that it acts on. */
     save: (edit, { inBackground = false, overUnreadable = false } = {}) =>
       exclusively(async () => {
         await catchUp();
-        const changes = Object.entries(edit(data)).filter(
+        const edited = edit(data);
+        const changes = Object.entries(edited).filter(
           ([name, value]) => value !== data[name],
         );
         const faulty = changes
           .map(([name]) => name)
           .filter((name) => faults[name]);
-        if (!changes.length || (inBackground && faulty.length)) return;
+        if (inBackground && faulty.length) return;
 
-        const unreadable = faulty.filter(
-          (name) => faults[name].trouble === "unreadable",
+        // An edit that looked into an unreadable collection and found nothing would be left half done.
+        const unreadable = Object.keys(edited).filter(
+          (name) => faults[name]?.trouble === "unreadable",
         );
-        if (unreadable.length && !overUnreadable) {
+        const canReplace = unreadable.every((name) => faulty.includes(name));
+        if (unreadable.length && !(canReplace && overUnreadable)) {
           const titles = unreadable
             .map((name) => COLLECTIONS[name].title)
             .join(" and ");
           throw refusal(
             `Your saved ${titles} still cannot be read.`,
-            "unreadable",
+            canReplace ? "unreadable" : "refused",
           );
         }
+        if (!changes.length) return;
+
         const copies = faulty
           .filter((name) => faults[name].bytes)
           .map((name) => [

@@ -6,13 +6,7 @@ import Svg, { Path } from "react-native-svg";
 import colors from "@assets/colors";
 import { formatDay, formatPoints } from "@core";
 import { useColumn } from "@utils/useColumn";
-import {
-  chartType,
-  pointLabels,
-  pointsAxis,
-  TIME_LABEL_GAP,
-  timeLabels,
-} from "./axes";
+import { chartType, pointLabels, pointsAxis, timeLabels } from "./axes";
 import ChartAxes from "./ChartAxes";
 import ChartCard, { chartWidth } from "./ChartCard";
 
@@ -49,7 +43,7 @@ const BalanceChart = ({ entries }) => {
     type,
     pointLabels: pointLabels(axis, type),
     timeLabels: timeLabels([ends], {
-      y: plot.bottom + TIME_LABEL_GAP,
+      y: plot.bottom + type.underPlot,
       type,
       width,
     }),
@@ -70,7 +64,7 @@ const BalanceChart = ({ entries }) => {
       >
         <Svg
           width={width}
-          height={plot.bottom + TIME_LABEL_GAP + type.height}
+          height={plot.bottom + type.underPlot + type.height}
           aria-hidden
         >
           <ChartAxes layout={layout} />

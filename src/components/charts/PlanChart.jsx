@@ -21,8 +21,14 @@ const PlanChart = ({ plan, lastMonth, onOpenMonth }) => {
   );
 
   const [picked, setPicked] = useState(null);
-  const t = Math.min(picked ?? plan.booking?.t ?? 0, lastMonth);
-  const words = tellMonth(plan, t);
+  const t = Math.min(
+    picked ?? (plan.booking ?? plan.easiest)?.t ?? 0,
+    lastMonth,
+  );
+  // With no booking month there is no cost of waiting, until the user picks a month to wait for.
+  const words = tellMonth(plan, t, {
+    withCosts: picked !== null || plan.booking !== null,
+  });
 
   const handlePoint = useCallback(
     (position) => setPicked(layout.monthAt(position)),

@@ -2,9 +2,9 @@ import { scaleLinear } from "d3-scale";
 import { formatCompact } from "@core";
 
 const LARGEST_TEXT_SCALE = 1.5;
-// Roboto's digits are 0.56 em wide and its average letter less, so this errs on the wide side.
+// Roboto's digits are 0.56 em wide and most letters less. Its wide M counts twice.
 const CHARACTER_WIDTH = 0.58;
-const GAP = 6;
+const GAP = 9;
 
 /** SVG text ignores the system's text size, so charts apply it themselves. */
 export const chartType = (fontScale) => {
@@ -12,7 +12,10 @@ export const chartType = (fontScale) => {
   return {
     size,
     height: size + 4,
-    widthOf: (text) => Math.ceil(text.length * size * CHARACTER_WIDTH),
+    // The lowest point label hangs half its height under the plot.
+    underPlot: size / 2 + 3,
+    widthOf: (text) =>
+      Math.ceil(text.replace(/M/g, "MM").length * size * CHARACTER_WIDTH),
   };
 };
 
@@ -79,5 +82,3 @@ export const timeLabels = (choices, { y, type, width }) => {
     );
   return boxed.find(hasRoom) ?? boxed[boxed.length - 1].slice(0, 1);
 };
-
-export const TIME_LABEL_GAP = 9;

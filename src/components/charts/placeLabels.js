@@ -47,6 +47,12 @@ const crosses = (points, box) => {
   );
 };
 
+const distance = (points, box) => {
+  const middle = box.x + box.width / 2;
+  const span = spanOver(points, middle - 1, middle + 1);
+  return span ? Math.abs(span[0] - (box.y + box.height / 2)) : Infinity;
+};
+
 const candidatesFor = ({ name, points }, { plot, type }) => {
   const [from, to] = [points[0][0], points[points.length - 1][0]];
   const boxes = [];
@@ -87,8 +93,14 @@ export const nameLines = (lines, { plot, type, rules }) => {
       box.cost +
       (placed.some((other) => overlaps(other, box, CLEARANCE)) ? 1e4 : 0) +
       lines.filter(({ points }) => crosses(points, box)).length * 100 +
+      // A name that is nearer to another line would be read as that line's.
+      (lines.some(
+        ({ points }) => distance(points, box) < distance(line.points, box) - 2,
+      )
+        ? 70
+        : 0) +
       rules.filter((x) => x > box.x - 2 && x < box.x + box.width + 2).length *
-        8;
+        15;
     const [best] = candidatesFor(line, { plot, type })
       .map((box) => ({ ...box, cost: costOf(box) }))
       .sort((a, b) => a.cost - b.cost);

@@ -1,13 +1,6 @@
 import { scaleLinear } from "d3-scale";
 import { formatDay, formatMonth, HORIZON_MONTHS } from "@core";
-import {
-  chartType,
-  clamp,
-  pointLabels,
-  pointsAxis,
-  TIME_LABEL_GAP,
-  timeLabels,
-} from "./axes";
+import { chartType, clamp, pointLabels, pointsAxis, timeLabels } from "./axes";
 import { nameLines, stackFlags } from "./placeLabels";
 
 const TICK_STEPS = [1, 2, 3, 4, 6, 12, 18, 24, 30, 36, 60];
@@ -156,7 +149,7 @@ export const layOutPlan = (
 
   return {
     width,
-    height: plot.bottom + TIME_LABEL_GAP + type.height,
+    height: plot.bottom + type.underPlot + type.height,
     type,
     plot,
     x,
@@ -167,7 +160,7 @@ export const layOutPlan = (
     stretch: bookableStretch(plan, x, lastMonth),
     pointLabels: pointLabels(axis, type),
     timeLabels: timeLabels(monthTicks, {
-      y: plot.bottom + TIME_LABEL_GAP,
+      y: plot.bottom + type.underPlot,
       type,
       width,
     }),

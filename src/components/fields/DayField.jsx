@@ -13,9 +13,9 @@ const DayPicker = loadLate(() => import("./DayPicker"));
 const DayField = ({ today, latest, ...props }) => {
   const [isOpen, setIsOpen] = useState(false);
 
-  const handleToggle = () => {
+  const handleOpen = () => {
     Keyboard.dismiss();
-    setIsOpen(!isOpen);
+    setIsOpen(true);
   };
 
   const handlePick = (day) => {
@@ -33,7 +33,7 @@ const DayField = ({ today, latest, ...props }) => {
             name={`Calendar for ${props.label}`}
             Icon={CalendarIcon}
             fill={colors.white}
-            onPress={handleToggle}
+            onPress={handleOpen}
           />
         }
         {...props}
@@ -44,6 +44,7 @@ const DayField = ({ today, latest, ...props }) => {
           today={today}
           latest={latest}
           onPick={handlePick}
+          onClose={() => setIsOpen(false)}
         />
       )}
     </>

@@ -27,5 +27,11 @@ export default Page;
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.white },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 });

@@ -10,11 +10,11 @@ import { amend, mustFind, without } from "./lists";
 const withUpdates = (data, currencyId, balanceUpdates, change = {}) => {
   const { balance } = latestUpdate(updatesOf(balanceUpdates, currencyId));
   return {
-    balanceUpdates,
     currencies: amend(data.currencies, currencyId, "currency", {
       balance,
       ...change,
     }),
+    balanceUpdates,
   };
 };
 

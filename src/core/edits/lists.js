@@ -1,10 +1,11 @@
 import { refusal } from "../refusal";
 
-// An edit takes the latest stored data and returns only the collections that it changes.
+// An edit takes the latest stored data and returns the collections that it acts on.
 
 export const mustFind = (records, id, noun) => {
   const record = records.find((each) => each.id === id);
-  if (!record) throw refusal(`This ${noun} has been deleted.`);
+  if (!record)
+    throw refusal(`This ${noun} has been deleted, or could not be loaded.`);
   return record;
 };
 

@@ -36,9 +36,7 @@ export const putTrip = (data, { id, newTripId, ...fields }, { now, today }) => {
     (trip.fxToUsd !== old.fxToUsd || trip.cashCurrency !== old.cashCurrency);
   return {
     trips: id ? amend(data.trips, id, "trip", trip) : [...data.trips, trip],
-    settings: hasNewRate
-      ? rememberRate(data.settings, trip, today)
-      : data.settings,
+    ...(hasNewRate && { settings: rememberRate(data.settings, trip, today) }),
   };
 };
 

@@ -29,7 +29,7 @@ const resetText = (days) => {
 const tellLoss = (lossUsd, dollarSign) => {
   const amount = formatUsd(Math.abs(lossUsd), dollarSign);
   if (lossUsd === 0)
-    return { line: "Steady", value: "Steady", caption: "no change a month" };
+    return { line: "Steady", value: "Steady", caption: "keeps its value" };
   return lossUsd < 0
     ? {
         line: `Gaining ${amount} a month`,

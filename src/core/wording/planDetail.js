@@ -80,9 +80,14 @@ const gapText = (gap) =>
   `${formatPoints(Math.abs(gap))} ${gap < 0 ? "short" : "spare"}`;
 
 /** One month as the chart's readout, the table and a screen reader give it. */
-export const tellMonth = ({ months, lapse, dollarSign }, t) => {
+export const tellMonth = (
+  { months, lapse, dollarSign },
+  t,
+  { withCosts = true } = {},
+) => {
   const point = months[t];
-  const usd = (dollars) => formatUsd(dollars, dollarSign);
+  const usd = (dollars) =>
+    withCosts ? formatUsd(dollars, dollarSign) : "No figure";
   const isKnown = point.held !== null;
   const lapsed =
     lapse && isKnown && t >= lapse.goneFrom ? lapse.months[t] : null;

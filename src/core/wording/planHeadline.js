@@ -61,7 +61,7 @@ const costFigure = (point, id, dollarSign) => ({
 });
 
 const twoAnswers = ({ booking, lapse, inputs, dollarSign }) => {
-  const safeBy = `${lapse.lastSafeDate < inputs.today ? "Overdue: last safe date was" : "Last safe date:"} ${formatDay(lapse.lastSafeDate)}`;
+  const safeBy = `${lapse.lastSafeDate < inputs.today ? "Reset overdue since" : "Last safe date:"}\n${formatDay(lapse.lastSafeDate)}`;
   return [
     {
       rowId: "earliestMonth",
@@ -75,7 +75,7 @@ const twoAnswers = ({ booking, lapse, inputs, dollarSign }) => {
       label: lapse.hasExpired ? "If they are gone" : "If they lapse",
       value: lapse.monthText,
       isWords: !lapse.booking,
-      caption: `${countOf(inputs.balance, "point")} ${lapse.hasExpired ? "expired" : "expire"} ${formatDay(inputs.expiryDate)}`,
+      caption: `${countOf(inputs.balance, "point")} ${lapse.hasExpired ? "expired" : "expire"}\n${formatDay(inputs.expiryDate)}`,
       cost: lapse.booking && costFigure(lapse.booking, "lapsed", dollarSign),
     },
   ];
@@ -95,7 +95,7 @@ export const headlineFigures = (plan) => {
       },
       {
         ...costFigure(booking, "waiting", dollarSign),
-        caption: booking.t ? "inflation + devaluation" : "No wait, so no cost",
+        caption: booking.t ? "until then" : "No wait, so no cost",
       },
     ];
   }
@@ -116,7 +116,7 @@ export const headlineFigures = (plan) => {
       rowId: "rateToReach",
       label: "Rate that reaches it",
       value: formatPoints(answer.rateToReach),
-      caption: `points a month, by ${formatMonth(easiest.month)}`,
+      caption: `a month, by ${formatMonth(easiest.month)}`,
     },
   ];
 };

@@ -85,7 +85,7 @@ const CurrencyEdit = ({ navigation, route }) => {
         form={form}
         name="name"
         label="Name"
-        placeholder="The programme's name"
+        placeholder="Programme"
         autoCapitalize="words"
       />
       <Bound

@@ -44,6 +44,7 @@ const LoggedVerdict = ({ verdict }) => {
       <Line>
         <Action
           look="small"
+          style={styles.action}
           label="Record outcome"
           onPress={() =>
             navigation.navigate(routes.outcomeEdit, { verdictId: verdict.id })
@@ -54,6 +55,7 @@ const LoggedVerdict = ({ verdict }) => {
             look="small"
             label="How this was worked out"
             onPress={openWorkings}
+            style={styles.action}
           />
         )}
       </Line>
@@ -63,4 +65,7 @@ const LoggedVerdict = ({ verdict }) => {
 
 export default memo(LoggedVerdict);
 
-const styles = StyleSheet.create({ title: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  action: { flexGrow: 1, paddingHorizontal: 8 },
+});

@@ -16,12 +16,12 @@ import { useSubscription } from "@hooks/useSubscription";
 import { selectIsPro, selectSubscriptionText } from "@redux/selectors";
 
 const BENEFITS = [
-  "Unlimited trips, compared side by side",
-  "Burn order, with a reason for each place",
+  "Unlimited trips, side by side",
+  "Burn order, with its reasons",
   "Transfer paths",
-  `Your full history, beyond ${FREE_LIMITS.historyMonths} months`,
-  `The whole decision log, beyond ${FREE_LIMITS.verdicts} verdicts`,
-  "A second opinion from your own numbers",
+  `History beyond ${FREE_LIMITS.historyMonths} months`,
+  `A log beyond ${FREE_LIMITS.verdicts} verdicts`,
+  "A second opinion in plain English",
 ];
 
 const Paywall = ({ navigation, route }) => {

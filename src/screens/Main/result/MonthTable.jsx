@@ -4,9 +4,9 @@ import TableRow from "@components/TableRow";
 import { tellMonth } from "@core";
 
 const COLUMNS = [
-  { title: "Month, gap", share: 4 },
-  { title: "Held, cost", share: 4 },
-  { title: "Wait, halves", share: 5 },
+  { title: "Month", share: 4 },
+  { title: "Points held", share: 4 },
+  { title: "Wait costs", share: 5 },
 ];
 
 const MonthTable = ({ plan, onOpenMonth }) => {

@@ -13,7 +13,7 @@ const FixedWorkings = ({ route }) => {
   const isWholePlan = t === undefined;
 
   return (
-    <Page title="How this was worked out">
+    <Page title="Workings">
       {isWholePlan && <PinnedTotals figures={summarisePlan(plan).totals} />}
       <WorkingsList
         rows={isWholePlan ? plan.workings : monthWorkings(plan, t)}

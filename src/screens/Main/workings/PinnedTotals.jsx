@@ -2,13 +2,29 @@ import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { GUTTER } from "@assets/theme";
 import PlanTotals from "@components/cards/PlanTotals";
+import Copy from "@components/Copy";
+import { useColumn } from "@utils/useColumn";
 
 /** Stays above the rows, so that the answer is in view while an assumption is edited. */
-const PinnedTotals = ({ figures }) => (
-  <View aria-live="polite" testID="pinned-totals" style={styles.strip}>
-    <PlanTotals figures={figures} />
-  </View>
-);
+const PinnedTotals = ({ figures }) => {
+  const { fitsPairs } = useColumn();
+  return (
+    <View aria-live="polite" testID="pinned-totals" style={styles.strip}>
+      {fitsPairs ? (
+        <PlanTotals figures={figures} />
+      ) : (
+        // With large text and a keyboard there is room for the figures alone.
+        <Copy look="label">
+          {figures
+            .map(({ value, caption }) =>
+              caption ? `${value} ${caption}` : value,
+            )
+            .join(" · ")}
+        </Copy>
+      )}
+    </View>
+  );
+};
 
 export default PinnedTotals;
 

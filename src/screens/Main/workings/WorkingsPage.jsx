@@ -15,7 +15,7 @@ const WorkingsPage = ({ id, currencyId, saveThunk, rows, rowId, totals }) => {
   );
 
   return (
-    <Page title="How this was worked out" sheet={sheet}>
+    <Page title="Workings" sheet={sheet}>
       <PinnedTotals figures={totals} />
       <WorkingsList
         rows={rows}

@@ -1,0 +1,112 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { pressAll } from "../journeys/steps";
+import { device } from "../support/device";
+import { app, settle } from "../support/nativeApp";
+import { example, fullExample } from "../support/records";
+
+// The real sandbox, except for the calls that a test replaces.
+let mockCalls;
+jest.mock("@api/services/billing", () => ({
+  openBilling: (services) => {
+    const sandbox = jest
+      .requireActual("@api/services/billing")
+      .openBilling(services);
+    return new Proxy(sandbox, {
+      get: (real, name) => mockCalls[name] ?? real[name],
+    });
+  },
+}));
+
+const failing = (code) => () =>
+  Promise.reject(Object.assign(new Error(code), { code }));
+
+const openPaywall = async (options) => {
+  await app.start({ data: example(), ...options });
+  await pressAll(app, "Settings", "Subscription");
+};
+
+beforeEach(() => {
+  mockCalls = {};
+});
+
+test.each([
+  ["cancelled", "The purchase was cancelled"],
+  ["pending", "waiting for approval"],
+  ["failed", "The purchase failed"],
+])(
+  "a %s purchase leaves the free plan, and can be tried again",
+  async (code, message) => {
+    mockCalls.purchase = failing(code);
+    await openPaywall();
+    await app.press("Choose monthly");
+    await app.see(message);
+    await app.see("You are on the free plan.");
+    mockCalls = {};
+    await app.press("Choose monthly");
+    await app.see("You have Pro");
+  },
+);
+
+test("a slow purchase disables the buttons, so a double tap buys once", async () => {
+  mockCalls.purchase = jest.fn(
+    () =>
+      new Promise((resolve) =>
+        setTimeout(resolve, 5000, {
+          isPro: true,
+          plan: "yearly",
+          expiresAt: "2028-01-06T12:00:00Z",
+        }),
+      ),
+  );
+  await openPaywall();
+  const button = screen.getByRole("button", { name: "Choose yearly" });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await settle();
+  expect(screen.getByLabelText("Waiting for billing")).toBeOnTheScreen();
+  for (const name of ["Choose monthly", "Choose yearly", "Restore", "Manage"])
+    expect(screen.getByRole("button", { name })).toBeDisabled();
+  await settle(5000);
+  expect(mockCalls.purchase).toHaveBeenCalledTimes(1);
+  await app.see("You have Pro");
+});
+
+test("unreachable billing keeps the stored entitlement until it ends", async () => {
+  mockCalls = { restore: failing("failed"), getPlans: failing("failed") };
+  await openPaywall({ data: fullExample(), pro: true });
+  await app.see("Billing could not be reached");
+  await app.see("You have Pro");
+  await app.restart("2028-01-02T12:00:00Z");
+  await app.press("Trips");
+  await app.see("1 trip hidden");
+});
+
+test("plans that fail to load can be asked for again", async () => {
+  mockCalls.getPlans = failing("failed");
+  await openPaywall();
+  mockCalls = {};
+  await app.press("Load the plans");
+  await app.see("$24.99 a year");
+});
+
+test("Restore says when there is nothing, and finds a purchase that could not be stored", async () => {
+  await openPaywall();
+  await app.press("Restore");
+  await app.see("There is no active subscription to restore.");
+  device.storage.failWhen = ({ kind, keys }) =>
+    kind === "write" && keys.includes("entitlement");
+  await app.press("Choose monthly");
+  await app.see("could not be saved on this device");
+  device.storage.failWhen = () => false;
+  await app.press("Restore");
+  await app.see("You have Pro");
+});
+
+test("Manage opens the store's subscription page", async () => {
+  await openPaywall();
+  await app.press("Manage");
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    "https://apps.apple.com/account/subscriptions",
+  );
+});

@@ -1,0 +1,148 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+import { addCurrency, openTrip, pressAll, seeAll } from "../journeys/steps";
+import { device } from "../support/device";
+import { AT_THE_LIMITS, generateData } from "../support/generatedData";
+import { app, settle, takeComplaints } from "../support/nativeApp";
+import { example, NOTHING } from "../support/records";
+
+let mockIsBroken = false;
+jest.mock("@core/wording/currencyWords", () => {
+  const real = jest.requireActual("@core/wording/currencyWords");
+  return {
+    ...real,
+    tellCurrency: (description) => {
+      if (mockIsBroken) throw new Error("a test broke it");
+      return real.tellCurrency(description);
+    },
+  };
+});
+
+const fillDisk = () =>
+  (device.storage.failWhen = ({ kind }) => kind === "write");
+
+afterEach(() => {
+  mockIsBroken = false;
+});
+
+test("a full disk is shown, what was typed stays, and the save can be tried again", async () => {
+  await app.start({ data: NOTHING });
+  await addCurrency(app);
+  fillDisk();
+  await app.press("Save");
+  await seeAll(app, "Not saved", "disk is full");
+  await app.press("OK");
+  await app.seeValue("Name", "Sky Miles Club");
+  device.storage.failWhen = () => false;
+  await app.press("Save");
+  await app.see("Loses $1.01 a month");
+});
+
+test("an edit in Workings that cannot be saved says so, and the figures do not move", async () => {
+  await openTrip(app, { data: example() });
+  await app.press("How this was worked out");
+  fillDisk();
+  await app.type("Award inflation", "0");
+  await seeAll(app, "Not saved", /^\$130\.50$/);
+  await app.seeValue("Award inflation", "0");
+});
+
+test("saving over what cannot be read asks first", async () => {
+  await app.start({
+    data: example(),
+    prepare: () =>
+      (device.storage.failWhen = ({ kind, keys }) =>
+        kind === "read" && keys[0] === "currencies"),
+  });
+  await app.see("Your saved currencies could not be read.");
+  await addCurrency(app, { Name: "Fresh Start" });
+  await pressAll(app, "Save", "Cancel");
+  expect(await app.stored("currencies")).toEqual(example().currencies);
+  await pressAll(app, "Save", "Replace and save");
+  expect(await app.stored("currencies")).toMatchObject([
+    { name: "Fresh Start" },
+  ]);
+});
+
+test("a double tap on Save adds one record", async () => {
+  await app.start({ data: NOTHING });
+  await addCurrency(app);
+  const save = screen.getByRole("button", { name: "Save" });
+  fireEvent.press(save);
+  fireEvent.press(save);
+  await settle();
+  expect(await app.stored("currencies")).toHaveLength(1);
+});
+
+test("a crash stays in its screen, with a way back and Settings and export in reach", async () => {
+  await app.start({ data: example() });
+  mockIsBroken = true;
+  await app.press("Sky Miles Club");
+  await seeAll(app, "This screen stopped working", "a test broke it");
+  await pressAll(app, "Go back", "Settings");
+  expect(JSON.parse(await app.download("Export backup")).trips).toEqual(
+    example().trips,
+  );
+  mockIsBroken = false;
+  await pressAll(app, "Currencies", "Try again");
+  await app.see("Loses $5.24 a month");
+  expect(takeComplaints().length).toBeGreaterThan(0);
+});
+
+test("left open over midnight at a month's end, the app moves on by itself", async () => {
+  await openTrip(app, {
+    data: example(),
+    now: new Date(2027, 0, 31, 23, 59, 30),
+  });
+  await app.see(/^Jan 2028$/);
+  await settle(31000);
+  await app.see(/^Feb 2028$/);
+});
+
+test("Android's back button dismisses a dialog", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await app.start({ data: example() });
+  await pressAll(app, "Settings", "Erase all data");
+  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+  await app.seeNo("cannot be undone");
+  expect(await app.stored("trips")).toHaveLength(1);
+});
+
+test("a drag and a screen reader's swipe both move along the chart", async () => {
+  await openTrip(app, { data: example() });
+  const chart = () =>
+    screen.getByLabelText("Chart of points held and trip cost, by month");
+  fireEvent(chart(), "accessibilityAction", {
+    nativeEvent: { actionName: "decrement" },
+  });
+  await seeAll(app, "In Dec 2027", "745 short");
+  expect(chart()).toHaveAccessibilityValue({
+    text: /^Dec 2027: points held 62,000, trip cost 62,745/,
+  });
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("chart-drag"), [
+      { x: 200 },
+      { x: 100 },
+      { x: 0 },
+    ]),
+  );
+  await seeAll(app, "In Jan 2027", "20,000 short");
+});
+
+test("with every collection at its limit, each tab opens", async () => {
+  await app.start({ data: generateData(AT_THE_LIMITS), pro: true });
+  await app.see("Programme 1");
+  for (const [tab, text] of [
+    ["Trips", "Journey 1"],
+    ["History", "Jan 2027"],
+    ["Log", "Predicted"],
+    ["Settings", "Export backup"],
+  ]) {
+    await app.press(tab);
+    await app.see(text);
+  }
+});

@@ -1,0 +1,164 @@
+import {
+  describeCurrency,
+  describeUse,
+  planTrip,
+  tellCash,
+  tellHolding,
+  tellNotes,
+  tellStaleness,
+  whatMovesTheMonth,
+} from "@core";
+import { monthSpan } from "@core/dates/calendar";
+import { roundToCents } from "@core/numbers/rounding";
+import {
+  aCurrency,
+  anUpdate,
+  aTrip,
+  MONTHLY_UPDATES,
+  TODAY,
+} from "../support/records";
+
+const plan = (trip, currency, updates = MONTHLY_UPDATES) =>
+  planTrip({
+    currency: aCurrency(currency),
+    updates,
+    trip: aTrip(trip),
+    today: TODAY,
+  });
+
+const expiringOn = (expiryDate) => ({ expiryType: "fixed", expiryDate });
+
+test.each([
+  [1.005, 1.01],
+  [-1.005, -1.01],
+  [2.675, 2.68],
+  [-0.004, 0],
+  [999999999999.99, 999999999999.99],
+])("%d dollars round to %d", (dollars, cents) =>
+  expect(roundToCents(dollars)).toBe(cents),
+);
+
+test.each([
+  ["2027-01-31", "2027-02-28", { whole: 1, days: 0, outOf: 1 }],
+  ["2026-11-30", "2026-12-31", { whole: 1, days: 0, outOf: 1 }],
+  ["2026-11-20", "2027-01-06", { whole: 1, days: 17, outOf: 31 }],
+  ["2028-01-15", "2028-03-01", { whole: 1, days: 15, outOf: 29 }],
+])("the months from %s to %s", (from, to, span) =>
+  expect(monthSpan(from, to)).toEqual(span),
+);
+
+test.each([
+  ["2027-01-05", "expired", true],
+  ["2027-01-06", "red", true],
+  ["2027-01-20", "red", false],
+  ["2027-02-04", "red", false],
+  ["2027-02-05", "amber", false],
+  ["2027-04-05", "amber", false],
+  ["2027-04-06", "clear", false],
+])("an expiry on %s is %s", (date, badge, overdue) => {
+  const { answer } = describeCurrency({
+    currency: aCurrency(expiringOn(date)),
+    updates: [],
+    today: TODAY,
+  });
+  expect(answer).toMatchObject({ badge, overdue });
+});
+
+test("points are usable through their expiry date", () => {
+  expect(plan({}, expiringOn("2028-01-06")).answer.lapsesFirst).toBe(false);
+  expect(plan({}, expiringOn("2028-01-05")).answer.lapsesFirst).toBe(true);
+});
+
+test("the earning rate says what part each update played", () => {
+  const updates = [
+    anUpdate("2025-12-01", 1000),
+    anUpdate("2026-02-01", 5000, { isRedemption: true }),
+    anUpdate("2026-07-06", 10000),
+    anUpdate("2026-09-01", 4000, { isRedemption: true }),
+    anUpdate("2026-10-01", 54000, { isRedemption: true }),
+    anUpdate("2026-11-06", 55000),
+    anUpdate(TODAY, 57000),
+  ];
+  const row = plan({}, {}, updates).workings.find(
+    ({ id }) => id === "derivedRate",
+  );
+  expect(row).toMatchObject({
+    arithmetic: "(57,000 − 10,000 − 44,000) ÷ 6",
+    result: "500",
+  });
+  expect(row.updates.map(describeUse)).toEqual([
+    "Last update used",
+    "Between the first and the last",
+    "Flagged: 50,000 not earned, taken out",
+    "Flagged: 6,000 spent, added back",
+    "First update used",
+    "Flagged. Left out: not between the first and the last",
+    "Left out: over 12 months old",
+  ]);
+});
+
+test("the workings show the last month that falls short and the first that does not", () => {
+  const results = Object.fromEntries(
+    plan().workings.map(({ label, result }) => [label, result]),
+  );
+  // 60,000 × 1.05^(11/12) is 62,744.4.
+  expect(results).toMatchObject({
+    "Short in Dec 2027": "745",
+    "To spare in Jan 2028": "1,000",
+  });
+});
+
+test("each what-if changes one input", () => {
+  // Months found by hand, as the first t with 40,000 + r·t at or over the price.
+  expect(
+    whatMovesTheMonth(plan()).map((each) => [
+      each.detail,
+      each.plan.answer.monthsToWait,
+    ]),
+  ).toEqual([
+    ["1,500 a month", 17],
+    ["2,500 a month", 9],
+    ["0% a year", 10],
+    ["10% a year", 14],
+    ["72,000 points", 19],
+  ]);
+});
+
+test("a redemption a hair under the point's value does not print as level with it", () => {
+  const { label, figures } = tellCash(plan({ cashPrice: 949.99 }));
+  expect([label, ...figures.map(({ value }) => value)]).toEqual([
+    "Pay cash",
+    "1.49998¢",
+    "1.5¢",
+  ]);
+});
+
+test("a balance is stale only when it is over 60 days old", () => {
+  expect(tellStaleness(plan({}, {}, [anUpdate("2026-11-07", 1)]))).toBeNull();
+  expect(tellStaleness(plan({}, {}, [anUpdate("2026-11-06", 1)]))).toMatch(
+    "61 days old",
+  );
+});
+
+test.each([
+  [
+    "2027-01",
+    "You would be 20,000 points short. No month is left to earn them in.",
+  ],
+  ["2028-02", "You would hold enough points then."],
+  ["2032-02", "It is over 60 months away, so there is no shortfall to show."],
+])("a target of %s leaves the month alone", (targetMonth, text) => {
+  const targeted = plan({ targetMonth });
+  expect(targeted.answer.earliestMonth).toBe("2028-01");
+  expect(tellNotes(targeted)[0].text).toBe(text);
+});
+
+test("the holding note gives its reason and everything that pulls the other way", () => {
+  expect(
+    tellHolding(plan({ awardInflationPct: -4 }, expiringOn("2029-05-01"))),
+  ).toMatchObject({
+    reason: "The award price falls 4% a year.",
+    against:
+      "Your points still lose 10% of their value a year, which costs $75.65 by Nov 2027. These points expire on 1 May 2029.",
+  });
+});

@@ -1,0 +1,179 @@
+import { planTrip } from "@core";
+import {
+  eraseEverything,
+  logActivity,
+  recordOutcome,
+  removeCurrency,
+  removeLink,
+  removeTrip,
+  removeUpdate,
+  replaceEverything,
+  saveCurrency,
+  saveLink,
+  saveSettings,
+  saveTrip,
+  saveUpdate,
+  saveVerdict,
+} from "@redux/slices/recordsSlice";
+import { resetDevice } from "../support/device";
+import { memoryStorage } from "../support/memoryStorage";
+import {
+  aCurrency,
+  aTrip,
+  fullExample,
+  MONTHLY_UPDATES,
+  TODAY,
+} from "../support/records";
+import { launchStore, userData } from "../support/testStore";
+
+// Ids are random. These name the nth record, so that two runs of a step can be compared.
+const canonical = (data) => {
+  const ids = [];
+  return JSON.stringify(data).replace(
+    /"[0-9a-f]{16}"/g,
+    (id) => `"#${ids.includes(id) ? ids.indexOf(id) : ids.push(id) - 1}"`,
+  );
+};
+
+const fieldsOf = (record) => ({ ...record, id: undefined });
+const plan = planTrip({
+  currency: aCurrency(),
+  updates: MONTHLY_UPDATES,
+  trip: aTrip(),
+  today: TODAY,
+});
+
+const JOURNEY = Object.entries({
+  "accept the disclaimer": () => saveSettings({ disclaimerAccepted: true }),
+  "add a currency": () =>
+    saveCurrency(
+      fieldsOf(aCurrency({ expiryType: "inactivity", inactivityMonths: 18 })),
+    ),
+  "add another": () =>
+    saveCurrency(fieldsOf(aCurrency({ name: "Bank Rewards" }))),
+  "update a balance": ({ currencies }) =>
+    saveUpdate({
+      currencyId: currencies[0].id,
+      date: TODAY,
+      balance: 41000,
+      isRedemption: false,
+    }),
+  "log activity": ({ currencies }) => logActivity({ id: currencies[0].id }),
+  "add a trip in euros": ({ currencies }) =>
+    saveTrip({
+      ...fieldsOf(
+        aTrip({
+          currencyId: currencies[0].id,
+          cashCurrency: "EUR",
+          fxToUsd: 1.1,
+        }),
+      ),
+      newTripId: "t1",
+    }),
+  "edit its workings": () => saveTrip({ id: "t1", earnRateOverride: 1500 }),
+  "save a verdict": () => saveVerdict({ plan, tripId: "t1" }),
+  "record its outcome": ({ verdicts }) =>
+    recordOutcome({
+      id: verdicts[0].id,
+      actualMonth: "2028-01",
+      paidCash: false,
+    }),
+  "add a link": ({ currencies }) =>
+    saveLink({
+      fromCurrencyId: currencies[1].id,
+      toCurrencyId: currencies[0].id,
+      ratio: 1,
+      bonusPct: 0,
+    }),
+  "delete an update": ({ balanceUpdates }) =>
+    removeUpdate({ id: balanceUpdates[2].id }),
+  "delete a currency, with its updates and link": ({ currencies }) =>
+    removeCurrency({ id: currencies[0].id }),
+  "import a backup": () => replaceEverything(fullExample()),
+  "delete a link": () => removeLink({ id: "l1" }),
+  "delete a trip": () => removeTrip({ id: "t2" }),
+  "erase all data": () => eraseEverything(),
+});
+
+/** Launches the app on `entries`, takes one step, and restarts it with the fault gone. */
+const attempt = async (entries, action, failWhen) => {
+  const storage = memoryStorage(entries);
+  storage.failWhen = failWhen;
+  const store = await launchStore(storage);
+  const wasRefused = await store.dispatch(action).then(
+    () => false,
+    () => true,
+  );
+  await new Promise(setImmediate);
+  const calls = [...storage.calls];
+  storage.failWhen = () => false;
+  const restarted = await launchStore(storage);
+  return {
+    storage,
+    calls,
+    wasRefused,
+    shown: store.getState().records,
+    data: userData(restarted),
+    troubles: restarted.getState().records.troubles,
+  };
+};
+
+const FAULTS = {
+  once:
+    ({ index }) =>
+    (call) =>
+      call.index === index,
+  "from then on":
+    ({ index }) =>
+    (call) =>
+      call.index >= index,
+  "whenever it is repeated":
+    ({ kind, keys }) =>
+    (call) =>
+      call.kind === kind && call.keys[0] === keys[0],
+};
+
+beforeEach(() => resetDevice());
+
+test("whichever read or write fails, a step is whole and reported done, or absent and reported failed", async () => {
+  let entries = {};
+  let before = userData(await launchStore(memoryStorage()));
+  let injected = 0;
+
+  for (const [step, actionFor] of JOURNEY) {
+    const clean = await attempt(entries, actionFor(before), () => false);
+    expect([
+      step,
+      clean.wasRefused,
+      canonical(clean.data) === canonical(before),
+    ]).toEqual([step, false, false]);
+
+    for (const call of clean.calls) {
+      for (const [kind, fault] of Object.entries(FAULTS)) {
+        const { wasRefused, data, shown, troubles } = await attempt(
+          entries,
+          actionFor(before),
+          fault(call),
+        );
+        const where = `${step}: call ${call.index} fails ${kind}`;
+        expect([where, canonical(data), troubles]).toEqual([
+          where,
+          canonical(wasRefused ? before : clean.data),
+          {},
+        ]);
+        // The screen never shows other data than is stored, unless it says that it could not read it.
+        const misleading = Object.keys(data).filter(
+          (name) =>
+            !shown.troubles[name] &&
+            JSON.stringify(shown[name]) !== JSON.stringify(data[name]),
+        );
+        expect([where, misleading]).toEqual([where, []]);
+        injected += 1;
+      }
+    }
+    entries = clean.storage.entries;
+    before = clean.data;
+  }
+  expect(injected).toBeGreaterThan(JOURNEY.length * 20);
+  process.stdout.write(`Storage faults injected: ${injected}\n`);
+});

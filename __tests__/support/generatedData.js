@@ -1,0 +1,133 @@
+import { planTrip } from "../../src/core/plan/planTrip";
+import { verdictFromPlan } from "../../src/core/verdicts/snapshot";
+import { NOW, TODAY } from "./records";
+
+export const USUAL = {
+  currencies: 12,
+  updates: 300,
+  trips: 3,
+  verdicts: 30,
+  links: 4,
+};
+export const AT_THE_LIMITS = {
+  currencies: 200,
+  updates: 10000,
+  trips: 500,
+  verdicts: 2000,
+  links: 500,
+};
+
+export const times = (factor, counts) =>
+  Object.fromEntries(
+    Object.entries(counts).map(([name, count]) => [name, count * factor]),
+  );
+
+// As long as the app's own ids.
+const idOf = (kind, at) => kind + String(at).padStart(15, "0");
+
+const daysAgo = (days) =>
+  new Date(Date.parse(TODAY) - days * 864e5).toISOString().slice(0, 10);
+
+/** Plausible collections of the given sizes. A seed gives the same first records at every size. */
+export const generateData = (counts, seed = 1) => {
+  let state;
+  const random = (least, most) => {
+    state = (state * 48271) % 2147483647;
+    return least + (state % (most - least + 1));
+  };
+  const make = (kind, count, build) =>
+    Array.from({ length: count }, (_, at) => {
+      state =
+        1 +
+        ((seed * 7919 + at * 104729 + kind.charCodeAt(0) * 1299709) %
+          2147483646);
+      return { id: idOf(kind, at), ...build(at) };
+    });
+
+  const each = counts.updates / counts.currencies;
+  const balanceUpdates = [];
+  const currencies = make("c", counts.currencies, (at) => {
+    const currencyId = idOf("c", at);
+    const pace = random(500, 3000);
+    let balance = random(0, 20000);
+    for (let step = each - 1; step >= 0; step -= 1) {
+      const isRedemption = random(0, 7) === 0;
+      balance = isRedemption
+        ? Math.floor(balance / 2)
+        : balance + pace + random(0, 400);
+      const date = daysAgo(step * 30 + 1);
+      const id = idOf("u", balanceUpdates.length);
+      balanceUpdates.push({
+        id,
+        currencyId,
+        date,
+        balance,
+        isRedemption,
+        enteredAt: `${date}T09:30:00.000Z`,
+      });
+    }
+    const rule = [
+      { expiryType: "none" },
+      {
+        expiryType: "inactivity",
+        inactivityMonths: 24,
+        lastActivityDate: daysAgo(random(0, 700)),
+      },
+      { expiryType: "fixed", expiryDate: daysAgo(-random(5, 1500)) },
+    ][at % 3];
+    return {
+      name: `Programme ${at + 1}`,
+      kind: "airline",
+      balance,
+      cppCents: random(50, 220) / 100,
+      annualDriftPct: random(-1, 9),
+      ...rule,
+      createdAt: NOW,
+    };
+  });
+
+  const trips = make("t", counts.trips, (at) => {
+    const currency = currencies[at % currencies.length];
+    return {
+      name: `Journey ${at + 1}`,
+      currencyId: currency.id,
+      awardPoints: currency.balance + random(8000, 25000),
+      taxesCash: random(500, 20000) / 100,
+      cashPrice: random(400, 3000),
+      cashCurrency: "USD",
+      awardInflationPct: random(2, 9),
+      createdAt: NOW,
+    };
+  });
+
+  const verdicts = make("v", counts.verdicts, (at) => {
+    const trip = {
+      ...trips[at % trips.length],
+      earnRateOverride: random(800, 4000),
+    };
+    const currency = currencies[(at % trips.length) % currencies.length];
+    const today = daysAgo(random(1, 700));
+    const plan = planTrip({ currency, updates: [], trip, today });
+    return verdictFromPlan(plan, {
+      id: idOf("v", at),
+      tripId: trip.id,
+      createdAt: `${today}T12:00:00.000Z`,
+    });
+  });
+
+  const transferLinks = make("l", counts.links, (at) => ({
+    fromCurrencyId: currencies[(at + 1) % currencies.length].id,
+    toCurrencyId: currencies[at % currencies.length].id,
+    ratio: 1 / random(1, 3),
+    bonusPct: random(0, 3) * 10,
+  }));
+
+  return {
+    currencies,
+    balanceUpdates,
+    trips,
+    transferLinks,
+    verdicts,
+    settings: { disclaimerAccepted: true },
+  };
+};
