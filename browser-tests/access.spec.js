@@ -2,7 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { pressAll } from "../__tests__/journeys/steps";
 import { aVerdict, fullExample, NOTHING } from "../__tests__/support/records";
-import { test } from "./browserApp";
+import { test } from "./appTest";
 import {
   expectUsableLayout,
   keepPicture,

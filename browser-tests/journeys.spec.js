@@ -1,7 +1,7 @@
 import { acceptance } from "../__tests__/journeys/acceptance";
 import { editing } from "../__tests__/journeys/editing";
 import { keeping } from "../__tests__/journeys/keeping";
-import { test } from "./browserApp";
+import { test } from "./appTest";
 
 for (const [name, journey] of Object.entries({
   ...acceptance,

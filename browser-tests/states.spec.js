@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { openTrip, seeAll } from "../__tests__/journeys/steps";
 import { PLAN_STATES } from "../__tests__/support/planStates";
-import { test } from "./browserApp";
+import { test } from "./appTest";
 import {
   expectChartLabelsClear,
   expectUsableLayout,

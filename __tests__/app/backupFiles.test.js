@@ -7,10 +7,10 @@ beforeEach(async () => {
   await app.press("Settings");
 });
 
-test("export writes to the cache folder and shares that file", async () => {
+test("export writes to the cache folder and shares that file, which an erase removes", async () => {
   const text = await app.download("Export backup");
   const path = expect.stringMatching(
-    /^\/cache\/travel-points-2027-01-0[67]\.json$/,
+    /^\/cache\/exports\/travel-points-2027-01-0[67]\.json$/,
   );
   expect(fileSystem.writeFile).toHaveBeenCalledWith(path, text, "utf8");
   expect(share.open).toHaveBeenCalledWith({
@@ -24,6 +24,10 @@ test("export writes to the cache folder and shares that file", async () => {
     ...example(),
   });
   await app.see(/^Exported$/);
+
+  await app.press("Erase all data");
+  await app.press("Erase everything");
+  expect(device.files).toEqual({});
 });
 
 test("cancelling the share sheet or the picker is neither an error nor a success", async () => {

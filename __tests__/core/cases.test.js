@@ -18,7 +18,7 @@ test.each(cases)("$name", ({ input, trip, currency }) => {
 describe("bundled for plain Node", () => {
   let probe;
   beforeAll(() => {
-    probe = bundleForNode(require.resolve("../support/zoneProbe"));
+    probe = bundleForNode(require.resolve("../support/coreProbe"));
   });
 
   test.each([
@@ -32,6 +32,7 @@ describe("bundled for plain Node", () => {
     const printed = execFileSync(process.execPath, [probe], { env: { TZ } });
     expect(JSON.parse(printed)).toEqual({
       offset,
+      cases: 37,
       misses: [],
       dates: ["1 Mar 2027", "15 Feb 2027"],
     });

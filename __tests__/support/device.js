@@ -59,8 +59,15 @@ export const notifeeModule = {
 
 const withoutScheme = (path) => path.replace("file://", "");
 
+const filesUnder = (path) =>
+  Object.keys(device.files).filter((file) =>
+    file.startsWith(withoutScheme(path)),
+  );
+
 export const fileSystem = {
   CachesDirectoryPath: "/cache",
+  exists: async (path) => filesUnder(path).length > 0,
+  mkdir: async () => {},
   writeFile: jest.fn(async (path, text) => {
     device.files[withoutScheme(path)] = text;
   }),
@@ -69,7 +76,7 @@ export const fileSystem = {
     size: device.files[withoutScheme(path)].length,
   })),
   unlink: jest.fn(async (path) => {
-    delete device.files[withoutScheme(path)];
+    for (const file of filesUnder(path)) delete device.files[file];
   }),
 };
 

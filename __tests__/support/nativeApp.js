@@ -32,7 +32,7 @@ let focused;
 
 const field = (label) => screen.getByLabelText(label);
 
-/** Drives the whole app on its phone code path. browser-tests/browserApp.js has the same calls. */
+/** Drives the whole app on its phone code path. browser-tests/driveApp.js has the same calls. */
 export const app = {
   start: async ({ now = NOW, prepare, ...stored } = {}) => {
     resetDevice(asStored(stored));

@@ -1,5 +1,7 @@
 import {
   CachesDirectoryPath,
+  exists,
+  mkdir,
   readFile,
   stat,
   unlink,
@@ -12,10 +14,19 @@ import {
 } from "@react-native-documents/picker";
 import Share from "react-native-share";
 
+// Android shares only from the cache folder.
+const EXPORTS = `${CachesDirectoryPath}/exports`;
+
+/** The app that takes a shared file may read it late, so it stays until the next export or an erase. */
+export const discardExports = async () => {
+  if (await exists(EXPORTS)) await unlink(EXPORTS);
+};
+
 /** Hands a JSON file to the user. Resolves to false when they cancel. */
 export const offerFile = async (name, text) => {
-  // Android shares only from the cache folder.
-  const path = `${CachesDirectoryPath}/${name}`;
+  await discardExports();
+  await mkdir(EXPORTS);
+  const path = `${EXPORTS}/${name}`;
   await writeFile(path, text, "utf8");
   const { success } = await Share.open({
     url: `file://${path}`,

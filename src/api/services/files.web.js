@@ -1,5 +1,8 @@
 const DOWNLOAD_GRACE_MS = 60000;
 
+// A download leaves no copy with the app.
+export const discardExports = async () => {};
+
 export const offerFile = async (name, text) => {
   const href = URL.createObjectURL(
     new Blob([text], { type: "application/json" }),

@@ -1,7 +1,7 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { openBilling } from "./billing";
 import { readClock } from "./clock";
-import { chooseFile, offerFile } from "./files";
+import * as files from "./files";
 import { newId } from "./ids";
 import { openReminders } from "./reminders";
 import { openRepository } from "./repository";
@@ -15,7 +15,7 @@ export const connectServices = (
   repository: openRepository({ storage, windows: openWindows(), newId }),
   billing: openBilling({ storage, readClock }),
   reminders: openReminders(),
-  files: { chooseFile, offerFile },
+  files,
   readClock,
   newId,
 });

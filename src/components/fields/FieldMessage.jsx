@@ -5,7 +5,7 @@ import Copy from "../Copy";
 const FieldMessage = ({ error, hint }) => {
   if (!error) return hint ? <Copy look="caption">{hint}</Copy> : null;
   return (
-    <Copy look="tag" role="alert" style={styles.error}>
+    <Copy look="tag" role="alert" aria-live="polite" style={styles.error}>
       {error}
     </Copy>
   );

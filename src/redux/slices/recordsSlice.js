@@ -45,8 +45,10 @@ export const replaceEverything = saving((data, backup) => backup);
 
 export const eraseEverything =
   () =>
-  (dispatch, getState, { repository }) =>
-    repository.erase(USER_COLLECTIONS);
+  async (dispatch, getState, { repository, files }) => {
+    await files.discardExports();
+    await repository.erase(USER_COLLECTIONS);
+  };
 
 export const reloadRecords =
   () =>

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TravelPoints</string>
+    <string name="app_name">Travel Points</string>
 </resources>

@@ -1,6 +1,8 @@
 import { describeCurrency, formatDay } from "../../src/core/index";
 import { aCurrency, TODAY } from "./records";
-import { caseMisses } from "./workedCases";
+import { CASE_COUNT, caseMisses } from "./workedCases";
+
+// Prints how the core behaves wherever this is run: in another time zone, or on another engine.
 
 const currency = aCurrency({ expiryType: "fixed", expiryDate: "2027-03-01" });
 const { answer } = describeCurrency({ currency, updates: [], today: TODAY });
@@ -8,6 +10,7 @@ const { answer } = describeCurrency({ currency, updates: [], today: TODAY });
 console.log(
   JSON.stringify({
     offset: new Date("2027-01-06T12:00:00Z").getTimezoneOffset(),
+    cases: CASE_COUNT,
     misses: caseMisses(),
     dates: [answer.expiryDate, answer.lastSafeDate].map(formatDay),
   }),

@@ -1,0 +1,3 @@
+<resources>
+    <color name="sky">#BBDEF0</color>
+</resources>
