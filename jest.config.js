@@ -1,3 +1,6 @@
+// The journeys name days. Other zones have tests of their own.
+process.env.TZ = "UTC";
+
 module.exports = {
   preset: "@react-native/jest-preset",
   resolver: "react-native-reanimated/jest/resolver",

@@ -14,9 +14,8 @@ module.exports = defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
     viewport: { width: 375, height: 812 },
-    timezoneId: "UTC",
     actionTimeout: 15000,
-    launchOptions,
+    launchOptions: { ...launchOptions, env: { ...process.env, TZ: "UTC" } },
   },
   webServer: {
     command: `npx vite preview --host 127.0.0.1 --port ${PORT} --strictPort`,

@@ -10,7 +10,7 @@ beforeEach(async () => {
 test("export writes to the cache folder and shares that file, which an erase removes", async () => {
   const text = await app.download("Export backup");
   const path = expect.stringMatching(
-    /^\/cache\/exports\/travel-points-2027-01-0[67]\.json$/,
+    /^\/cache\/exports\/travel-points-2027-01-06\.json$/,
   );
   expect(fileSystem.writeFile).toHaveBeenCalledWith(path, text, "utf8");
   expect(share.open).toHaveBeenCalledWith({

@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Copy from "./Copy";
 
-const Section = ({ title, children }) => (
-  <View style={styles.section}>
+const Section = ({ title, onLayout, children }) => (
+  <View style={styles.section} onLayout={onLayout}>
     <Copy look="section" role="heading" aria-level={2}>
       {title}
     </Copy>
@@ -10,6 +11,6 @@ const Section = ({ title, children }) => (
   </View>
 );
 
-export default Section;
+export default memo(Section);
 
 const styles = StyleSheet.create({ section: { gap: 10, marginTop: 12 } });

@@ -6,3 +6,6 @@ export const textSize = (size) => size;
 export const readFontScale = (window) => window.fontScale;
 
 export const fontFamily = (name) => name;
+
+// Yoga lays out only what changed.
+export const longColumn = {};

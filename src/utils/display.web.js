@@ -14,3 +14,6 @@ export const readFontScale = () => {
 };
 
 export const fontFamily = (name) => `${name}, sans-serif`;
+
+// A flex column measures all of its children again whenever one changes; a block does not.
+export const longColumn = { display: "block" };

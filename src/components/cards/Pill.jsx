@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { tones } from "@assets/theme";
 import Copy from "../Copy";
@@ -10,7 +11,7 @@ const Pill = ({ text, tone = "plain", look = "tag" }) => (
   </View>
 );
 
-export default Pill;
+export default memo(Pill);
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { useColumn } from "@utils/useColumn";
 import Copy from "../Copy";
 import Tap from "../Tap";
-import ReadoutCell from "./ReadoutCell";
+import ReadoutValue from "./ReadoutValue";
 
 const CELLS = [
   ["held", "Points held"],
@@ -14,37 +15,33 @@ const CELLS = [
   ["total", "Total"],
 ];
 
-const MonthReadout = ({ words, hasLapse, onPress }) => {
+const MonthReadout = ({ hasLapse, onPress }) => {
   const { fitsPairs } = useColumn();
+  const cellStyle = (at) => (at % 3 === 2 ? styles.last : styles.third);
   return (
-    <Tap
-      aria-label={`Workings for ${words.month}`}
-      onPress={onPress}
-      style={styles.readout}
-    >
-      <View style={styles.head}>
-        <Copy look="label">{`In ${words.month}`}</Copy>
+    <Tap onPress={onPress} style={styles.readout}>
+      <View style={styles.line}>
+        <ReadoutValue pick={({ month }) => `In ${month}`} />
         <Copy look="caption">Drag the chart for any month</Copy>
       </View>
-      {CELLS.map(([key, label]) => (
-        <ReadoutCell
-          key={key}
-          label={label}
-          value={words[key]}
-          isWide={!fitsPairs}
-          isLast={key === "gap" || key === "total"}
-        />
+      {CELLS.map(([key, label], at) => (
+        <View key={key} style={fitsPairs ? cellStyle(at) : styles.line}>
+          <Copy look="caption">{label}</Copy>
+          <ReadoutValue pick={(words) => words[key]} />
+        </View>
       ))}
       {hasLapse && (
-        <Copy look="tag" style={styles.lapsed}>
-          {words.ifLapsed ?? "Before the expiry date"}
-        </Copy>
+        <ReadoutValue
+          look="tag"
+          style={styles.lapsed}
+          pick={({ ifLapsed }) => ifLapsed ?? "Before the expiry date"}
+        />
       )}
     </Tap>
   );
 };
 
-export default MonthReadout;
+export default memo(MonthReadout);
 
 const styles = StyleSheet.create({
   readout: {
@@ -55,12 +52,15 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  head: {
+  line: {
     width: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    columnGap: 8,
   },
+  third: { width: "30%" },
+  last: { width: "40%" },
   lapsed: { width: "100%", color: colors.red },
 });

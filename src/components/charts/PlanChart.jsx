@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { tellMonth } from "@core";
 import { useColumn } from "@utils/useColumn";
 import { clamp } from "./axes";
@@ -7,6 +7,7 @@ import ChartCursor from "./ChartCursor";
 import MonthReadout from "./MonthReadout";
 import PlanDrawing from "./PlanDrawing";
 import { layOutPlan } from "./planLayout";
+import { MonthWords } from "./ReadoutValue";
 import ScrubSurface from "./ScrubSurface";
 
 /** The two lines up to `lastMonth`, and the figures of the month under the cursor. */
@@ -30,6 +31,12 @@ const PlanChart = ({ plan, lastMonth, onOpenMonth }) => {
     withCosts: picked !== null || plan.booking !== null,
   });
 
+  const shownMonth = useRef(t);
+  shownMonth.current = t;
+  const handleOpen = useCallback(
+    () => onOpenMonth(shownMonth.current),
+    [onOpenMonth],
+  );
   const handlePoint = useCallback(
     (position) => setPicked(layout.monthAt(position)),
     [layout],
@@ -51,11 +58,9 @@ const PlanChart = ({ plan, lastMonth, onOpenMonth }) => {
           <ChartCursor layout={layout} point={plan.months[t]} />
         )}
       </ScrubSurface>
-      <MonthReadout
-        words={words}
-        hasLapse={Boolean(plan.lapse)}
-        onPress={() => onOpenMonth(t)}
-      />
+      <MonthWords value={words}>
+        <MonthReadout hasLapse={Boolean(plan.lapse)} onPress={handleOpen} />
+      </MonthWords>
     </>
   );
 };

@@ -1,7 +1,10 @@
-import { useCallback, useRef } from "react";
+import { useCallback, useMemo, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { longColumn } from "@utils/display";
+import { pageContent } from "../frames/pageContent";
 import Scroll from "../frames/Scroll";
-import WorkingsHeading from "./WorkingsHeading";
-import WorkingsRow from "./WorkingsRow";
+import { useRowsInView } from "./useRowsInView";
+import WorkingsRows from "./WorkingsRows";
 
 const ROOM_ABOVE_ROW = 56;
 
@@ -19,26 +22,40 @@ const WorkingsList = ({ rows, rowId, intro, onEdit, onUpdateBalance }) => {
     });
   }, []);
 
-  // One flat list, so that a row's position is measured from the top of the page.
-  const items = rows.flatMap((row, at) => [
-    row.section !== rows[at - 1]?.section && (
-      <WorkingsHeading key={row.section} title={row.section} />
-    ),
-    <WorkingsRow
-      key={row.id}
-      {...row}
-      onFound={row.id === rowId ? handleFound : undefined}
-      onEdit={onEdit}
-      onUpdateBalance={onUpdateBalance}
-    />,
-  ]);
+  const [assumptions, sums] = useMemo(() => {
+    const firstSum = rows.findIndex(
+      ({ section }) => section !== rows[0].section,
+    );
+    return firstSum < 0
+      ? [rows, []]
+      : [rows.slice(0, firstSum), rows.slice(firstSum)];
+  }, [rows]);
+  const { drawn, onSumsLayout, onScroll } = useRowsInView(sums);
+  const finding = { rowId, onFound: handleFound };
 
   return (
-    <Scroll ref={scroll}>
-      {intro}
-      {items}
+    <Scroll
+      ref={scroll}
+      onScroll={onScroll}
+      scrollEventThrottle={50}
+      contentContainerStyle={styles.content}
+    >
+      {intro && <View style={styles.intro}>{intro}</View>}
+
+      <WorkingsRows
+        rows={assumptions}
+        onEdit={onEdit}
+        onUpdateBalance={onUpdateBalance}
+        {...finding}
+      />
+      <WorkingsRows rows={drawn} onTopLayout={onSumsLayout} {...finding} />
     </Scroll>
   );
 };
 
 export default WorkingsList;
+
+const styles = StyleSheet.create({
+  content: { ...pageContent, ...longColumn, gap: 0 },
+  intro: { paddingTop: 8 },
+});

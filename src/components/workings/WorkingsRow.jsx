@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
+
 import AssumptionRow from "./AssumptionRow";
 import BalanceRow from "./BalanceRow";
 import SumRow from "./SumRow";
@@ -29,14 +30,14 @@ export default memo(WorkingsRow);
 const styles = StyleSheet.create({
   row: {
     gap: 4,
-    paddingBottom: 12,
+    paddingVertical: 12,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
   found: {
     marginHorizontal: -8,
     paddingHorizontal: 8,
-    paddingTop: 8,
+
     borderRadius: 10,
     backgroundColor: colors.paleAmber,
   },

@@ -1,6 +1,0 @@
-import { memo } from "react";
-import Section from "../Section";
-
-const WorkingsHeading = ({ title }) => <Section title={title} />;
-
-export default memo(WorkingsHeading);

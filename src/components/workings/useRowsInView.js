@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
+
+const PAUSE_MS = 400;
+
+/**
+ * The sums to draw. While they are all below the screen they wait for a pause
+ * in typing, so that a keystroke redraws only what can be seen.
+ */
+export const useRowsInView = (sums) => {
+  const { height } = useWindowDimensions();
+  const [isInView, setIsInView] = useState(true);
+  const [, redraw] = useState(null);
+  const drawn = useRef(sums);
+  const position = useRef({ top: 0, scrolled: 0 });
+  if (isInView) drawn.current = sums;
+
+  useEffect(() => {
+    if (drawn.current === sums) return undefined;
+    const timer = setTimeout(() => {
+      drawn.current = sums;
+      redraw(sums);
+    }, PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [sums]);
+
+  const move = useCallback(
+    (change) => {
+      const { top, scrolled } = Object.assign(position.current, change);
+      setIsInView(top < scrolled + height);
+    },
+    [height],
+  );
+
+  const handlers = useMemo(
+    () => ({
+      onSumsLayout: ({ nativeEvent }) => move({ top: nativeEvent.layout.y }),
+      onScroll: ({ nativeEvent }) =>
+        move({ scrolled: nativeEvent.contentOffset.y }),
+    }),
+    [move],
+  );
+  return { drawn: drawn.current, ...handlers };
+};
