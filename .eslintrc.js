@@ -76,7 +76,7 @@ module.exports = {
     // The resolver cannot read these packages' export maps; the bundlers check them.
     "import/no-unresolved": [
       "error",
-      { ignore: ["^lucide-react-native/icons/", "^vite$", "^d3-"] },
+      { ignore: ["^lucide-react-native/icons/", "^vite$", "^node:", "^d3-"] },
     ],
     "import/named": "error",
     "import/default": "error",

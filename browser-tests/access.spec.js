@@ -7,7 +7,7 @@ import {
   expectUsableLayout,
   keepPicture,
   SIZES,
-  useLargeText,
+  enlargeText,
 } from "./layoutChecks";
 
 const graded = aVerdict({
@@ -112,7 +112,7 @@ for (const [name, [start, presses, text]] of Object.entries(SCREENS)) {
     );
 
     await visit(320);
-    await useLargeText(page);
+    await enlargeText(page);
     await visit(320, "-large");
   });
 }

@@ -7,7 +7,7 @@ export const SIZES = {
 };
 
 /** Doubles the browser's text size, which the app follows as it does a phone's. */
-export const useLargeText = async (page) => {
+export const enlargeText = async (page) => {
   const session = await page.context().newCDPSession(page);
   await session.send("Page.enable");
   await session.send("Page.setFontSizes", { fontSizes: { standard: 32 } });

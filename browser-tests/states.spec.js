@@ -7,7 +7,7 @@ import {
   expectUsableLayout,
   keepPicture,
   SIZES,
-  useLargeText,
+  enlargeText,
 } from "./layoutChecks";
 
 for (const [name, { data, says }] of Object.entries(PLAN_STATES)) {
@@ -30,7 +30,7 @@ for (const [name, { data, says }] of Object.entries(PLAN_STATES)) {
     await expect(app.control("Back")).toBeInViewport();
     await checkSizes("");
 
-    await useLargeText(page);
+    await enlargeText(page);
     await openTrip(app, { data });
     await seeAll(app, ...says);
 

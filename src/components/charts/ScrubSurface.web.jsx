@@ -1,6 +1,8 @@
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+const SLOP = 6;
+
 const KEY_STEPS = {
   ArrowRight: 1,
   ArrowUp: 1,
@@ -14,24 +16,44 @@ const KEY_STEPS = {
 
 /** Reports sideways drags and taps as an x position, and arrow keys as steps. */
 const ScrubSurface = ({ onPoint, onStep, ...props }) => {
-  const left = useRef(null);
+  const press = useRef(null);
 
-  const report = ({ clientX }) =>
-    left.current !== null && onPoint(clientX - left.current);
+  const report = ({ clientX }) => onPoint(clientX - press.current.left);
 
-  const handleDown = (event) => {
-    left.current = event.currentTarget.getBoundingClientRect().left;
-    event.currentTarget.setPointerCapture(event.pointerId);
-    // A finger may be starting a scroll, so it counts only once it moves or lifts.
-    if (event.pointerType === "mouse") report(event);
+  const handleDown = ({
+    currentTarget,
+    pointerId,
+    pointerType,
+    clientX,
+    clientY,
+  }) => {
+    currentTarget.setPointerCapture(pointerId);
+    const isDragging = pointerType === "mouse";
+    press.current = {
+      left: currentTarget.getBoundingClientRect().left,
+      clientX,
+      clientY,
+      isDragging,
+    };
+    if (isDragging) report({ clientX });
+  };
+
+  // A finger may be starting a scroll, so it counts only once it moves sideways or lifts.
+  const handleMove = (event) => {
+    const start = press.current;
+    if (!start) return;
+    start.isDragging ||=
+      Math.abs(event.clientX - start.clientX) >
+      Math.max(SLOP, Math.abs(event.clientY - start.clientY));
+    if (start.isDragging) report(event);
   };
 
   const release = () => {
-    left.current = null;
+    press.current = null;
   };
 
   const handleUp = (event) => {
-    report(event);
+    if (press.current) report(event);
     release();
   };
 
@@ -46,7 +68,7 @@ const ScrubSurface = ({ onPoint, onStep, ...props }) => {
       role="slider"
       tabIndex={0}
       onPointerDown={handleDown}
-      onPointerMove={report}
+      onPointerMove={handleMove}
       onPointerUp={handleUp}
       onPointerCancel={release}
       onKeyDown={handleKey}
