@@ -5,6 +5,7 @@ import {
   pressAll,
   seeAll,
 } from "../__tests__/journeys/steps";
+import { generateData, times, USUAL } from "../__tests__/support/generatedData";
 import { example } from "../__tests__/support/records";
 import { test } from "./appTest";
 import { driveApp } from "./driveApp";
@@ -103,4 +104,13 @@ test("today follows a change of zone, and a stored date does not", async ({
   await flyTo("Pacific/Auckland");
   await app.returnToForeground("2027-01-06T12:00:00Z");
   await seeAll(app, /^1 Mar 2027$/, "Expires in 53 days");
+});
+
+test("a long list scrolls to its last row", async ({ app, page }) => {
+  await app.start({ data: generateData(times(10, USUAL)) });
+  await app.control("Programme 1").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.control("Programme 120")).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
 });

@@ -1,4 +1,5 @@
 import { useRef } from "react";
+import { flushSync } from "react-dom";
 import { StyleSheet, View } from "react-native";
 
 const SLOP = 6;
@@ -18,7 +19,9 @@ const KEY_STEPS = {
 const ScrubSurface = ({ onPoint, onStep, ...props }) => {
   const press = useRef(null);
 
-  const report = ({ clientX }) => onPoint(clientX - press.current.left);
+  // Rendered at once, so that the figures change in the same frame as the pointer.
+  const report = ({ clientX }) =>
+    flushSync(() => onPoint(clientX - press.current.left));
 
   const handleDown = ({
     currentTarget,

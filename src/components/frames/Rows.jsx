@@ -1,21 +1,25 @@
+import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { pageContent } from "./pageContent";
 
-/** A page's list. It draws only what is near the screen, and ends clear of a floating button. */
-const Rows = ({ header, footer, empty, ...props }) => (
-  <FlatList
-    contentContainerStyle={styles.content}
-    initialNumToRender={7}
-    maxToRenderPerBatch={6}
-    windowSize={3}
-    tabIndex={0}
-    ListHeaderComponent={header}
-    ListHeaderComponentStyle={styles.stack}
-    ListFooterComponent={footer}
-    ListEmptyComponent={empty}
-    {...props}
-  />
-);
+/** A page's list, which ends clear of a floating button. It draws one screenful, and more once it is scrolled. */
+const Rows = ({ header, footer, empty, ...props }) => {
+  const [hasScrolled, setHasScrolled] = useState(false);
+  return (
+    <FlatList
+      contentContainerStyle={styles.content}
+      initialNumToRender={6}
+      windowSize={hasScrolled ? 5 : 1}
+      onScroll={() => setHasScrolled(true)}
+      tabIndex={0}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.stack}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      {...props}
+    />
+  );
+};
 
 export default Rows;
 
