@@ -95,13 +95,21 @@ const PlanDrawing = ({ layout }) => {
         </G>
       ))}
       {names.map((box) => (
-        <ChartLabel
-          key={box.kind}
-          box={box}
-          type={type}
-          color={INK[box.kind]}
-          font={fonts.bold}
-        />
+        <G key={box.kind}>
+          {box.sample && (
+            <Path
+              d={toPath(box.sample)}
+              stroke={INK[box.kind]}
+              {...STROKES[box.kind]}
+            />
+          )}
+          <ChartLabel
+            box={box}
+            type={type}
+            color={INK[box.kind]}
+            font={fonts.bold}
+          />
+        </G>
       ))}
     </Svg>
   );

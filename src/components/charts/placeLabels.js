@@ -2,6 +2,7 @@ import { clamp, labelBox, overlaps } from "./axes";
 
 const CLEARANCE = 4;
 const STOPS = 12;
+const SAMPLE_WIDTH = 36;
 
 /** Stacks `{ text, at }` flags in as few lanes as keep them apart. The first flag gets the lowest lane. */
 export const stackFlags = (flags, { type, width }) => {
@@ -70,7 +71,7 @@ const candidatesFor = ({ name, points }, { plot, type }) => {
       box.x - CLEARANCE - 1,
       box.x + box.width + CLEARANCE + 1,
     );
-    for (const away of [0, 1, 2, 3]) {
+    for (const away of [0, 1]) {
       const offset = CLEARANCE + away * type.height;
       for (const y of [top - offset - type.height, bottom + offset]) {
         // A name sits best beside the end of its line.
@@ -85,26 +86,53 @@ const candidatesFor = ({ name, points }, { plot, type }) => {
   return boxes;
 };
 
-/** Puts each line's name beside it, clear of the other names, and of the lines and rules where there is room. */
-export const nameLines = (lines, { plot, type, rules }) => {
+// A name that is nearer to another line would be read as that line's.
+const isClear = (box, line, lines) =>
+  lines.every(
+    ({ points }) =>
+      !crosses(points, box) &&
+      distance(points, box) >= distance(line.points, box) - 2,
+  );
+
+/**
+ * Puts each line's name beside it, clear of the other names and lines. One with no such
+ * place goes in a key from `keyTop` down, after a `sample` of its line.
+ */
+export const nameLines = (lines, { plot, type, rules, keyTop }) => {
   const placed = [];
+  let keyY = keyTop;
   for (const line of lines) {
     const costOf = (box) =>
       box.cost +
-      (placed.some((other) => overlaps(other, box, CLEARANCE)) ? 1e4 : 0) +
-      lines.filter(({ points }) => crosses(points, box)).length * 100 +
-      // A name that is nearer to another line would be read as that line's.
-      (lines.some(
-        ({ points }) => distance(points, box) < distance(line.points, box) - 2,
-      )
-        ? 70
-        : 0) +
-      rules.filter((x) => x > box.x - 2 && x < box.x + box.width + 2).length *
-        15;
-    const [best] = candidatesFor(line, { plot, type })
-      .map((box) => ({ ...box, cost: costOf(box) }))
-      .sort((a, b) => a.cost - b.cost);
-    placed.push({ ...best, kind: line.kind });
+      15 *
+        rules.filter((x) => x > box.x - 2 && x < box.x + box.width + 2).length;
+    const beside = candidatesFor(line, { plot, type })
+      .sort((a, b) => costOf(a) - costOf(b))
+      .find(
+        (box) =>
+          isClear(box, line, lines) &&
+          !placed.some((other) => overlaps(other, box, CLEARANCE)),
+      );
+    if (beside) {
+      placed.push({ ...beside, kind: line.kind });
+      continue;
+    }
+    const middle = keyY + type.height / 2;
+    placed.push({
+      ...labelBox(line.name, {
+        x: 0,
+        y: keyY,
+        type,
+        least: SAMPLE_WIDTH + CLEARANCE,
+        most: plot.right,
+      }),
+      kind: line.kind,
+      sample: [
+        [CLEARANCE, middle],
+        [SAMPLE_WIDTH, middle],
+      ],
+    });
+    keyY += type.height;
   }
-  return placed;
+  return { names: placed, bottom: keyY };
 };

@@ -147,16 +147,23 @@ export const layOutPlan = (
       .map(({ t, month }) => ({ text: formatMonth(month), at: x(t) })),
   );
 
+  const { names, bottom } = nameLines(lines, {
+    plot,
+    type,
+    rules: flags.map(({ at }) => at),
+    keyTop: plot.bottom + type.underPlot + type.height,
+  });
+
   return {
     width,
-    height: plot.bottom + type.underPlot + type.height,
+    height: bottom,
     type,
     plot,
     x,
     y,
     lines,
     flags,
-    names: nameLines(lines, { plot, type, rules: flags.map(({ at }) => at) }),
+    names,
     stretch: bookableStretch(plan, x, lastMonth),
     pointLabels: pointLabels(axis, type),
     timeLabels: timeLabels(monthTicks, {
