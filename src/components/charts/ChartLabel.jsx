@@ -2,7 +2,7 @@ import { Text } from "react-native-svg";
 import colors from "@assets/colors";
 import fonts from "@assets/fonts";
 
-const ANCHOR_SHARE = { middle: 0.5, end: 1 };
+const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 };
 
 const ChartLabel = ({
   box,

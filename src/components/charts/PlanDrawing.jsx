@@ -105,6 +105,7 @@ const PlanDrawing = ({ layout }) => {
           )}
           <ChartLabel
             box={box}
+            anchor={box.sample ? "start" : "middle"}
             type={type}
             color={INK[box.kind]}
             font={fonts.bold}

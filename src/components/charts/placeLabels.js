@@ -48,11 +48,18 @@ const crosses = (points, box) => {
   );
 };
 
-const distance = (points, box) => {
-  const middle = box.x + box.width / 2;
-  const span = spanOver(points, middle - 1, middle + 1);
-  return span ? Math.abs(span[0] - (box.y + box.height / 2)) : Infinity;
+const distanceAt = (x, points, box) => {
+  const span = spanOver(points, x - 1, x + 1);
+  return span && Math.abs(span[0] - (box.y + box.height / 2));
 };
+
+const isNearer = (rival, own, box) =>
+  [0.1, 0.5, 0.9].some((share) => {
+    const [toRival, toOwn] = [rival, own].map((points) =>
+      distanceAt(box.x + box.width * share, points, box),
+    );
+    return toRival !== null && toOwn !== null && toRival < toOwn - 3;
+  });
 
 const candidatesFor = ({ name, points }, { plot, type }) => {
   const [from, to] = [points[0][0], points[points.length - 1][0]];
@@ -90,8 +97,7 @@ const candidatesFor = ({ name, points }, { plot, type }) => {
 const isClear = (box, line, lines) =>
   lines.every(
     ({ points }) =>
-      !crosses(points, box) &&
-      distance(points, box) >= distance(line.points, box) - 2,
+      !crosses(points, box) && !isNearer(points, line.points, box),
   );
 
 /**
