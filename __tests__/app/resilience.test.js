@@ -11,8 +11,8 @@ import { app, settle, takeComplaints } from "../support/nativeApp";
 import { example, NOTHING } from "../support/records";
 
 let mockIsBroken = false;
-jest.mock("@core/wording/currencyWords", () => {
-  const real = jest.requireActual("@core/wording/currencyWords");
+jest.mock("@core/currency/currencyWords", () => {
+  const real = jest.requireActual("@core/currency/currencyWords");
   return {
     ...real,
     tellCurrency: (description) => {

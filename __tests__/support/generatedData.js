@@ -1,5 +1,5 @@
 import { planTrip } from "../../src/core/plan/planTrip";
-import { verdictFromPlan } from "../../src/core/verdicts/snapshot";
+import { verdictFromPlan } from "../../src/core/plan/snapshot";
 import { NOW, TODAY } from "./records";
 
 export const USUAL = {

@@ -2,24 +2,24 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { DownIcon, UpIcon } from "@assets/icons";
-import Copy from "./Copy";
-import Tap from "./Tap";
+import StyledText from "./StyledText";
+import TouchTarget from "./TouchTarget";
 
 const Foldout = ({ title, children }) => {
   const [isOpen, setIsOpen] = useState(false);
   const Chevron = isOpen ? UpIcon : DownIcon;
   return (
     <View style={styles.foldout}>
-      <Tap
+      <TouchTarget
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
         style={styles.head}
       >
-        <Copy look="title" style={styles.title}>
+        <StyledText look="title" style={styles.title}>
           {title}
-        </Copy>
+        </StyledText>
         <Chevron size={20} color={colors.ink} aria-hidden />
-      </Tap>
+      </TouchTarget>
       {isOpen && <View style={styles.body}>{children}</View>}
     </View>
   );

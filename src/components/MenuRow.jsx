@@ -1,17 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { RightIcon } from "@assets/icons";
-import Copy from "./Copy";
-import Tap from "./Tap";
+import StyledText from "./StyledText";
+import TouchTarget from "./TouchTarget";
 
 const MenuRow = ({ label, detail, name, Icon = RightIcon, onPress }) => (
-  <Tap aria-label={name} onPress={() => onPress()} style={styles.row}>
+  <TouchTarget aria-label={name} onPress={() => onPress()} style={styles.row}>
     <View style={styles.words}>
-      <Copy look="label">{label}</Copy>
-      {detail ? <Copy look="caption">{detail}</Copy> : null}
+      <StyledText look="label">{label}</StyledText>
+      {detail ? <StyledText look="caption">{detail}</StyledText> : null}
     </View>
     <Icon size={18} color={colors.ink} aria-hidden />
-  </Tap>
+  </TouchTarget>
 );
 
 export default MenuRow;

@@ -1,12 +1,12 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Copy from "./Copy";
+import StyledText from "./StyledText";
 
 const Section = ({ title, onLayout, children }) => (
   <View style={styles.section} onLayout={onLayout}>
-    <Copy look="section" role="heading" aria-level={2}>
+    <StyledText look="section" role="heading" aria-level={2}>
       {title}
-    </Copy>
+    </StyledText>
     {children}
   </View>
 );

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { useColumn } from "@utils/useColumn";
-import Copy from "./Copy";
-import Tap from "./Tap";
+import StyledText from "./StyledText";
+import TouchTarget from "./TouchTarget";
 
 /**
  * A row of a table whose `columns` are `{ title, share }`. A cell is `{ text, detail }`, and
@@ -11,7 +11,7 @@ import Tap from "./Tap";
 const TableRow = ({ columns, cells, name, isMarked = false, onPress }) => {
   const { fitsPairs } = useColumn();
   if (!cells && !fitsPairs) return null;
-  const Row = onPress ? Tap : View;
+  const Row = onPress ? TouchTarget : View;
 
   return (
     <Row
@@ -29,19 +29,19 @@ const TableRow = ({ columns, cells, name, isMarked = false, onPress }) => {
         return (
           <View key={title} style={fitsPairs && { flex: share }}>
             {!(cells && fitsPairs) && (
-              <Copy look="caption" style={align}>
+              <StyledText look="caption" style={align}>
                 {title}
-              </Copy>
+              </StyledText>
             )}
             {cells && (
-              <Copy look="label" style={align}>
+              <StyledText look="label" style={align}>
                 {text}
-              </Copy>
+              </StyledText>
             )}
             {detail ? (
-              <Copy look="caption" style={align}>
+              <StyledText look="caption" style={align}>
                 {detail}
-              </Copy>
+              </StyledText>
             ) : null}
           </View>
         );

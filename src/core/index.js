@@ -9,7 +9,7 @@ export {
 export {
   describeCurrency,
   describeFromStanding,
-  readUpdates,
+  readBalanceFacts,
 } from "./currency/describeCurrency";
 export { describeUse } from "./currency/earningRate";
 export { monthlyHistory } from "./currency/history";
@@ -23,15 +23,19 @@ export {
   markActivity,
   putCurrency,
   putUpdate,
-} from "./edits/currencyEdits";
-export { dropLink, putLink } from "./edits/linkEdits";
-export { dropTrip, putTrip } from "./edits/tripEdits";
-export { addVerdict, putOutcome, regradeVerdicts } from "./edits/verdictEdits";
+} from "./currency/currencyEdits";
+export { dropLink, putLink } from "./transfers/linkEdits";
+export { dropTrip, putTrip } from "./trips/tripEdits";
+export {
+  addVerdict,
+  putOutcome,
+  regradeVerdicts,
+} from "./verdicts/verdictEdits";
 export {
   currencyForm,
   startingDriftText,
   updateForm,
-} from "./forms/currencyForms";
+} from "./currency/currencyForms";
 export {
   cashCode,
   exchangePreview,
@@ -41,7 +45,7 @@ export {
   respellPrice,
   rateForm,
   tripForm,
-} from "./forms/tripForms";
+} from "./trips/tripForms";
 export { numberField, readField, tidyField } from "./forms/typedFields";
 export { HORIZON_MONTHS, LIMITS } from "./limits";
 export { cachedRateFor } from "./money/exchange";
@@ -64,15 +68,15 @@ export {
   visibleHistory,
   visibleTrips,
   visibleVerdicts,
-} from "./pro/access";
-export { burnOrder, burnReason } from "./pro/burnOrder";
-export { tellSharedPoints } from "./pro/compare";
+} from "./subscription/access";
+export { burnOrder, burnReason } from "./currency/burnOrder";
+export { tellSharedPoints } from "./trips/compare";
 export {
   pointsToTransfer,
   priceTransfer,
   tellLink,
   transferPaths,
-} from "./pro/transfers";
+} from "./transfers/transfers";
 export { BACKUP_TOO_LARGE, readBackup, writeBackup } from "./records/backup";
 export {
   COLLECTION_NAMES,
@@ -83,7 +87,7 @@ export {
 export { readDocument, writeDocument } from "./records/documents";
 export { DOLLAR_SIGNS } from "./records/schemas";
 export { refusal } from "./refusal";
-export { tellCurrency } from "./wording/currencyWords";
+export { tellCurrency } from "./currency/currencyWords";
 export { CONFIRM_WITH_PROGRAMME, DISCLAIMER } from "./wording/disclaimer";
 export { tellCash, tellHalves, tellMonth } from "./wording/planDetail";
 export {
@@ -93,6 +97,6 @@ export {
 } from "./wording/planHeadline";
 export { tellHolding, tellNotes, tellStaleness } from "./wording/planNotes";
 export { secondOpinion } from "./wording/secondOpinion";
-export { tellContents, tellTroubles } from "./wording/storageWords";
-export { tellSubscription } from "./wording/subscriptionWords";
-export { tellLoggedVerdict } from "./wording/verdictWords";
+export { tellContents, tellTroubles } from "./records/storageWords";
+export { tellSubscription } from "./subscription/subscriptionWords";
+export { tellLoggedVerdict } from "./verdicts/verdictWords";

@@ -9,7 +9,7 @@ import {
   SettingsIcon,
   TripIcon,
 } from "@assets/icons";
-import Tap from "@components/Tap";
+import TouchTarget from "@components/TouchTarget";
 import routes from "@config/routes";
 
 const ICONS = {
@@ -26,7 +26,7 @@ const TabBand = ({ state, navigation, insets }) => (
       const isActive = at === state.index;
       const Icon = ICONS[name];
       return (
-        <Tap
+        <TouchTarget
           key={key}
           role="tab"
           aria-label={name}
@@ -60,7 +60,7 @@ const TabBand = ({ state, navigation, insets }) => (
           >
             {name}
           </Text>
-        </Tap>
+        </TouchTarget>
       );
     })}
   </View>

@@ -7,7 +7,7 @@ import {
   isProAt,
   monthlyHistory,
   planFromStanding,
-  readUpdates,
+  readBalanceFacts,
   tellSubscription,
   transferPaths,
   visibleHistory,
@@ -52,7 +52,7 @@ export const selectUpdates = (state, currencyId) =>
 
 // Cached by record, so a row is worked out when it is first shown, and again only when its own data changes.
 const standingOf = weakMapMemoize((currency, updates, today) =>
-  readUpdates({ currency, updates, today }),
+  readBalanceFacts({ currency, updates, today }),
 );
 const descriptionOf = weakMapMemoize((standing, currency, today, dollarSign) =>
   describeFromStanding({ currency, standing, today, dollarSign }),

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { WarningIcon } from "@assets/icons";
-import Action from "@components/Action";
-import Blank from "@components/Blank";
+import Button from "@components/Button";
+import EmptyState from "@components/EmptyState";
 import Page from "@components/frames/Page";
-import Scroll from "@components/frames/Scroll";
+import PageScroll from "@components/frames/PageScroll";
 import { useBackup } from "@hooks/useBackup";
 
 /** Stands in for a screen that threw. Export is here too, in case that screen was Settings. */
@@ -12,18 +12,18 @@ const Crashed = ({ error, resetErrorBoundary }) => {
   const { exportAll } = useBackup();
   return (
     <Page>
-      <Scroll>
-        <Blank
+      <PageScroll>
+        <EmptyState
           Icon={WarningIcon}
           title="This screen stopped working"
           text={`Your saved data is untouched. The cause: ${error?.message}`}
         />
-        <Action label="Try again" onPress={resetErrorBoundary} />
+        <Button label="Try again" onPress={resetErrorBoundary} />
         {navigation.canGoBack() && (
-          <Action look="quiet" label="Go back" onPress={navigation.goBack} />
+          <Button look="quiet" label="Go back" onPress={navigation.goBack} />
         )}
-        <Action look="quiet" label="Export backup" onPress={exportAll} />
-      </Scroll>
+        <Button look="quiet" label="Export backup" onPress={exportAll} />
+      </PageScroll>
     </Page>
   );
 };

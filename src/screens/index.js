@@ -32,9 +32,11 @@ export const pushedScreens = {
     () => import("./Main/workings/FixedWorkings"),
   ),
   [routes.outcomeEdit]: loadLate(() => import("./Main/log/OutcomeEdit")),
-  [routes.paywall]: loadLate(() => import("./Main/pro/Paywall")),
-  [routes.burnOrder]: loadLate(() => import("./Main/pro/BurnOrder")),
-  [routes.transferPaths]: loadLate(() => import("./Main/pro/TransferPaths")),
-  [routes.linkEdit]: loadLate(() => import("./Main/pro/LinkEdit")),
-  [routes.secondOpinion]: loadLate(() => import("./Main/pro/SecondOpinion")),
+  [routes.paywall]: loadLate(() => import("./Main/subscription/Paywall")),
+  [routes.burnOrder]: loadLate(() => import("./Main/burnOrder/BurnOrder")),
+  [routes.transferPaths]: loadLate(
+    () => import("./Main/transfers/TransferPaths"),
+  ),
+  [routes.linkEdit]: loadLate(() => import("./Main/transfers/LinkEdit")),
+  [routes.secondOpinion]: loadLate(() => import("./Main/result/SecondOpinion")),
 };

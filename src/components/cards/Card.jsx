@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { SOFT_SHADOW } from "@assets/theme";
-import Tap from "../Tap";
+import TouchTarget from "../TouchTarget";
 
 const Card = ({ onPress, style, children }) =>
   onPress ? (
-    <Tap onPress={onPress} style={[styles.card, style]}>
+    <TouchTarget onPress={onPress} style={[styles.card, style]}>
       {children}
-    </Tap>
+    </TouchTarget>
   ) : (
     <View style={[styles.card, style]}>{children}</View>
   );

@@ -1,13 +1,13 @@
-import Copy from "../Copy";
+import StyledText from "../StyledText";
 import Notice from "./Notice";
 
 const HoldingNote = ({ reason, against, onPress }) => (
   <Notice tone="good" title="Worth holding" text={reason} onPress={onPress}>
     {against ? (
-      <Copy>
-        <Copy look="label">Pulling the other way: </Copy>
+      <StyledText>
+        <StyledText look="label">Pulling the other way: </StyledText>
         {against}
-      </Copy>
+      </StyledText>
     ) : null}
   </Notice>
 );

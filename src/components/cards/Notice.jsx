@@ -1,18 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import { tones } from "@assets/theme";
-import Copy from "../Copy";
-import Tap from "../Tap";
+import StyledText from "../StyledText";
+import TouchTarget from "../TouchTarget";
 
 const Notice = ({ title, text, tone = "info", role, onPress, children }) => {
-  const Box = onPress ? Tap : View;
+  const Box = onPress ? TouchTarget : View;
   return (
     <Box
       role={role}
       onPress={onPress}
       style={[styles.notice, { backgroundColor: tones[tone].wash }]}
     >
-      {title ? <Copy look="title">{title}</Copy> : null}
-      {text ? <Copy>{text}</Copy> : null}
+      {title ? <StyledText look="title">{title}</StyledText> : null}
+      {text ? <StyledText>{text}</StyledText> : null}
       {children}
     </Box>
   );

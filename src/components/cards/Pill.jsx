@@ -1,13 +1,13 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { tones } from "@assets/theme";
-import Copy from "../Copy";
+import StyledText from "../StyledText";
 
 const Pill = ({ text, tone = "plain", look = "tag" }) => (
   <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
-    <Copy look={look} style={{ color: tones[tone].text }}>
+    <StyledText look={look} style={{ color: tones[tone].text }}>
       {text}
-    </Copy>
+    </StyledText>
   </View>
 );
 

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import Copy from "../Copy";
+import StyledText from "../StyledText";
 
 /** A plan's month and cost, from `summarisePlan`. */
 const PlanTotals = ({ figures, isStacked = false }) => (
   <View style={isStacked ? styles.stacked : styles.totals}>
     {figures.map(({ label, value, caption }) => (
       <View key={label} style={!isStacked && styles.figure}>
-        <Copy look="caption">{label}</Copy>
-        <Copy look={value.length > 14 ? "label" : "section"}>{value}</Copy>
-        {caption ? <Copy look="caption">{caption}</Copy> : null}
+        <StyledText look="caption">{label}</StyledText>
+        <StyledText look={value.length > 14 ? "label" : "section"}>
+          {value}
+        </StyledText>
+        {caption ? <StyledText look="caption">{caption}</StyledText> : null}
       </View>
     ))}
   </View>

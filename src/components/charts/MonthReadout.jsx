@@ -2,8 +2,8 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { useColumn } from "@utils/useColumn";
-import Copy from "../Copy";
-import Tap from "../Tap";
+import StyledText from "../StyledText";
+import TouchTarget from "../TouchTarget";
 import ReadoutValue from "./ReadoutValue";
 
 const CELLS = [
@@ -19,14 +19,14 @@ const MonthReadout = ({ hasLapse, onPress }) => {
   const { fitsPairs } = useColumn();
   const cellStyle = (at) => (at % 3 === 2 ? styles.last : styles.third);
   return (
-    <Tap onPress={onPress} style={styles.readout}>
+    <TouchTarget onPress={onPress} style={styles.readout}>
       <View style={styles.line}>
         <ReadoutValue pick={({ month }) => `In ${month}`} />
-        <Copy look="caption">Drag the chart for any month</Copy>
+        <StyledText look="caption">Drag the chart for any month</StyledText>
       </View>
       {CELLS.map(([key, label], at) => (
         <View key={key} style={fitsPairs ? cellStyle(at) : styles.line}>
-          <Copy look="caption">{label}</Copy>
+          <StyledText look="caption">{label}</StyledText>
           <ReadoutValue pick={(words) => words[key]} />
         </View>
       ))}
@@ -37,7 +37,7 @@ const MonthReadout = ({ hasLapse, onPress }) => {
           pick={({ ifLapsed }) => ifLapsed ?? "Before the expiry date"}
         />
       )}
-    </Tap>
+    </TouchTarget>
   );
 };
 

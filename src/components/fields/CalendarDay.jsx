@@ -1,18 +1,20 @@
 import { StyleSheet } from "react-native";
 import colors from "@assets/colors";
 import { formatDay } from "@core";
-import Copy from "../Copy";
-import Tap from "../Tap";
+import StyledText from "../StyledText";
+import TouchTarget from "../TouchTarget";
 
 const CalendarDay = ({ date, state, marking, onPress }) => (
-  <Tap
+  <TouchTarget
     aria-label={formatDay(date.dateString)}
     disabled={state === "disabled"}
     onPress={() => onPress(date)}
     style={[styles.day, marking?.selected && styles.selected]}
   >
-    <Copy look={state === "today" ? "title" : "body"}>{date.day}</Copy>
-  </Tap>
+    <StyledText look={state === "today" ? "title" : "body"}>
+      {date.day}
+    </StyledText>
+  </TouchTarget>
 );
 
 export default CalendarDay;

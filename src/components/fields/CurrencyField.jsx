@@ -3,8 +3,8 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { DownIcon, TickIcon, UpIcon } from "@assets/icons";
 import Card from "../cards/Card";
-import Copy from "../Copy";
-import Tap from "../Tap";
+import StyledText from "../StyledText";
+import TouchTarget from "../TouchTarget";
 import FieldMessage from "./FieldMessage";
 import { fieldStyles } from "./fieldStyles";
 
@@ -26,34 +26,34 @@ const CurrencyField = ({ label, currencies, value, onChange, error, hint }) => {
 
   return (
     <View style={fieldStyles.field}>
-      <Copy look="label">{label}</Copy>
-      <Tap
+      <StyledText look="label">{label}</StyledText>
+      <TouchTarget
         aria-label={`${label}: ${chosen?.name ?? "none chosen"}`}
         aria-expanded={isOpen}
         onPress={handleToggle}
         style={[fieldStyles.box, styles.row, error && fieldStyles.invalid]}
       >
-        <Copy look="lead" style={[styles.name, chosen && styles.chosen]}>
+        <StyledText look="lead" style={[styles.name, chosen && styles.chosen]}>
           {chosen?.name ?? "Choose a currency"}
-        </Copy>
+        </StyledText>
         <Chevron size={20} color={colors.ink} aria-hidden />
-      </Tap>
+      </TouchTarget>
       {isOpen && (
         <Card style={styles.list}>
           <View role="radiogroup" aria-label={label}>
             {currencies.map(({ id, name }) => (
-              <Tap
+              <TouchTarget
                 key={id}
                 role="radio"
                 aria-checked={id === value}
                 onPress={() => handlePick(id)}
                 style={styles.row}
               >
-                <Copy style={styles.name}>{name}</Copy>
+                <StyledText style={styles.name}>{name}</StyledText>
                 {id === value && (
                   <TickIcon size={18} color={colors.ink} aria-hidden />
                 )}
-              </Tap>
+              </TouchTarget>
             ))}
           </View>
         </Card>

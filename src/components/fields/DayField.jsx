@@ -4,7 +4,7 @@ import colors from "@assets/colors";
 import { CalendarIcon } from "@assets/icons";
 import { formatDay, readDay, tidyDay } from "@core";
 import { loadLate } from "@utils/loadLate";
-import IconAction from "../IconAction";
+import IconButton from "../IconButton";
 import TextField from "./TextField";
 
 const DayPicker = loadLate(() => import("./DayPicker"));
@@ -29,7 +29,7 @@ const DayField = ({ today, latest, ...props }) => {
         placeholder="Day, month and year"
         tidy={tidyDay}
         accessory={
-          <IconAction
+          <IconButton
             name={`Calendar for ${props.label}`}
             Icon={CalendarIcon}
             fill={colors.white}

@@ -6,10 +6,10 @@ import { LeftIcon, RightIcon } from "@assets/icons";
 
 import { TOUCH } from "@assets/theme";
 import { formatMonth, shiftMonths } from "@core";
-import Action from "../Action";
+import Button from "../Button";
 import Card from "../cards/Card";
-import Copy from "../Copy";
-import IconAction from "../IconAction";
+import StyledText from "../StyledText";
+import IconButton from "../IconButton";
 import CalendarDay from "./CalendarDay";
 
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
@@ -30,15 +30,15 @@ const DayPicker = ({ selected, today, latest, onPick, onClose }) => {
       <View style={styles.scrim}>
         <Card style={styles.card}>
           <View style={styles.head}>
-            <IconAction
+            <IconButton
               name="Previous month"
               Icon={LeftIcon}
               onPress={() => setShown(shiftMonths(shown, -1))}
             />
-            <Copy look="title" aria-live="polite">
+            <StyledText look="title" aria-live="polite">
               {formatMonth(shown)}
-            </Copy>
-            <IconAction
+            </StyledText>
+            <IconButton
               name="Next month"
               Icon={RightIcon}
               onPress={() => setShown(shiftMonths(shown, 1))}
@@ -46,14 +46,14 @@ const DayPicker = ({ selected, today, latest, onPick, onClose }) => {
           </View>
           <View style={styles.head} aria-hidden>
             {WEEKDAYS.map((day) => (
-              <Copy
+              <StyledText
                 key={day}
                 look="caption"
 
                 style={styles.weekday}
               >
                 {day[0]}
-              </Copy>
+              </StyledText>
             ))}
           </View>
           <Calendar
@@ -66,7 +66,7 @@ const DayPicker = ({ selected, today, latest, onPick, onClose }) => {
             dayComponent={CalendarDay}
             theme={THEME}
           />
-          <Action
+          <Button
             look="quiet"
             label="Cancel"
             onPress={onClose}

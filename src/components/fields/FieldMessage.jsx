@@ -1,13 +1,14 @@
 import { StyleSheet } from "react-native";
 import colors from "@assets/colors";
-import Copy from "../Copy";
+import StyledText from "../StyledText";
 
 const FieldMessage = ({ error, hint }) => {
-  if (!error) return hint ? <Copy look="caption">{hint}</Copy> : null;
+  if (!error)
+    return hint ? <StyledText look="caption">{hint}</StyledText> : null;
   return (
-    <Copy look="tag" role="alert" aria-live="polite" style={styles.error}>
+    <StyledText look="tag" role="alert" aria-live="polite" style={styles.error}>
       {error}
-    </Copy>
+    </StyledText>
   );
 };
 

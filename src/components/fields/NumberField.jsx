@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import colors from "@assets/colors";
 import { flipSign, numberField, tidyField } from "@core";
-import Copy from "../Copy";
-import Tap from "../Tap";
+import StyledText from "../StyledText";
+import TouchTarget from "../TouchTarget";
 import TextField from "./TextField";
 
 /** The number field that the core knows as `name`. */
@@ -10,15 +10,15 @@ const NumberField = ({ name, cashCurrency, ...props }) => {
   const { kind, signed } = numberField(name, cashCurrency);
   // The decimal pad of iOS has no minus key.
   const signKey = signed && (
-    <Tap
+    <TouchTarget
       aria-label={`Change the sign of ${props.label}`}
       onPress={() => props.onChange(flipSign(props.value))}
       style={styles.key}
     >
-      <Copy look="title" style={styles.sign}>
+      <StyledText look="title" style={styles.sign}>
         ±
-      </Copy>
-    </Tap>
+      </StyledText>
+    </TouchTarget>
   );
   return (
     <TextField

@@ -1,27 +1,27 @@
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { SOFT_SHADOW } from "@assets/theme";
-import Copy from "../Copy";
-import Tap from "../Tap";
+import StyledText from "../StyledText";
+import TouchTarget from "../TouchTarget";
 import { fieldStyles } from "./fieldStyles";
 
 /** One of a few `{ value, label }` options. */
 const Segments = ({ label, options, value, onChange }) => (
   <View style={fieldStyles.field}>
-    <Copy look="label">{label}</Copy>
+    <StyledText look="label">{label}</StyledText>
     <View role="radiogroup" aria-label={label} style={styles.tray}>
       {options.map((option) => (
-        <Tap
+        <TouchTarget
           key={String(option.value)}
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
           style={[styles.segment, option.value === value && styles.active]}
         >
-          <Copy look={option.value === value ? "label" : "muted"}>
+          <StyledText look={option.value === value ? "label" : "muted"}>
             {option.label}
-          </Copy>
-        </Tap>
+          </StyledText>
+        </TouchTarget>
       ))}
     </View>
   </View>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import colors from "@assets/colors";
 import { sized, typeStyles } from "@assets/theme";
-import Copy from "../Copy";
+import StyledText from "../StyledText";
 import FieldMessage from "./FieldMessage";
 import { fieldStyles } from "./fieldStyles";
 
@@ -39,9 +39,9 @@ const TextField = ({
   return (
     <View style={fieldStyles.field}>
       <View style={styles.head}>
-        <Copy look="label" style={styles.label}>
+        <StyledText look="label" style={styles.label}>
           {label}
-        </Copy>
+        </StyledText>
         {tag}
       </View>
       <View
@@ -66,12 +66,12 @@ const TextField = ({
           {...inputProps}
         />
         {unit ? (
-          <Copy
+          <StyledText
             look="caption"
             style={[styles.unit, accessory && styles.beforeAccessory]}
           >
             {unit}
-          </Copy>
+          </StyledText>
         ) : null}
         {accessory}
       </View>

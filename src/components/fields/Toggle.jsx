@@ -1,23 +1,23 @@
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
-import Copy from "../Copy";
-import Tap from "../Tap";
+import StyledText from "../StyledText";
+import TouchTarget from "../TouchTarget";
 
 /** A switch whose whole row, label included, is the touch target. */
 const Toggle = ({ label, value, onChange }) => (
-  <Tap
+  <TouchTarget
     role="switch"
     aria-checked={value}
     onPress={() => onChange(!value)}
     style={styles.row}
   >
-    <Copy look="label" style={styles.label}>
+    <StyledText look="label" style={styles.label}>
       {label}
-    </Copy>
+    </StyledText>
     <View style={[styles.track, value && styles.trackOn]}>
       <View style={[styles.thumb, value && styles.thumbOn]} />
     </View>
-  </Tap>
+  </TouchTarget>
 );
 
 export default Toggle;

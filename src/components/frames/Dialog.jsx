@@ -1,7 +1,7 @@
 import { StyleSheet, ScrollView, View } from "react-native";
 import colors from "@assets/colors";
-import Action from "../Action";
-import Copy from "../Copy";
+import Button from "../Button";
+import StyledText from "../StyledText";
 import Overlay from "./Overlay";
 
 const Dialog = ({
@@ -11,21 +11,21 @@ const Dialog = ({
   <Overlay label={title} onDismiss={() => onAnswer()}>
     <View style={styles.scrim}>
       <ScrollView style={styles.box} contentContainerStyle={styles.content}>
-        <Copy look="section" role="heading" aria-level={2}>
+        <StyledText look="section" role="heading" aria-level={2}>
           {title}
-        </Copy>
-        <Copy role="alert" style={styles.message}>
+        </StyledText>
+        <StyledText role="alert" style={styles.message}>
           {message}
-        </Copy>
+        </StyledText>
         {choices.map(({ label, value, look }) => (
-          <Action
+          <Button
             key={label}
             label={label}
             look={look}
             onPress={() => onAnswer(value)}
           />
         ))}
-        <Action
+        <Button
           label={dismiss}
           look={choices.length ? "quiet" : "primary"}
           onPress={onAnswer}

@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import colors from "@assets/colors";
 import { CloseIcon } from "@assets/icons";
-import Copy from "../Copy";
-import IconAction from "../IconAction";
+import StyledText from "../StyledText";
+import IconButton from "../IconButton";
 import { pageContent } from "./pageContent";
 
 /** A bottom sheet, open while it is mounted. `onLeave` is a request to close; `onClosed` follows a swipe down. */
@@ -45,15 +45,15 @@ const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
         >
           <View style={styles.head}>
             <View style={styles.grip} />
-            <Copy
+            <StyledText
               look="section"
               role="heading"
               aria-level={2}
               style={styles.title}
             >
               {title}
-            </Copy>
-            <IconAction name="Close" Icon={CloseIcon} onPress={onLeave} />
+            </StyledText>
+            <IconButton name="Close" Icon={CloseIcon} onPress={onLeave} />
           </View>
           {children}
         </BottomSheetScrollView>

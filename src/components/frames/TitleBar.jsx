@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { BackIcon } from "@assets/icons";
 import { GUTTER } from "@assets/theme";
-import Copy from "../Copy";
-import IconAction from "../IconAction";
+import StyledText from "../StyledText";
+import IconButton from "../IconButton";
 
 const TitleBar = ({ title, isTab = false, action }) => {
   const navigation = useNavigation();
   return (
     <View style={[styles.bar, !isTab && styles.pushed]}>
       {!isTab && (
-        <IconAction name="Back" Icon={BackIcon} onPress={navigation.goBack} />
+        <IconButton name="Back" Icon={BackIcon} onPress={navigation.goBack} />
       )}
-      <Copy
+      <StyledText
         look={isTab ? "page" : "section"}
         role="heading"
         aria-level={1}
@@ -20,7 +20,7 @@ const TitleBar = ({ title, isTab = false, action }) => {
         style={styles.title}
       >
         {title}
-      </Copy>
+      </StyledText>
       {action}
     </View>
   );

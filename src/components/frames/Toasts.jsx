@@ -2,14 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import colors from "@assets/colors";
-import Copy from "../Copy";
+import StyledText from "../StyledText";
 
 const config = {
   done: ({ text1, isVisible }) => (
     <View style={styles.toast} aria-hidden={!isVisible}>
-      <Copy look="label" role="alert" style={styles.text}>
+      <StyledText look="label" role="alert" style={styles.text}>
         {text1}
-      </Copy>
+      </StyledText>
     </View>
   ),
 };

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { numberField, readField, SOURCES, writeNumber } from "@core";
-import Action from "../Action";
+import Button from "../Button";
 import Pill from "../cards/Pill";
 import NumberField from "../fields/NumberField";
 
@@ -89,7 +89,7 @@ const AssumptionRow = ({
         }
       />
       {undo && (
-        <Action
+        <Button
           look="small"
           label={`Put back ${undo.text}`}
           onPress={() => restore(undo.value)}
@@ -97,7 +97,7 @@ const AssumptionRow = ({
         />
       )}
       {resetTo && (
-        <Action
+        <Button
           look="small"
           label={`Reset to ${resetTo}`}
           name={`Reset ${label} to ${resetTo}`}

@@ -1,21 +1,21 @@
 import { SOURCES } from "@core";
-import Action from "../Action";
+import Button from "../Button";
 import Pill from "../cards/Pill";
-import Copy from "../Copy";
-import Line from "../Line";
+import StyledText from "../StyledText";
+import WrappingRow from "../WrappingRow";
 
 /** The balance is a dated fact, so it changes through an update and not in place. */
 const BalanceRow = ({ label, result, unit, note, source, onUpdateBalance }) => (
   <>
-    <Line spread>
-      <Copy look="label">{label}</Copy>
+    <WrappingRow spread>
+      <StyledText look="label">{label}</StyledText>
       <Pill text={SOURCES[source]} />
-    </Line>
-    <Line spread>
-      <Copy look="title">{`${result} ${unit}`}</Copy>
-      <Action look="small" label="Update balance" onPress={onUpdateBalance} />
-    </Line>
-    {note ? <Copy look="caption">{note}</Copy> : null}
+    </WrappingRow>
+    <WrappingRow spread>
+      <StyledText look="title">{`${result} ${unit}`}</StyledText>
+      <Button look="small" label="Update balance" onPress={onUpdateBalance} />
+    </WrappingRow>
+    {note ? <StyledText look="caption">{note}</StyledText> : null}
   </>
 );
 

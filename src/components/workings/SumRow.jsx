@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import Copy from "../Copy";
+import StyledText from "../StyledText";
 import UpdatesUsed from "./UpdatesUsed";
 
 /** A row of workings, in reading order: the formula in words, the same with numbers, the result. */
@@ -13,11 +13,11 @@ const SumRow = ({
   updates,
 }) => (
   <View style={styles.row}>
-    <Copy look="label">{label}</Copy>
-    {formula ? <Copy look="caption">{formula}</Copy> : null}
-    {arithmetic ? <Copy>{arithmetic}</Copy> : null}
-    <Copy look="title">{`${arithmetic ? "= " : ""}${result}${unit ? ` ${unit}` : ""}`}</Copy>
-    {note ? <Copy look="caption">{note}</Copy> : null}
+    <StyledText look="label">{label}</StyledText>
+    {formula ? <StyledText look="caption">{formula}</StyledText> : null}
+    {arithmetic ? <StyledText>{arithmetic}</StyledText> : null}
+    <StyledText look="title">{`${arithmetic ? "= " : ""}${result}${unit ? ` ${unit}` : ""}`}</StyledText>
+    {note ? <StyledText look="caption">{note}</StyledText> : null}
     {updates && <UpdatesUsed entries={updates} />}
   </View>
 );

@@ -1,16 +1,16 @@
 import { memo } from "react";
 import { describeUse, formatDay, formatPoints } from "@core";
-import Copy from "../Copy";
-import FirstFew from "../FirstFew";
+import StyledText from "../StyledText";
+import ShowMoreList from "../ShowMoreList";
 
 const renderEntry = (entry) => (
-  <Copy key={entry.update.id} look="caption">
+  <StyledText key={entry.update.id} look="caption">
     {`${formatDay(entry.update.date)} · ${formatPoints(entry.update.balance)} · ${describeUse(entry)}`}
-  </Copy>
+  </StyledText>
 );
 
 const UpdatesUsed = ({ entries }) => (
-  <FirstFew
+  <ShowMoreList
     items={entries}
     count={14}
     noun="updates"

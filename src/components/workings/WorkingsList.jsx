@@ -2,7 +2,7 @@ import { useCallback, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { longColumn } from "@utils/display";
 import { pageContent } from "../frames/pageContent";
-import Scroll from "../frames/Scroll";
+import PageScroll from "../frames/PageScroll";
 import { useRowsInView } from "./useRowsInView";
 import WorkingsRows from "./WorkingsRows";
 
@@ -34,7 +34,7 @@ const WorkingsList = ({ rows, rowId, intro, onEdit, onUpdateBalance }) => {
   const finding = { rowId, onFound: handleFound };
 
   return (
-    <Scroll
+    <PageScroll
       ref={scroll}
       onScroll={onScroll}
       scrollEventThrottle={50}
@@ -49,7 +49,7 @@ const WorkingsList = ({ rows, rowId, intro, onEdit, onUpdateBalance }) => {
         {...finding}
       />
       <WorkingsRows rows={drawn} onTopLayout={onSumsLayout} {...finding} />
-    </Scroll>
+    </PageScroll>
   );
 };
 

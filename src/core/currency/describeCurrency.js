@@ -32,7 +32,7 @@ const findMonthlyLoss = ({ cppCents, annualDriftPct }, balance, dollarSign) => {
 };
 
 /** What a currency's updates say. Screens keep it between edits, since only it grows with the data. */
-export const readUpdates = ({ currency, updates, today }) => ({
+export const readBalanceFacts = ({ currency, updates, today }) => ({
   ...currentBalance(currency, updates),
   earning: deriveEarningRate(updates, today),
 });
@@ -75,4 +75,4 @@ export const describeFromStanding = ({
 
 /** A currency's earning rate, monthly loss and expiry. `updates` are its own, in order of entry. */
 export const describeCurrency = (input) =>
-  describeFromStanding({ ...input, standing: readUpdates(input) });
+  describeFromStanding({ ...input, standing: readBalanceFacts(input) });

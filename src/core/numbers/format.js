@@ -7,7 +7,7 @@ const group = (digits) => {
 };
 
 /** `digits` is the unsigned number. What prints as zero never gets a minus. */
-const dress = (value, digits, prefix = "") => {
+const withSignAndGroups = (value, digits, prefix = "") => {
   const point = digits.indexOf(".");
   const grouped =
     point < 0
@@ -27,18 +27,19 @@ const allDigits = (size) => {
 };
 
 export const formatFixed = (value, decimals, prefix) =>
-  dress(value, Math.abs(value).toFixed(decimals), prefix);
+  withSignAndGroups(value, Math.abs(value).toFixed(decimals), prefix);
 
 /** Up to `decimals` places, or every digit when none is given. */
 export const formatDecimal = (value, decimals) =>
-  dress(
+  withSignAndGroups(
     value,
     decimals === undefined
       ? allDigits(Math.abs(value))
       : trimZeros(Math.abs(value).toFixed(decimals)),
   );
 
-export const formatPoints = (points) => dress(points, String(Math.abs(points)));
+export const formatPoints = (points) =>
+  withSignAndGroups(points, String(Math.abs(points)));
 
 export const formatUsd = (dollars, sign = "$") =>
   formatFixed(dollars, 2, sign === "USD" ? "USD\u00a0" : sign);

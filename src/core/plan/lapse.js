@@ -1,7 +1,7 @@
 import { expiryDateRows, lastSafeDateBefore } from "../currency/expiry";
 import { monthsApart, shiftMonths } from "../dates/calendar";
 import { formatMonth } from "../dates/format";
-import { costRows, isBookable, standingRows } from "./projection";
+import { costRows, isBookable, heldAndPriceRows } from "./projection";
 import { NOT_REACHABLE } from "./reach";
 
 const section = "If the points lapse";
@@ -30,7 +30,7 @@ export const findLapse = (inputs, months, { goneFrom, dollarSign }) => {
   const place = { id: "lapsed", section, dollarSign };
   const rows = [
     ...expiryDateRows(expiryDate, "From the currency's expiry rule", section),
-    ...(booking ? standingRows(emptied, booking, place) : []),
+    ...(booking ? heldAndPriceRows(emptied, booking, place) : []),
     {
       id: "lapsedMonth",
       section,

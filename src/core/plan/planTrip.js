@@ -1,4 +1,4 @@
-import { readUpdates } from "../currency/describeCurrency";
+import { readBalanceFacts } from "../currency/describeCurrency";
 import { expiryDateOf } from "../currency/expiry";
 import { solvePlan } from "./solvePlan";
 import { traceOrigins } from "./tripAssumptions";
@@ -43,4 +43,4 @@ export const planFromStanding = ({
 
 /** When a trip can be booked and what the wait costs. `updates` are the currency's own, in order of entry. */
 export const planTrip = (input) =>
-  planFromStanding({ ...input, standing: readUpdates(input) });
+  planFromStanding({ ...input, standing: readBalanceFacts(input) });

@@ -6,7 +6,7 @@ import {
   formatPoints,
   formatUsd,
 } from "../numbers/format";
-import { addDollars, settle, worthInDollars } from "../numbers/rounding";
+import { addDollars, cutNoise, worthInDollars } from "../numbers/rounding";
 
 const section = "Points against cash";
 
@@ -16,10 +16,10 @@ export const compareWithCash = (inputs, dollarSign) => {
   const usd = (dollars) => formatUsd(dollars, dollarSign);
   const cashUsd = inDollars(cashPrice, inputs);
   const taxesUsd = inDollars(taxesCash, inputs);
-  const redemptionCents = settle(
+  const redemptionCents = cutNoise(
     (addDollars(cashUsd, -taxesUsd) * 100) / awardPoints,
   );
-  const ownCents = settle(cppCents);
+  const ownCents = cutNoise(cppCents);
   const breakEvenCashUsd = addDollars(
     worthInDollars(awardPoints, cppCents),
     taxesUsd,

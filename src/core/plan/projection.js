@@ -72,7 +72,7 @@ export const gapRow = ({ month, held, price, gap }, { id, section, note }) => ({
 });
 
 /** Points held, the award price and the gap between them. */
-export const standingRows = (inputs, point, place) => {
+export const heldAndPriceRows = (inputs, point, place) => {
   if (point.held === null) return [priceRow(inputs, point, place)];
   const heldRow = {
     id: `${place.id}Held`,
@@ -147,7 +147,7 @@ export const monthWorkings = ({ inputs, months, dollarSign }, t) => {
     dollarSign,
   };
   return [
-    ...standingRows(inputs, months[t], place),
+    ...heldAndPriceRows(inputs, months[t], place),
     ...costRows(inputs, months[t], place),
   ];
 };

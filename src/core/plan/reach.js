@@ -2,7 +2,7 @@ import { formatMonth } from "../dates/format";
 import { HORIZON_MONTHS } from "../limits";
 import { countOf, formatPoints } from "../numbers/format";
 import { roundUp } from "../numbers/rounding";
-import { gapRow, isBookable, priceRow, standingRows } from "./projection";
+import { gapRow, isBookable, priceRow, heldAndPriceRows } from "./projection";
 
 const section = "Earliest month";
 
@@ -39,7 +39,10 @@ const explainUnreachable = (inputs, months) => {
     easiest,
     rateToReach: rateToCover(inputs, easiest),
     rows: [
-      ...standingRows(inputs, months[HORIZON_MONTHS], { id: "short", section }),
+      ...heldAndPriceRows(inputs, months[HORIZON_MONTHS], {
+        id: "short",
+        section,
+      }),
       monthRow(NOT_REACHABLE, "Every month falls short."),
       ...(easiest.t < HORIZON_MONTHS
         ? [priceRow(inputs, easiest, { id: "easiest", section })]
@@ -55,7 +58,7 @@ const explainUnreachable = (inputs, months) => {
 };
 
 const explainParting = (inputs, lastBookable, firstShort) => [
-  ...standingRows(inputs, firstShort, {
+  ...heldAndPriceRows(inputs, firstShort, {
     id: "parted",
     section: "Last bookable month",
   }),
@@ -78,14 +81,14 @@ const explainReachable = (inputs, months, booking) => {
     lastBookable,
     rows: [
       ...(t > 1
-        ? standingRows(inputs, months[t - 1], {
+        ? heldAndPriceRows(inputs, months[t - 1], {
             id: "short",
             section,
             note: "The last month that falls short.",
           })
         : []),
       ...(t > 0
-        ? standingRows(inputs, booking, {
+        ? heldAndPriceRows(inputs, booking, {
             id: "first",
             section,
             note: "The first month that does not fall short.",

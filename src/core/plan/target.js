@@ -1,7 +1,7 @@
 import { monthsApart } from "../dates/calendar";
 import { formatMonth } from "../dates/format";
 import { HORIZON_MONTHS } from "../limits";
-import { isBookable, standingRows } from "./projection";
+import { isBookable, heldAndPriceRows } from "./projection";
 import { rateToCover, rateToCoverRow } from "./reach";
 
 const section = "Target month";
@@ -39,7 +39,7 @@ export const findTarget = (inputs, months) => {
     rate: needsRate ? rateToCover(inputs, point) : null,
     rows: [
       monthRow,
-      ...standingRows(inputs, point, { id: "target", section }),
+      ...heldAndPriceRows(inputs, point, { id: "target", section }),
       ...(needsRate
         ? [
             rateToCoverRow(inputs, point, {

@@ -2,7 +2,7 @@ import { inOrder } from "../currency/balances";
 import { monthOf, monthsApart } from "../dates/calendar";
 import { HORIZON_MONTHS } from "../limits";
 import { awardPriceAt } from "../plan/projection";
-import { snapshotOf, verdictDay } from "./snapshot";
+import { snapshotOf, verdictDay } from "../plan/snapshot";
 
 const MONTHS_OF_GRACE = 1;
 

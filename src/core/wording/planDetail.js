@@ -6,7 +6,7 @@ import {
   formatPoints,
   formatUsd,
 } from "../numbers/format";
-import { settle } from "../numbers/rounding";
+import { cutNoise } from "../numbers/rounding";
 import { summarisePlan } from "./planHeadline";
 
 const inflationSentence = ({ booking, inputs }, value) => {
@@ -29,7 +29,10 @@ const devaluationSentence = ({ inputs }, value) => {
 export const tellHalves = (plan) => {
   const { booking, months, inputs, dollarSign } = plan;
   if (!booking?.t) return [];
-  const value = formatCentsBeside(settle(booking.pointValue), inputs.cppCents);
+  const value = formatCentsBeside(
+    cutNoise(booking.pointValue),
+    inputs.cppCents,
+  );
   const half = (rowId, name, key, text) => ({
     rowId,
     label: booking[key] < 0 ? `${name}: a gain` : name,

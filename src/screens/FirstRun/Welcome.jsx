@@ -2,8 +2,8 @@ import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { sized } from "@assets/theme";
-import Action from "@components/Action";
-import Copy from "@components/Copy";
+import Button from "@components/Button";
+import StyledText from "@components/StyledText";
 import Page from "@components/frames/Page";
 import WelcomePicture from "@components/WelcomePicture";
 import { DISCLAIMER } from "@core";
@@ -62,12 +62,12 @@ const Welcome = () => {
         ))}
       </View>
       {isLast ? (
-        <Action
+        <Button
           label="Accept and start"
           onPress={() => save(saveSettings, { disclaimerAccepted: true })}
         />
       ) : (
-        <Action label="Next" onPress={handleNext} />
+        <Button label="Next" onPress={handleNext} />
       )}
     </>
   );
@@ -99,10 +99,15 @@ const Welcome = () => {
                 size={Math.min(width - 80, height * 0.62 - 190)}
               />
             </View>
-            <Copy look="page" role="heading" aria-level={1} style={sized(24)}>
+            <StyledText
+              look="page"
+              role="heading"
+              aria-level={1}
+              style={sized(24)}
+            >
               {title}
-            </Copy>
-            <Copy look="lead">{text}</Copy>
+            </StyledText>
+            <StyledText look="lead">{text}</StyledText>
           </ScrollView>
         ))}
       </ScrollView>

@@ -1,60 +1,60 @@
 import { PointsIcon } from "@assets/icons";
-import Action from "@components/Action";
-import Blank from "@components/Blank";
-import FloatingAdd from "@components/FloatingAdd";
+import Button from "@components/Button";
+import EmptyState from "@components/EmptyState";
+import FloatingAddButton from "@components/FloatingAddButton";
 import Page from "@components/frames/Page";
-import Rows from "@components/frames/Rows";
-import Line from "@components/Line";
+import PageList from "@components/frames/PageList";
+import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectCurrencies } from "@redux/selectors";
-import TroubleNotice from "../parts/TroubleNotice";
-import { useProLink } from "../parts/useProLink";
+import TroubleNotice from "../storage/TroubleNotice";
+import { useProLink } from "../subscription/useProLink";
 import CurrencyRow from "./CurrencyRow";
 
 const renderRow = ({ item }) => <CurrencyRow currencyId={item.id} />;
 
 const Currencies = ({ navigation }) => {
-  const currencies = useLive(selectCurrencies);
+  const currencies = useFocusedSelector(selectCurrencies);
   const { open, Lock } = useProLink();
 
   const header = (
     <>
       <TroubleNotice />
       {currencies.length > 0 && (
-        <Line>
-          <Action
+        <WrappingRow>
+          <Button
             look="small"
             label="Burn Order"
             Icon={Lock}
             onPress={() => open(routes.burnOrder)}
           />
-          <Action
+          <Button
             look="small"
             label="Transfer Paths"
             Icon={Lock}
             onPress={() => open(routes.transferPaths)}
           />
-        </Line>
+        </WrappingRow>
       )}
     </>
   );
 
   return (
     <Page title="Currencies" isTab>
-      <Rows
+      <PageList
         data={currencies}
         renderItem={renderRow}
         header={header}
         empty={
-          <Blank
+          <EmptyState
             Icon={PointsIcon}
             title="Add the points you hold."
             text="Tap + and type a balance. Airline, hotel and bank points all work."
           />
         }
       />
-      <FloatingAdd
+      <FloatingAddButton
         name="Add currency"
         onPress={() => navigation.navigate(routes.currencyEdit)}
       />

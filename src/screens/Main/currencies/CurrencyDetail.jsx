@@ -1,15 +1,15 @@
 import { EditIcon } from "@assets/icons";
-import Action from "@components/Action";
-import Figure from "@components/cards/Figure";
+import Button from "@components/Button";
+import StatTile from "@components/cards/StatTile";
 import HoldingNote from "@components/cards/HoldingNote";
 import Notice from "@components/cards/Notice";
 import BalanceChart from "@components/charts/BalanceChart";
-import FirstFew from "@components/FirstFew";
+import ShowMoreList from "@components/ShowMoreList";
 import Page from "@components/frames/Page";
-import Scroll from "@components/frames/Scroll";
-import IconAction from "@components/IconAction";
+import PageScroll from "@components/frames/PageScroll";
+import IconButton from "@components/IconButton";
 import MenuRow from "@components/MenuRow";
-import Pair from "@components/Pair";
+import SideBySide from "@components/SideBySide";
 import Section from "@components/Section";
 import routes from "@config/routes";
 import {
@@ -19,17 +19,17 @@ import {
   formatPoints,
   tellCurrency,
 } from "@core";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
-import Gone from "../parts/Gone";
-import { useBalanceSheet } from "../parts/useBalanceSheet";
+import MissingRecordPage from "../storage/MissingRecordPage";
+import { useBalanceSheet } from "../balances/useBalanceSheet";
 import ExpiryPanel from "./ExpiryPanel";
 
 const CurrencyDetail = ({ navigation, route }) => {
   const { currencyId } = route.params;
-  const description = useLive(selectDescription, currencyId);
+  const description = useFocusedSelector(selectDescription, currencyId);
   const { sheet, open } = useBalanceSheet(currencyId);
-  if (!description) return <Gone noun="currency" />;
+  if (!description) return <MissingRecordPage noun="currency" />;
 
   const { currency, earning } = description;
   const words = tellCurrency(description);
@@ -52,14 +52,14 @@ const CurrencyDetail = ({ navigation, route }) => {
     <Page
       title={currency.name}
       action={
-        <IconAction name="Edit currency" Icon={EditIcon} onPress={openEdit} />
+        <IconButton name="Edit currency" Icon={EditIcon} onPress={openEdit} />
       }
-      footer={<Action label="Update balance" onPress={open} />}
+      footer={<Button label="Update balance" onPress={open} />}
       sheet={sheet}
     >
-      <Scroll>
-        <Pair>
-          <Figure
+      <PageScroll>
+        <SideBySide>
+          <StatTile
             label="Balance"
             value={words.balance}
             caption={words.asOf}
@@ -67,7 +67,7 @@ const CurrencyDetail = ({ navigation, route }) => {
             tone="info"
             onPress={() => openRow("balance")}
           />
-          <Figure
+          <StatTile
             label="Monthly loss"
             value={words.loss.value}
             caption={words.loss.caption}
@@ -75,21 +75,21 @@ const CurrencyDetail = ({ navigation, route }) => {
             tone="info"
             onPress={() => openRow("monthlyLoss")}
           />
-        </Pair>
-        <Pair>
-          <Figure
+        </SideBySide>
+        <SideBySide>
+          <StatTile
             label="Earning rate"
             value={words.rate}
             caption="points a month"
             onPress={() => openRow("derivedRate")}
           />
-          <Figure
+          <StatTile
             label="Value"
             value={formatCents(currency.cppCents)}
             caption="a point"
             onPress={() => openRow("cppCents")}
           />
-        </Pair>
+        </SideBySide>
         {earning.unknownBecause && (
           <Notice
             text={`${earning.unknownBecause} Add an earlier balance from a statement, or type a rate on a trip's result.`}
@@ -111,19 +111,19 @@ const CurrencyDetail = ({ navigation, route }) => {
           {earning.entries.length > 0 && (
             <BalanceChart entries={earning.entries} />
           )}
-          <FirstFew
+          <ShowMoreList
             items={earning.entries}
             count={6}
             noun="updates"
             renderItem={renderUpdate}
           />
         </Section>
-        <Action
+        <Button
           look="small"
           label="How this was worked out"
           onPress={openRow}
         />
-      </Scroll>
+      </PageScroll>
     </Page>
   );
 };

@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import Bound from "@components/fields/Bound";
+import FormField from "@components/fields/FormField";
 import DayField from "@components/fields/DayField";
 import Segments from "@components/fields/Segments";
 import TextField from "@components/fields/TextField";
@@ -7,14 +7,14 @@ import routes from "@config/routes";
 import { currencyForm, startingDriftText, updateForTypedBalance } from "@core";
 import { useDropQuestion } from "@hooks/useDropQuestion";
 import { useEditor } from "@hooks/useEditor";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import {
   selectDescription,
   selectToday,
   selectUpdates,
 } from "@redux/selectors";
 import { removeCurrency, saveCurrency } from "@redux/slices/recordsSlice";
-import FormPage from "../parts/FormPage";
+import FormPage from "../forms/FormPage";
 
 const KINDS = [
   { value: "airline", label: "Airline" },
@@ -30,9 +30,9 @@ const EXPIRY_RULES = [
 
 const CurrencyEdit = ({ navigation, route }) => {
   const id = route.params?.currencyId;
-  const { currency, balance } = useLive(selectDescription, id) ?? {};
-  const updates = useLive(selectUpdates, id);
-  const today = useLive(selectToday);
+  const { currency, balance } = useFocusedSelector(selectDescription, id) ?? {};
+  const updates = useFocusedSelector(selectUpdates, id);
+  const today = useFocusedSelector(selectToday);
   const askAboutDrop = useDropQuestion(updates);
 
   const { form, saveAndLeave } = useEditor(
@@ -80,7 +80,7 @@ const CurrencyEdit = ({ navigation, route }) => {
       form={form}
       removal={removal}
     >
-      <Bound
+      <FormField
         as={TextField}
         form={form}
         name="name"
@@ -88,7 +88,7 @@ const CurrencyEdit = ({ navigation, route }) => {
         placeholder="Programme"
         autoCapitalize="words"
       />
-      <Bound
+      <FormField
         as={Segments}
         form={form}
         name="kind"
@@ -96,22 +96,27 @@ const CurrencyEdit = ({ navigation, route }) => {
         options={KINDS}
         onChange={handleKind}
       />
-      <Bound form={form} name="balance" label="Current balance" unit="points" />
-      <Bound
+      <FormField
+        form={form}
+        name="balance"
+        label="Current balance"
+        unit="points"
+      />
+      <FormField
         form={form}
         name="cppCents"
         label="Cents per point"
         unit="¢"
         hint="What one point is worth to you, such as 1.3. Travel sites publish a valuation for each programme."
       />
-      <Bound
+      <FormField
         form={form}
         name="annualDriftPct"
         label="Annual drift"
         unit="% a year"
         hint="The value that a point loses. It starts as a rough estimate; negative means that it gains."
       />
-      <Bound
+      <FormField
         as={Segments}
         form={form}
         name="expiryType"
@@ -119,7 +124,7 @@ const CurrencyEdit = ({ navigation, route }) => {
         options={EXPIRY_RULES}
       />
       {expiryType === "fixed" && (
-        <Bound
+        <FormField
           as={DayField}
           form={form}
           name="expiryDate"
@@ -129,13 +134,13 @@ const CurrencyEdit = ({ navigation, route }) => {
       )}
       {expiryType === "inactivity" && (
         <>
-          <Bound
+          <FormField
             form={form}
             name="inactivityMonths"
             label="Months of inactivity"
             unit="months"
           />
-          <Bound
+          <FormField
             as={DayField}
             form={form}
             name="lastActivityDate"

@@ -4,16 +4,16 @@ import { StyleSheet } from "react-native";
 import { badgeTones } from "@assets/theme";
 import Card from "@components/cards/Card";
 import Pill from "@components/cards/Pill";
-import Copy from "@components/Copy";
-import Line from "@components/Line";
+import StyledText from "@components/StyledText";
+import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
 import { tellCurrency } from "@core";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
 
 const CurrencyRow = ({ currencyId }) => {
   const navigation = useNavigation();
-  const description = useLive(selectDescription, currencyId);
+  const description = useFocusedSelector(selectDescription, currencyId);
   if (!description) return null;
   const { balance, loss, badge, holding } = tellCurrency(description);
 
@@ -21,17 +21,17 @@ const CurrencyRow = ({ currencyId }) => {
     <Card
       onPress={() => navigation.navigate(routes.currencyDetail, { currencyId })}
     >
-      <Line spread>
-        <Copy look="title" style={styles.name}>
+      <WrappingRow spread>
+        <StyledText look="title" style={styles.name}>
           {description.currency.name}
-        </Copy>
-        <Copy look="section">{balance}</Copy>
-      </Line>
-      <Copy look="muted">{loss.line}</Copy>
-      <Line>
+        </StyledText>
+        <StyledText look="section">{balance}</StyledText>
+      </WrappingRow>
+      <StyledText look="muted">{loss.line}</StyledText>
+      <WrappingRow>
         <Pill text={badge} tone={badgeTones[description.answer.badge]} />
         {holding && <Pill text="Worth holding" tone="good" />}
-      </Line>
+      </WrappingRow>
     </Card>
   );
 };

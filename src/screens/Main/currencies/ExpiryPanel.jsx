@@ -1,10 +1,10 @@
 import { badgeTones } from "@assets/theme";
-import Action from "@components/Action";
-import Figure from "@components/cards/Figure";
+import Button from "@components/Button";
+import StatTile from "@components/cards/StatTile";
 import Pill from "@components/cards/Pill";
-import Copy from "@components/Copy";
-import Line from "@components/Line";
-import Pair from "@components/Pair";
+import StyledText from "@components/StyledText";
+import WrappingRow from "@components/WrappingRow";
+import SideBySide from "@components/SideBySide";
 import Section from "@components/Section";
 import { formatDay, formatUsd } from "@core";
 import { useDialog } from "@hooks/useDialog";
@@ -33,23 +33,23 @@ const ExpiryPanel = ({
 
   return (
     <Section title="Expiry">
-      <Line>
+      <WrappingRow>
         <Pill look="label" text={words.badge} tone={tone} />
         {words.reset && tone !== "plain" && (
           <Pill look="label" text={`Reset: ${words.reset}`} tone={tone} />
         )}
-      </Line>
+      </WrappingRow>
       {answer.expiryDate && (
         <>
-          <Pair>
-            <Figure
+          <SideBySide>
+            <StatTile
               label="Expiry date"
               value={formatDay(answer.expiryDate)}
               size={18}
               tone={tone}
               onPress={() => onOpenRow("expiryDate")}
             />
-            <Figure
+            <StatTile
               label="Last safe reset date"
               value={formatDay(answer.lastSafeDate)}
               caption={words.reset}
@@ -57,8 +57,8 @@ const ExpiryPanel = ({
               tone={tone}
               onPress={() => onOpenRow("lastSafeDate")}
             />
-          </Pair>
-          <Figure
+          </SideBySide>
+          <StatTile
             label="Cost at expiry"
             value={formatUsd(answer.expiryCostUsd, dollarSign)}
             onPress={() => onOpenRow("expiryCost")}
@@ -67,15 +67,15 @@ const ExpiryPanel = ({
       )}
       {answer.badge === "unset" && (
         <>
-          <Copy>
+          <StyledText>
             These points can expire, and without a date there is no telling
             when. They may be close to it.
-          </Copy>
-          <Action look="small" label="Set the date" onPress={onEdit} />
+          </StyledText>
+          <Button look="small" label="Set the date" onPress={onEdit} />
         </>
       )}
       {currency.expiryType === "inactivity" && (
-        <Action look="small" label="Log activity" onPress={handleActivity} />
+        <Button look="small" label="Log activity" onPress={handleActivity} />
       )}
     </Section>
   );

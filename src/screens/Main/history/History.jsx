@@ -1,19 +1,19 @@
 import { HistoryIcon } from "@assets/icons";
-import Blank from "@components/Blank";
-import Copy from "@components/Copy";
+import EmptyState from "@components/EmptyState";
+import StyledText from "@components/StyledText";
 import Foldout from "@components/Foldout";
 import Page from "@components/frames/Page";
-import Rows from "@components/frames/Rows";
+import PageList from "@components/frames/PageList";
 import TableRow from "@components/TableRow";
 import { formatCents, formatMonth, formatPoints, formatUsd } from "@core";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import {
   selectCurrencies,
   selectDollarSign,
   selectHistory,
 } from "@redux/selectors";
-import HiddenCount from "../parts/HiddenCount";
-import TroubleNotice from "../parts/TroubleNotice";
+import HiddenCount from "../subscription/HiddenCount";
+import TroubleNotice from "../storage/TroubleNotice";
 
 const COLUMNS = [
   { title: "Month", share: 3 },
@@ -22,9 +22,9 @@ const COLUMNS = [
 ];
 
 const History = () => {
-  const { shown, hidden } = useLive(selectHistory);
-  const currencies = useLive(selectCurrencies);
-  const dollarSign = useLive(selectDollarSign);
+  const { shown, hidden } = useFocusedSelector(selectHistory);
+  const currencies = useFocusedSelector(selectCurrencies);
+  const dollarSign = useFocusedSelector(selectDollarSign);
 
   const renderMonth = ({ item }) => (
     <TableRow
@@ -42,18 +42,18 @@ const History = () => {
       <TroubleNotice />
       {shown.length > 0 && (
         <>
-          <Copy look="muted">
+          <StyledText look="muted">
             Each month adds up the latest balance of every currency by its end.
             Every month is valued at today's cents per point.
-          </Copy>
+          </StyledText>
           <Foldout title="Cents per point used">
-            <Copy>
+            <StyledText>
               {currencies
                 .map(
                   ({ name, cppCents }) => `${name}: ${formatCents(cppCents)}`,
                 )
                 .join("\n")}
-            </Copy>
+            </StyledText>
           </Foldout>
           <TableRow columns={COLUMNS} />
         </>
@@ -63,7 +63,7 @@ const History = () => {
 
   return (
     <Page title="History" isTab>
-      <Rows
+      <PageList
         data={shown}
         keyExtractor={({ month }) => month}
         initialNumToRender={14}
@@ -71,7 +71,7 @@ const History = () => {
         header={header}
         footer={<HiddenCount count={hidden} noun="earlier month" />}
         empty={
-          <Blank
+          <EmptyState
             Icon={HistoryIcon}
             title="No history yet."
             text="Add a currency, and its balance shows here month by month."

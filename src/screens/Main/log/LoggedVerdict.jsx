@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import Action from "@components/Action";
+import Button from "@components/Button";
 import Card from "@components/cards/Card";
 import Pill from "@components/cards/Pill";
-import Copy from "@components/Copy";
-import Line from "@components/Line";
+import StyledText from "@components/StyledText";
+import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
 import { tellLoggedVerdict } from "@core";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDollarSign } from "@redux/selectors";
 
 const TONES = { pending: "plain", right: "good", wrong: "danger" };
@@ -17,7 +17,7 @@ const LoggedVerdict = ({ verdict }) => {
   const navigation = useNavigation();
   const { inputs, title, saved, status, prediction, tests } = tellLoggedVerdict(
     verdict,
-    useLive(selectDollarSign),
+    useFocusedSelector(selectDollarSign),
   );
 
   const openWorkings = () =>
@@ -28,21 +28,21 @@ const LoggedVerdict = ({ verdict }) => {
 
   return (
     <Card>
-      <Line spread>
-        <Copy look="title" style={styles.title}>
+      <WrappingRow spread>
+        <StyledText look="title" style={styles.title}>
           {title}
-        </Copy>
+        </StyledText>
         <Pill text={status} tone={TONES[verdict.status]} />
-      </Line>
-      <Copy look="caption">{saved}</Copy>
-      <Copy>{prediction}</Copy>
+      </WrappingRow>
+      <StyledText look="caption">{saved}</StyledText>
+      <StyledText>{prediction}</StyledText>
       {tests.map((line) => (
-        <Copy key={line} look="label">
+        <StyledText key={line} look="label">
           {line}
-        </Copy>
+        </StyledText>
       ))}
-      <Line>
-        <Action
+      <WrappingRow>
+        <Button
           look="small"
           style={styles.action}
           label="Record outcome"
@@ -51,14 +51,14 @@ const LoggedVerdict = ({ verdict }) => {
           }
         />
         {inputs && (
-          <Action
+          <Button
             look="small"
             label="How this was worked out"
             onPress={openWorkings}
             style={styles.action}
           />
         )}
-      </Line>
+      </WrappingRow>
     </Card>
   );
 };

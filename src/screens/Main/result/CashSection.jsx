@@ -1,25 +1,25 @@
-import Figure from "@components/cards/Figure";
-import Copy from "@components/Copy";
-import Pair from "@components/Pair";
+import StatTile from "@components/cards/StatTile";
+import StyledText from "@components/StyledText";
+import SideBySide from "@components/SideBySide";
 import Section from "@components/Section";
-import Tap from "@components/Tap";
+import TouchTarget from "@components/TouchTarget";
 import { tellCash } from "@core";
 
 const CashSection = ({ plan, onOpenRow }) => {
   const cash = tellCash(plan);
   return (
     <Section title="Points against cash">
-      <Pair>
+      <SideBySide>
         {cash.figures.map(({ rowId, ...figure }) => (
-          <Figure key={rowId} {...figure} onPress={() => onOpenRow(rowId)} />
+          <StatTile key={rowId} {...figure} onPress={() => onOpenRow(rowId)} />
         ))}
-      </Pair>
-      <Tap onPress={() => onOpenRow(cash.rowId)}>
-        <Copy look="muted">
-          <Copy look="label">{`${cash.label}. `}</Copy>
+      </SideBySide>
+      <TouchTarget onPress={() => onOpenRow(cash.rowId)}>
+        <StyledText look="muted">
+          <StyledText look="label">{`${cash.label}. `}</StyledText>
           {cash.text}
-        </Copy>
-      </Tap>
+        </StyledText>
+      </TouchTarget>
     </Section>
   );
 };

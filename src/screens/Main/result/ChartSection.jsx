@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import Action from "@components/Action";
+import Button from "@components/Button";
 import ChartCard from "@components/charts/ChartCard";
 import PlanChart from "@components/charts/PlanChart";
 import { framedRange } from "@components/charts/planLayout";
-import Line from "@components/Line";
+import WrappingRow from "@components/WrappingRow";
 import { HORIZON_MONTHS } from "@core";
 
 const ChartSection = ({ plan, onOpenMonth, onOpenWorkings }) => {
@@ -20,15 +20,15 @@ const ChartSection = ({ plan, onOpenMonth, onOpenWorkings }) => {
           onOpenMonth={onOpenMonth}
         />
       </ChartCard>
-      <Line>
-        <Action
+      <WrappingRow>
+        <Button
           look="small"
           label="How this was worked out"
           onPress={onOpenWorkings}
           style={styles.action}
         />
         {framed < HORIZON_MONTHS && (
-          <Action
+          <Button
             look="small"
             label={
               isWide ? `First ${framed} months` : `All ${HORIZON_MONTHS} months`
@@ -37,7 +37,7 @@ const ChartSection = ({ plan, onOpenMonth, onOpenWorkings }) => {
             style={styles.action}
           />
         )}
-      </Line>
+      </WrappingRow>
     </>
   );
 };

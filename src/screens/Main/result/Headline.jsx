@@ -1,17 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import { tones, verdictTones } from "@assets/theme";
-import Figure from "@components/cards/Figure";
+import StatTile from "@components/cards/StatTile";
 import Pill from "@components/cards/Pill";
-import Copy from "@components/Copy";
-import Pair from "@components/Pair";
-import Tap from "@components/Tap";
+import StyledText from "@components/StyledText";
+import SideBySide from "@components/SideBySide";
+import TouchTarget from "@components/TouchTarget";
 import { headlineFigures, tellVerdict } from "@core";
 
 const Headline = ({ plan, onOpenRow }) => {
   const verdict = tellVerdict(plan);
 
   const renderFigure = ({ rowId, ...figure }) => (
-    <Figure
+    <StatTile
       key={rowId}
       size={30}
       tone={plan.lapse ? "warning" : "info"}
@@ -22,7 +22,7 @@ const Headline = ({ plan, onOpenRow }) => {
 
   return (
     <>
-      <Pair>
+      <SideBySide>
         {headlineFigures(plan).map(({ cost, ...figure }) =>
           cost ? (
             <View key={figure.rowId} style={styles.answer}>
@@ -35,15 +35,18 @@ const Headline = ({ plan, onOpenRow }) => {
             renderFigure(figure)
           ),
         )}
-      </Pair>
-      <Tap onPress={() => onOpenRow(verdict.rowId)} style={styles.verdict}>
+      </SideBySide>
+      <TouchTarget
+        onPress={() => onOpenRow(verdict.rowId)}
+        style={styles.verdict}
+      >
         <Pill
           look="label"
           text={verdict.label}
           tone={verdictTones[verdict.recommendation]}
         />
-        <Copy style={styles.reason}>{verdict.text}</Copy>
-      </Tap>
+        <StyledText style={styles.reason}>{verdict.text}</StyledText>
+      </TouchTarget>
     </>
   );
 };

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import FirstFew from "@components/FirstFew";
+import ShowMoreList from "@components/ShowMoreList";
 import TableRow from "@components/TableRow";
 import { tellMonth } from "@core";
 
@@ -38,7 +38,7 @@ const MonthTable = ({ plan, onOpenMonth }) => {
   return (
     <View>
       <TableRow columns={COLUMNS} />
-      <FirstFew
+      <ShowMoreList
         items={plan.months}
         count={Math.max(13, (plan.booking?.t ?? 0) + 2)}
         noun="months"

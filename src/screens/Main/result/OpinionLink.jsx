@@ -1,6 +1,6 @@
 import MenuRow from "@components/MenuRow";
 import routes from "@config/routes";
-import { useProLink } from "../parts/useProLink";
+import { useProLink } from "../subscription/useProLink";
 
 const OpinionLink = ({ tripId }) => {
   const { open, Lock } = useProLink();

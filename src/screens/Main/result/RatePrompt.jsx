@@ -1,7 +1,7 @@
-import Action from "@components/Action";
+import Button from "@components/Button";
 import Card from "@components/cards/Card";
-import Copy from "@components/Copy";
-import Bound from "@components/fields/Bound";
+import StyledText from "@components/StyledText";
+import FormField from "@components/fields/FormField";
 import { rateForm } from "@core";
 import { useSave } from "@hooks/useSave";
 import { useTypedForm } from "@hooks/useTypedForm";
@@ -15,15 +15,15 @@ const RatePrompt = ({ tripId, plan }) => {
 
   return (
     <Card>
-      <Copy look="title">Your earning rate is unknown</Copy>
-      <Copy look="muted">{`${plan.rateUnknownBecause} Type an estimate for this trip.`}</Copy>
-      <Bound
+      <StyledText look="title">Your earning rate is unknown</StyledText>
+      <StyledText look="muted">{`${plan.rateUnknownBecause} Type an estimate for this trip.`}</StyledText>
+      <FormField
         form={form}
         name="earnRateOverride"
         label="Points you earn a month"
         onSubmitEditing={form.submit}
       />
-      <Action label="Use this rate" onPress={form.submit} />
+      <Button label="Use this rate" onPress={form.submit} />
     </Card>
   );
 };

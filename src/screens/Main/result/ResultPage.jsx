@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 import { EditIcon } from "@assets/icons";
-import Action from "@components/Action";
+import Button from "@components/Button";
 import HoldingNote from "@components/cards/HoldingNote";
 import Notice from "@components/cards/Notice";
-import Copy from "@components/Copy";
+import StyledText from "@components/StyledText";
 import Foldout from "@components/Foldout";
 import Page from "@components/frames/Page";
-import Scroll from "@components/frames/Scroll";
-import IconAction from "@components/IconAction";
+import PageScroll from "@components/frames/PageScroll";
+import IconButton from "@components/IconButton";
 import routes from "@config/routes";
 import {
   CONFIRM_WITH_PROGRAMME,
@@ -18,8 +18,8 @@ import {
   tellNotes,
   tellStaleness,
 } from "@core";
-import TroubleNotice from "../parts/TroubleNotice";
-import { useBalanceSheet } from "../parts/useBalanceSheet";
+import TroubleNotice from "../storage/TroubleNotice";
+import { useBalanceSheet } from "../balances/useBalanceSheet";
 import BonusTrial from "./BonusTrial";
 import CashSection from "./CashSection";
 import ChartSection from "./ChartSection";
@@ -27,7 +27,7 @@ import Headline from "./Headline";
 import MonthTable from "./MonthTable";
 import OpinionLink from "./OpinionLink";
 import RatePrompt from "./RatePrompt";
-import SaveVerdict from "./SaveVerdict";
+import VerdictButtons from "../log/VerdictButtons";
 import Scenarios from "./Scenarios";
 import WaitingSection from "./WaitingSection";
 
@@ -58,22 +58,22 @@ const ResultPage = ({ tripId, plan }) => {
     <Page
       title={inputs.tripName}
       action={
-        <IconAction
+        <IconButton
           name="Edit trip"
           Icon={EditIcon}
           onPress={() => navigation.navigate(routes.tripEdit, { tripId })}
         />
       }
-      footer={!needsRate && <SaveVerdict tripId={tripId} plan={plan} />}
+      footer={!needsRate && <VerdictButtons tripId={tripId} plan={plan} />}
       sheet={sheet}
     >
-      <Scroll>
+      <PageScroll>
         <TroubleNotice />
         <Headline plan={plan} onOpenRow={openRow} />
         {needsRate && <RatePrompt tripId={tripId} plan={plan} />}
         {staleness && (
           <Notice tone="warning" text={staleness}>
-            <Action
+            <Button
               look="small"
               label="Update balance"
               onPress={openBalanceSheet}
@@ -121,8 +121,8 @@ const ResultPage = ({ tripId, plan }) => {
           </Foldout>
         </View>
         <OpinionLink tripId={tripId} />
-        <Copy look="caption">{CONFIRM_WITH_PROGRAMME}</Copy>
-      </Scroll>
+        <StyledText look="caption">{CONFIRM_WITH_PROGRAMME}</StyledText>
+      </PageScroll>
     </Page>
   );
 };

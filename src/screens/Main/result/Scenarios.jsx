@@ -1,13 +1,13 @@
-import Copy from "@components/Copy";
+import StyledText from "@components/StyledText";
 import { whatMovesTheMonth } from "@core";
 import ScenarioTable from "./ScenarioTable";
 
 const Scenarios = ({ plan, onOpen }) => (
   <>
-    <Copy look="muted">
+    <StyledText look="muted">
       Every input is an estimate, and programmes reprice in jumps. Each row
       changes one thing.
-    </Copy>
+    </StyledText>
     <ScenarioTable
       plan={plan}
       scenarios={whatMovesTheMonth(plan)}

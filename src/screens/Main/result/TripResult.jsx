@@ -1,4 +1,4 @@
-import PlanGate from "../parts/PlanGate";
+import PlanGate from "./PlanGate";
 import ResultPage from "./ResultPage";
 
 const TripResult = ({ route }) => {

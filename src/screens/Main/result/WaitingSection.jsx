@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import Card from "@components/cards/Card";
 import GrowthPicture from "@components/charts/GrowthPicture";
-import Copy from "@components/Copy";
+import StyledText from "@components/StyledText";
 import Section from "@components/Section";
 import { tellHalves } from "@core";
 
@@ -24,10 +24,10 @@ const WaitingSection = ({ plan, onOpenRow }) => {
         <Card key={rowId} onPress={() => onOpenRow(rowId)}>
           <View style={styles.head}>
             <View style={styles.figure}>
-              <Copy look="label">{label}</Copy>
-              <Copy look="page" style={isGain && styles.gain}>
+              <StyledText look="label">{label}</StyledText>
+              <StyledText look="page" style={isGain && styles.gain}>
                 {value}
-              </Copy>
+              </StyledText>
             </View>
             <GrowthPicture
               series={series}
@@ -35,7 +35,7 @@ const WaitingSection = ({ plan, onOpenRow }) => {
               color={isGain ? colors.green : HALF_COLORS[at]}
             />
           </View>
-          <Copy look="muted">{text}</Copy>
+          <StyledText look="muted">{text}</StyledText>
         </Card>
       ))}
     </Section>

@@ -1,8 +1,8 @@
 import { useDispatch } from "react-redux";
-import Action from "@components/Action";
+import Button from "@components/Button";
 import Notice from "@components/cards/Notice";
-import Copy from "@components/Copy";
-import { useLive } from "@hooks/useLive";
+import StyledText from "@components/StyledText";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectReminders } from "@redux/selectors";
 import {
   scheduleReminders,
@@ -11,14 +11,14 @@ import {
 
 const ReminderStatus = () => {
   const dispatch = useDispatch();
-  const { permission, hasFailed } = useLive(selectReminders);
+  const { permission, hasFailed } = useFocusedSelector(selectReminders);
 
   if (permission === "unavailable") {
     return (
-      <Copy look="muted">
+      <StyledText look="muted">
         Reminders need the phone app. In a browser, watch the badges on
         Currencies.
-      </Copy>
+      </StyledText>
     );
   }
   if (hasFailed) {
@@ -27,7 +27,7 @@ const ReminderStatus = () => {
         tone="danger"
         text="Reminders could not be scheduled, so do not rely on them."
       >
-        <Action
+        <Button
           look="small"
           label="Schedule again"
           onPress={() => dispatch(scheduleReminders())}
@@ -37,10 +37,10 @@ const ReminderStatus = () => {
   }
   if (permission === "allowed") {
     return (
-      <Copy look="muted">
+      <StyledText look="muted">
         Reminders are on. They come at 9 in the morning, 30 days before, 7 days
         before and on each last safe date.
-      </Copy>
+      </StyledText>
     );
   }
   return (
@@ -48,7 +48,7 @@ const ReminderStatus = () => {
       tone="warning"
       text="Reminders are off, because notifications are not allowed."
     >
-      <Action
+      <Button
         look="small"
         label="Allow reminders"
         onPress={() => dispatch(turnOnReminders())}

@@ -1,22 +1,22 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useDispatch } from "react-redux";
-import Action from "@components/Action";
-import Copy from "@components/Copy";
+import Button from "@components/Button";
+import StyledText from "@components/StyledText";
 import Segments from "@components/fields/Segments";
 import Page from "@components/frames/Page";
-import Scroll from "@components/frames/Scroll";
+import PageScroll from "@components/frames/PageScroll";
 import MenuRow from "@components/MenuRow";
 import Section from "@components/Section";
 import routes from "@config/routes";
 import { DISCLAIMER, DOLLAR_SIGNS } from "@core";
 import { useBackup } from "@hooks/useBackup";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { useSave } from "@hooks/useSave";
 import { findDamaged } from "@redux/backupThunks";
 import { selectDollarSign, selectSubscriptionText } from "@redux/selectors";
 import { saveSettings } from "@redux/slices/recordsSlice";
-import TroubleNotice from "../parts/TroubleNotice";
+import TroubleNotice from "../storage/TroubleNotice";
 import ReminderStatus from "./ReminderStatus";
 
 const SIGN_OPTIONS = DOLLAR_SIGNS.map((sign) => ({ value: sign, label: sign }));
@@ -25,8 +25,8 @@ const Settings = ({ navigation }) => {
   const dispatch = useDispatch();
   const save = useSave();
   const { exportAll, importAll, eraseAll, exportDamagedBytes } = useBackup();
-  const dollarSign = useLive(selectDollarSign);
-  const subscription = useLive(selectSubscriptionText);
+  const dollarSign = useFocusedSelector(selectDollarSign);
+  const subscription = useFocusedSelector(selectSubscriptionText);
   const [hasDamaged, setHasDamaged] = useState(false);
 
   useFocusEffect(
@@ -43,7 +43,7 @@ const Settings = ({ navigation }) => {
 
   return (
     <Page title="Settings" isTab>
-      <Scroll>
+      <PageScroll>
         <TroubleNotice />
         <MenuRow
           label="Subscription"
@@ -57,17 +57,17 @@ const Settings = ({ navigation }) => {
             value={dollarSign}
             onChange={(sign) => save(saveSettings, { dollarSign: sign })}
           />
-          <Copy look="caption">
+          <StyledText look="caption">
             Every figure is in US dollars. This changes only the sign.
-          </Copy>
+          </StyledText>
         </Section>
         <Section title="Expiry reminders">
           <ReminderStatus />
         </Section>
         <Section title="Your data">
-          <Copy look="muted">
+          <StyledText look="muted">
             This device holds the only copy. Export a backup now and then.
-          </Copy>
+          </StyledText>
           <MenuRow label="Export backup" onPress={exportAll} />
           <MenuRow label="Import backup" onPress={importAll} />
           {hasDamaged && (
@@ -77,12 +77,12 @@ const Settings = ({ navigation }) => {
               onPress={exportDamagedBytes}
             />
           )}
-          <Action look="danger" label="Erase all data" onPress={eraseAll} />
+          <Button look="danger" label="Erase all data" onPress={eraseAll} />
         </Section>
         <Section title="Disclaimer">
-          <Copy look="muted">{DISCLAIMER}</Copy>
+          <StyledText look="muted">{DISCLAIMER}</StyledText>
         </Section>
-      </Scroll>
+      </PageScroll>
     </Page>
   );
 };

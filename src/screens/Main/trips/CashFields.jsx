@@ -1,8 +1,8 @@
 import { useWatch } from "react-hook-form";
 import Notice from "@components/cards/Notice";
-import Bound from "@components/fields/Bound";
+import FormField from "@components/fields/FormField";
 import TextField from "@components/fields/TextField";
-import Pair from "@components/Pair";
+import SideBySide from "@components/SideBySide";
 import {
   cachedRateFor,
   cashCode,
@@ -13,13 +13,13 @@ import {
   respellPrice,
   writeNumber,
 } from "@core";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDollarSign, selectSettings } from "@redux/selectors";
 
 /** A trip's cash price and taxes, their currency and, when it is foreign, its manual rate. */
 const CashFields = ({ form }) => {
-  const settings = useLive(selectSettings);
-  const dollarSign = useLive(selectDollarSign);
+  const settings = useFocusedSelector(selectSettings);
+  const dollarSign = useFocusedSelector(selectDollarSign);
   const [typedCode, cashPrice, fxToUsd] = useWatch({
     control: form.control,
     name: ["cashCurrency", "cashPrice", "fxToUsd"],
@@ -56,7 +56,7 @@ const CashFields = ({ form }) => {
 
   return (
     <>
-      <Bound
+      <FormField
         as={TextField}
         form={form}
         name="cashCurrency"
@@ -66,8 +66,8 @@ const CashFields = ({ form }) => {
         tidy={cashCode}
         onChange={handleCode}
       />
-      <Pair>
-        <Bound
+      <SideBySide>
+        <FormField
           form={form}
           name="cashPrice"
           cashCurrency={cashCurrency}
@@ -75,7 +75,7 @@ const CashFields = ({ form }) => {
           unit={unit}
           hint="If you paid with no points."
         />
-        <Bound
+        <FormField
           form={form}
           name="taxesCash"
           cashCurrency={cashCurrency}
@@ -84,9 +84,9 @@ const CashFields = ({ form }) => {
           placeholder="0"
           hint="Paid on top of the points."
         />
-      </Pair>
+      </SideBySide>
       {isForeign && (
-        <Bound
+        <FormField
           form={form}
           name="fxToUsd"
           label={`US dollars per 1 ${cashCurrency}`}

@@ -1,19 +1,19 @@
 import { useWatch } from "react-hook-form";
 import { useDispatch } from "react-redux";
-import Action from "@components/Action";
+import Button from "@components/Button";
 import Notice from "@components/cards/Notice";
-import Bound from "@components/fields/Bound";
+import FormField from "@components/fields/FormField";
 import CurrencyField from "@components/fields/CurrencyField";
 import MonthField from "@components/fields/MonthField";
 import TextField from "@components/fields/TextField";
-import Pair from "@components/Pair";
+import SideBySide from "@components/SideBySide";
 import routes from "@config/routes";
 import { tripForm } from "@core";
 import { useEditor } from "@hooks/useEditor";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectCurrencies, selectTrip } from "@redux/selectors";
 import { removeTrip, saveTrip, takeNewId } from "@redux/slices/recordsSlice";
-import FormPage from "../parts/FormPage";
+import FormPage from "../forms/FormPage";
 import CashFields from "./CashFields";
 
 const OVERRIDES_NOTE =
@@ -22,8 +22,8 @@ const OVERRIDES_NOTE =
 const TripEdit = ({ navigation, route }) => {
   const id = route.params?.tripId;
   const dispatch = useDispatch();
-  const trip = useLive(selectTrip, id);
-  const currencies = useLive(selectCurrencies);
+  const trip = useFocusedSelector(selectTrip, id);
+  const currencies = useFocusedSelector(selectCurrencies);
 
   const { form, saveAndLeave } = useEditor(
     tripForm({ trip, currencies }),
@@ -53,14 +53,14 @@ const TripEdit = ({ navigation, route }) => {
     >
       {currencies.length === 0 && (
         <Notice text="A trip is priced in one of your currencies, and you have none yet.">
-          <Action
+          <Button
             look="small"
             label="Add currency"
             onPress={() => navigation.navigate(routes.currencyEdit)}
           />
         </Notice>
       )}
-      <Bound
+      <FormField
         as={TextField}
         form={form}
         name="name"
@@ -68,7 +68,7 @@ const TripEdit = ({ navigation, route }) => {
         placeholder="Where to"
         autoCapitalize="words"
       />
-      <Bound
+      <FormField
         as={CurrencyField}
         form={form}
         name="currencyId"
@@ -78,24 +78,29 @@ const TripEdit = ({ navigation, route }) => {
           trip && currencyId && currencyId !== trip.currencyId && OVERRIDES_NOTE
         }
       />
-      <Bound form={form} name="awardPoints" label="Award price" unit="points" />
+      <FormField
+        form={form}
+        name="awardPoints"
+        label="Award price"
+        unit="points"
+      />
       <CashFields form={form} />
-      <Pair>
-        <Bound
+      <SideBySide>
+        <FormField
           form={form}
           name="awardInflationPct"
           label="Award inflation"
           unit="%"
           hint="A year. 5% is a starting estimate."
         />
-        <Bound
+        <FormField
           as={MonthField}
           form={form}
           name="targetMonth"
           label="Target month"
           hint="Optional, as in Sep 2028."
         />
-      </Pair>
+      </SideBySide>
     </FormPage>
   );
 };

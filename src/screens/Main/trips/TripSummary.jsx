@@ -5,11 +5,11 @@ import { verdictTones } from "@assets/theme";
 import Card from "@components/cards/Card";
 import Pill from "@components/cards/Pill";
 import PlanTotals from "@components/cards/PlanTotals";
-import Copy from "@components/Copy";
-import Line from "@components/Line";
+import StyledText from "@components/StyledText";
+import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
 import { summarisePlan, tellHolding, tellSharedPoints } from "@core";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectPlan } from "@redux/selectors";
 import { useColumn } from "@utils/useColumn";
 
@@ -17,7 +17,7 @@ import { useColumn } from "@utils/useColumn";
 const TripSummary = ({ trip, comparedWith, isHalf }) => {
   const navigation = useNavigation();
   const { fitsPairs } = useColumn();
-  const plan = useLive(selectPlan, trip.id);
+  const plan = useFocusedSelector(selectPlan, trip.id);
   const summary = plan && summarisePlan(plan);
   const holding = plan && tellHolding(plan);
   const shared = plan && comparedWith && tellSharedPoints(trip, comparedWith);
@@ -29,17 +29,17 @@ const TripSummary = ({ trip, comparedWith, isHalf }) => {
       }
       style={isHalf && styles.half}
     >
-      <Copy look="title">{trip.name}</Copy>
+      <StyledText look="title">{trip.name}</StyledText>
       {plan ? (
         <>
-          <Copy look="caption" style={styles.currency}>
+          <StyledText look="caption" style={styles.currency}>
             {plan.inputs.currencyName}
-          </Copy>
+          </StyledText>
           <PlanTotals
             figures={summary.totals}
             isStacked={isHalf || !fitsPairs}
           />
-          <Line>
+          <WrappingRow>
             {comparedWith && (
               <Pill
                 text={summary.cashVerdict}
@@ -53,20 +53,20 @@ const TripSummary = ({ trip, comparedWith, isHalf }) => {
               />
             )}
             {holding && <Pill text="Worth holding" tone="good" />}
-          </Line>
+          </WrappingRow>
           {holding && !comparedWith && (
-            <Copy look="caption">
+            <StyledText look="caption">
               {`${holding.reason} ${holding.against}`.trim()}
-            </Copy>
+            </StyledText>
           )}
-          {shared && <Copy look="caption">{shared}</Copy>}
+          {shared && <StyledText look="caption">{shared}</StyledText>}
         </>
       ) : (
         <>
-          <Line>
+          <WrappingRow>
             <Pill text="Missing currency" tone="danger" />
-          </Line>
-          <Copy look="muted">Open it to pick another.</Copy>
+          </WrappingRow>
+          <StyledText look="muted">Open it to pick another.</StyledText>
         </>
       )}
     </Card>

@@ -1,27 +1,27 @@
 import { StyleSheet } from "react-native";
 import { TripIcon } from "@assets/icons";
-import Blank from "@components/Blank";
+import EmptyState from "@components/EmptyState";
 import Toggle from "@components/fields/Toggle";
-import FloatingAdd from "@components/FloatingAdd";
+import FloatingAddButton from "@components/FloatingAddButton";
 import Page from "@components/frames/Page";
-import Rows from "@components/frames/Rows";
+import PageList from "@components/frames/PageList";
 import routes from "@config/routes";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import {
   selectCanAddTrip,
   selectIsPro,
   selectVisibleTrips,
 } from "@redux/selectors";
 import { useColumn } from "@utils/useColumn";
-import HiddenCount from "../parts/HiddenCount";
-import TroubleNotice from "../parts/TroubleNotice";
-import { useProLink } from "../parts/useProLink";
+import HiddenCount from "../subscription/HiddenCount";
+import TroubleNotice from "../storage/TroubleNotice";
+import { useProLink } from "../subscription/useProLink";
 import TripSummary from "./TripSummary";
 
 const Trips = ({ navigation, route }) => {
-  const { shown, hidden } = useLive(selectVisibleTrips);
-  const canAdd = useLive(selectCanAddTrip);
-  const isPro = useLive(selectIsPro);
+  const { shown, hidden } = useFocusedSelector(selectVisibleTrips);
+  const canAdd = useFocusedSelector(selectCanAddTrip);
+  const isPro = useFocusedSelector(selectIsPro);
   const { open } = useProLink();
   const { fitsPairs } = useColumn();
   const isComparing = isPro && Boolean(route.params?.compare);
@@ -46,7 +46,7 @@ const Trips = ({ navigation, route }) => {
         )
       }
     >
-      <Rows
+      <PageList
         key={columns}
         data={shown}
         numColumns={columns}
@@ -62,14 +62,14 @@ const Trips = ({ navigation, route }) => {
         header={<TroubleNotice />}
         footer={<HiddenCount count={hidden} noun="trip" />}
         empty={
-          <Blank
+          <EmptyState
             Icon={TripIcon}
             title="Name a trip to see when you can book it."
             text="Tap + and type its price in points and in cash."
           />
         }
       />
-      <FloatingAdd
+      <FloatingAddButton
         name="Add trip"
         onPress={() =>
           canAdd ? navigation.navigate(routes.tripEdit) : open(routes.tripEdit)

@@ -1,14 +1,14 @@
 import { tellCurrency } from "@core";
-import { useLive } from "@hooks/useLive";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
 import { saveCurrency } from "@redux/slices/recordsSlice";
-import Gone from "../parts/Gone";
+import MissingRecordPage from "../storage/MissingRecordPage";
 import WorkingsPage from "./WorkingsPage";
 
 const CurrencyWorkings = ({ route }) => {
   const { currencyId, rowId } = route.params;
-  const description = useLive(selectDescription, currencyId);
-  if (!description) return <Gone noun="currency" />;
+  const description = useFocusedSelector(selectDescription, currencyId);
+  if (!description) return <MissingRecordPage noun="currency" />;
 
   const { loss, rate } = tellCurrency(description);
   const totals = [

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import { GUTTER } from "@assets/theme";
 import PlanTotals from "@components/cards/PlanTotals";
-import Copy from "@components/Copy";
+import StyledText from "@components/StyledText";
 import { useColumn } from "@utils/useColumn";
 
 /** Stays above the rows, so that the answer is in view while an assumption is edited. */
@@ -14,13 +14,13 @@ const PinnedTotals = ({ figures }) => {
         <PlanTotals figures={figures} />
       ) : (
         // With large text and a keyboard there is room for the figures alone.
-        <Copy look="label">
+        <StyledText look="label">
           {figures
             .map(({ value, caption }) =>
               caption ? `${value} ${caption}` : value,
             )
             .join(" · ")}
-        </Copy>
+        </StyledText>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { summarisePlan } from "@core";
 import { saveTrip } from "@redux/slices/recordsSlice";
-import PlanGate from "../parts/PlanGate";
+import PlanGate from "../result/PlanGate";
 import WorkingsPage from "./WorkingsPage";
 
 const TripWorkings = ({ route }) => {

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { useDispatch } from "react-redux";
 import Page from "@components/frames/Page";
 import WorkingsList from "@components/workings/WorkingsList";
-import { useBalanceSheet } from "../parts/useBalanceSheet";
+import { useBalanceSheet } from "../balances/useBalanceSheet";
 import PinnedTotals from "./PinnedTotals";
 
 /** Workings whose assumptions are edited in place, through `saveThunk` on the record `id`. */

@@ -1,0 +1,145 @@
+import * as v from "valibot";
+import { formatMonth } from "../dates/format";
+import { STARTING_INFLATION_PCT } from "../limits";
+import { isCashCurrency, priceKind } from "../money/cashCurrencies";
+import { describeExchange } from "../money/exchange";
+import { readNumber, writeNumber } from "../numbers/readNumber";
+import { ratioSides } from "../transfers/transfers";
+import * as field from "../records/fields";
+import { linkRules, pricingRules } from "../records/schemas";
+import {
+  orBlank,
+  readField,
+  typedMonth,
+  typedName,
+  typedNumber,
+  unused,
+} from "../forms/typedFields";
+
+const pickedCurrency = v.pipe(v.string(), v.nonEmpty("Choose a currency."));
+
+export const cashCode = (text) => text.trim().toUpperCase();
+
+export const isForeignCode = (code) => code !== "USD" && isCashCurrency(code);
+
+const monthText = (month) => (month ? formatMonth(month) : "");
+
+const startingCurrency = (trip, currencies) => {
+  if (trip.id)
+    return currencies.some(({ id }) => id === trip.currencyId)
+      ? trip.currencyId
+      : "";
+  return currencies.length === 1 ? currencies[0].id : "";
+};
+
+const typedRate = (code) =>
+  v.pipe(
+    v.string(),
+    v.regex(
+      /\S/,
+      `Enter the rate by hand: how many US dollars 1 ${code} is worth. The app never goes online.`,
+    ),
+    typedNumber("fxToUsd"),
+  );
+
+export const tripForm = ({ trip = {}, currencies }) => ({
+  defaults: {
+    name: trip.name ?? "",
+    currencyId: startingCurrency(trip, currencies),
+    awardPoints: writeNumber(trip.awardPoints, "points"),
+    cashPrice: writeNumber(trip.cashPrice, priceKind(trip.cashCurrency)),
+    taxesCash: writeNumber(trip.taxesCash, priceKind(trip.cashCurrency)),
+    cashCurrency: trip.cashCurrency ?? "USD",
+    fxToUsd: writeNumber(trip.fxToUsd, "decimal"),
+    awardInflationPct: writeNumber(
+      trip.awardInflationPct ?? STARTING_INFLATION_PCT,
+      "decimal",
+    ),
+    targetMonth: monthText(trip.targetMonth),
+  },
+  schema: v.lazy((typed) => {
+    const code = cashCode(typed.cashCurrency);
+    const fields = v.object({
+      name: typedName(60),
+      currencyId: pickedCurrency,
+      awardPoints: typedNumber("awardPoints"),
+      cashPrice: typedNumber("cashPrice", code),
+      taxesCash: orBlank(typedNumber("taxesCash", code), 0),
+      cashCurrency: v.pipe(
+        v.string(),
+        v.transform(cashCode),
+        field.cashCurrency,
+      ),
+      fxToUsd: isForeignCode(code) ? typedRate(code) : unused,
+      awardInflationPct: typedNumber("awardInflationPct"),
+      targetMonth: orBlank(typedMonth),
+    });
+    return v.pipe(fields, ...pricingRules);
+  }),
+});
+
+/** "1,400" is thousands in dollars but a decimal in dinars, so a price is respelled when its currency changes. */
+export const respellPrice = (text, fromCode, toCode) => {
+  const [from, to] = [fromCode, toCode].map(priceKind);
+  const { value } = readNumber(text, from);
+  return from === to || value === undefined ? text : writeNumber(value, to);
+};
+
+/** The typed price in dollars, or one unit of its currency until a price is typed. */
+export const exchangePreview = (
+  { cashCurrency, cashPrice, fxToUsd },
+  dollarSign,
+) => {
+  const rate = readField("fxToUsd", fxToUsd).value;
+  const amount = readField("cashPrice", cashPrice, cashCurrency).value ?? 1;
+  return rate
+    ? describeExchange(amount, { cashCurrency, fxToUsd: rate }, dollarSign)
+    : null;
+};
+
+export const rateForm = {
+  defaults: { earnRateOverride: "" },
+  schema: v.object({ earnRateOverride: typedNumber("earnRateOverride") }),
+};
+
+export const outcomeForm = (verdict = {}) => ({
+  defaults: {
+    actualMonth: monthText(verdict.actualMonth),
+    actualAwardPoints: writeNumber(verdict.actualAwardPoints, "points"),
+    paidCash: verdict.paidCash ?? false,
+  },
+  schema: v.object({
+    actualMonth: typedMonth,
+    actualAwardPoints: orBlank(typedNumber("actualAwardPoints")),
+    paidCash: v.boolean(),
+  }),
+});
+
+export const linkForm = (link = { ratio: 1 }) => {
+  const sides = ratioSides(link.ratio);
+  const defaults = {
+    fromCurrencyId: link.fromCurrencyId ?? "",
+    toCurrencyId: link.toCurrencyId ?? "",
+    sent: writeNumber(sides.sent, "money"),
+    received: writeNumber(sides.received, "money"),
+    bonusPct: writeNumber(link.bonusPct, "decimal"),
+  };
+  const fields = v.object({
+    fromCurrencyId: pickedCurrency,
+    toCurrencyId: pickedCurrency,
+    sent: typedNumber("sent"),
+    received: typedNumber("received"),
+    bonusPct: orBlank(typedNumber("bonusPct"), 0),
+  });
+  return {
+    defaults,
+    schema: v.pipe(
+      fields,
+      ...linkRules,
+      v.transform(({ sent, received, ...rest }) => ({
+        ...rest,
+        ratio: received / sent,
+      })),
+    ),
+  };
+};

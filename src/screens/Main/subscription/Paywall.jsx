@@ -1,0 +1,114 @@
+import { ActivityIndicator } from "react-native";
+import colors from "@assets/colors";
+import Button from "@components/Button";
+import Card from "@components/cards/Card";
+import Notice from "@components/cards/Notice";
+import StyledText from "@components/StyledText";
+import Page from "@components/frames/Page";
+import PageScroll from "@components/frames/PageScroll";
+import WrappingRow from "@components/WrappingRow";
+import SideBySide from "@components/SideBySide";
+import routes from "@config/routes";
+import { FREE_LIMITS } from "@core";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
+import { announce } from "@hooks/useSave";
+import { useSubscription } from "@hooks/useSubscription";
+import { selectIsPro, selectSubscriptionText } from "@redux/selectors";
+
+const BENEFITS = [
+  "Unlimited trips, side by side",
+  "Burn order, with its reasons",
+  "Transfer paths",
+  `History beyond ${FREE_LIMITS.historyMonths} months`,
+  `A log beyond ${FREE_LIMITS.verdicts} verdicts`,
+  "A second opinion in plain English",
+];
+
+const Paywall = ({ navigation, route }) => {
+  const next = route.params?.next;
+  const isPro = useFocusedSelector(selectIsPro);
+  const status = useFocusedSelector(selectSubscriptionText);
+
+  const { offer, problem, isBusy, loadPlans, purchase, restore, manage } =
+    useSubscription(() => {
+      announce("Pro is on");
+      // A slow purchase may end after the user has left.
+      if (!navigation.isFocused()) return;
+      if (!next) navigation.goBack();
+      else if (next.name === routes.tabs)
+        navigation.popTo(next.name, next.params);
+      else navigation.replace(next.name, next.params);
+    });
+
+  const renderPlan = ({ id, title, priceText, trialEligible, trialDays }) => (
+    <Card key={id}>
+      <StyledText look="title">{title}</StyledText>
+      <StyledText>{priceText}</StyledText>
+      <StyledText look="caption">
+        {trialEligible
+          ? `Starts with a ${trialDays}-day free trial`
+          : "Free trial already used"}
+      </StyledText>
+      <Button
+        label="Choose"
+        name={`Choose ${id}`}
+        disabled={isBusy}
+        onPress={() => purchase(id)}
+      />
+    </Card>
+  );
+
+  const footer = (isBusy || problem) && (
+    <>
+      {isBusy && (
+        <ActivityIndicator
+          aria-label="Waiting for billing"
+          color={colors.ink}
+        />
+      )}
+      {problem && <Notice tone="danger" role="alert" text={problem} />}
+    </>
+  );
+
+  return (
+    <Page title="Travel Points Pro" footer={footer}>
+      <PageScroll>
+        <Notice
+          title={status}
+          text={BENEFITS.map((benefit) => `•  ${benefit}`).join("\n")}
+        />
+        {offer?.isSandbox && (
+          <StyledText look="label">
+            Purchases in this build are a sandbox. You are charged nothing.
+          </StyledText>
+        )}
+        {offer && !isPro && (
+          <SideBySide>{offer.plans.map(renderPlan)}</SideBySide>
+        )}
+        <WrappingRow>
+          {!offer && !isBusy && (
+            <Button look="small" label="Load the plans" onPress={loadPlans} />
+          )}
+          <Button
+            look="small"
+            label="Restore"
+            disabled={isBusy}
+            onPress={restore}
+          />
+          <Button
+            look="small"
+            label="Manage"
+            disabled={isBusy}
+            onPress={manage}
+          />
+        </WrappingRow>
+        <StyledText look="caption">
+          The free plan prices one trip in full. Nothing is deleted when Pro
+          ends.
+        </StyledText>
+      </PageScroll>
+    </Page>
+  );
+};
+
+export default Paywall;

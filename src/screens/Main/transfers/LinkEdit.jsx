@@ -1,0 +1,65 @@
+import StyledText from "@components/StyledText";
+import FormField from "@components/fields/FormField";
+import CurrencyField from "@components/fields/CurrencyField";
+import SideBySide from "@components/SideBySide";
+import { linkForm } from "@core";
+import { useEditor } from "@hooks/useEditor";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
+import { selectCurrencies, selectLink } from "@redux/selectors";
+import { removeLink, saveLink } from "@redux/slices/recordsSlice";
+import FormPage from "../forms/FormPage";
+
+const LinkEdit = ({ route }) => {
+  const id = route.params?.linkId;
+  const link = useFocusedSelector(selectLink, id);
+  const currencies = useFocusedSelector(selectCurrencies);
+  const { form, saveAndLeave } = useEditor(linkForm(link), (values) =>
+    saveAndLeave(saveLink, { ...values, id }),
+  );
+
+  const removal = link && {
+    label: "Delete link",
+    title: "Delete this link?",
+    message: "Both currencies stay as they are.",
+    onConfirm: () => saveAndLeave(removeLink, { id }),
+  };
+
+  return (
+    <FormPage
+      title={id ? "Edit link" : "Add link"}
+      form={form}
+      removal={removal}
+    >
+      <FormField
+        as={CurrencyField}
+        form={form}
+        name="fromCurrencyId"
+        label="From"
+        currencies={currencies}
+      />
+      <FormField
+        as={CurrencyField}
+        form={form}
+        name="toCurrencyId"
+        label="To"
+        currencies={currencies}
+      />
+      <SideBySide>
+        <FormField form={form} name="sent" label="Points sent" />
+        <FormField form={form} name="received" label="Points received" />
+      </SideBySide>
+      <StyledText look="caption">
+        For a ratio of 3 to 1, you send 3 and receive 1.
+      </StyledText>
+      <FormField
+        form={form}
+        name="bonusPct"
+        label="Bonus"
+        unit="%"
+        placeholder="0"
+      />
+    </FormPage>
+  );
+};
+
+export default LinkEdit;
