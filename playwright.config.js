@@ -2,7 +2,7 @@ const { defineConfig } = require("@playwright/test");
 const { launchOptions } = require("./scripts/chromium");
 
 // Not the app's own port, so that tests can run beside it.
-const PORT = 4818;
+const PORT = Number(process.env.TEST_PORT ?? 4818);
 
 module.exports = defineConfig({
   testDir: "browser-tests",

@@ -30,3 +30,8 @@ export const test = base.extend({
     expect(complaints).toEqual([]);
   },
 });
+
+export const testJourneys = (journeys) => {
+  for (const [name, journey] of Object.entries(journeys))
+    test(name, ({ app }) => journey(app));
+};

@@ -1,4 +1,4 @@
-import { acceptance } from "../journeys/acceptance";
+import { journeys } from "../journeys/acceptance";
 import { app } from "../support/nativeApp";
 
-test.each(Object.entries(acceptance))("%s", (name, journey) => journey(app));
+test.each(Object.entries(journeys))("%s", (name, journey) => journey(app));

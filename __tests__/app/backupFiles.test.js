@@ -20,7 +20,7 @@ test("export writes to the cache folder and shares that file, which an erase rem
   });
   expect(JSON.parse(text)).toMatchObject({
     app: "travel-points-tracker",
-    version: 1,
+    version: 2,
     ...example(),
   });
   await app.see(/^Exported$/);

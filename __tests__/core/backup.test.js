@@ -1,11 +1,5 @@
 import fc from "fast-check";
-import {
-  describeCurrency,
-  planTrip,
-  readBackup,
-  tellLoggedVerdict,
-  writeBackup,
-} from "@core";
+import { readBackup, tellLoggedVerdict, writeBackup } from "@core";
 import fixture from "../fixtures/backup-format-1.json";
 import { generateData, USUAL } from "../support/generatedData";
 import {
@@ -21,9 +15,10 @@ import {
   NOW,
   TODAY,
 } from "../support/records";
+import { descriptionOf, planOf } from "../support/plans";
 
 const collections = Object.fromEntries(
-  Object.keys(NOTHING).map((name) => [name, fixture[name]]),
+  Object.keys(NOTHING).map((name) => [name, fixture[name] ?? []]),
 );
 
 const reversedKeys = (key, value) =>
@@ -70,10 +65,10 @@ test.each(
     ["name,balance\nSky,40000", "not complete JSON"],
     ["null", "not a Travel Points Tracker backup"],
     [
-      withFault({ version: 2 }),
-      "A newer version of the app made this backup (format 2)",
+      withFault({ version: 3 }),
+      "A newer version of the app made this backup (format 3)",
     ],
-    [withFault({ version: "1" }), "version: Must be the number 1."],
+    [withFault({ version: "1" }), "version: Must be a number from 1 to 2."],
     [withFault({ verdicts: undefined }), "verdicts: Is missing."],
     [withFault({ trips: {} }), "trips: Must be a list."],
     [withFault({ trips: [null] }), "trips[0]: Must be a record."],
@@ -183,15 +178,9 @@ const expectRefusedOrSound = (text) => {
     ).toEqual([]);
   }
   // What is accepted must also open.
-  const input = {
-    currency: data.currencies[0],
-    updates: data.balanceUpdates,
-    trip: data.trips[0],
-    today: TODAY,
-  };
   const shown = [
-    planTrip(input).workings,
-    describeCurrency(input).workings,
+    planOf(data)?.workings,
+    descriptionOf(data).workings,
     tellLoggedVerdict(data.verdicts[0], "$").prediction,
   ];
   expect(JSON.stringify(shown)).not.toMatch(/NaN|Infinity/);

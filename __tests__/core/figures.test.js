@@ -1,30 +1,11 @@
-import {
-  describeCurrency,
-  describeUse,
-  planTrip,
-  tellCash,
-  tellHolding,
-  tellNotes,
-  tellStaleness,
-  whatMovesTheMonth,
-} from "@core";
+import { tellCash, tellHolding, tellNotes, whatMovesTheMonth } from "@core";
 import { monthSpan } from "@core/dates/calendar";
 import { roundToCents } from "@core/numbers/rounding";
-import {
-  aCurrency,
-  anUpdate,
-  aTrip,
-  MONTHLY_UPDATES,
-  TODAY,
-} from "../support/records";
+import { planOf } from "../support/plans";
+import { example, MONTHLY_UPDATES } from "../support/records";
 
 const plan = (trip, currency, updates = MONTHLY_UPDATES) =>
-  planTrip({
-    currency: aCurrency(currency),
-    updates,
-    trip: aTrip(trip),
-    today: TODAY,
-  });
+  planOf(example({ trip, currency, balanceUpdates: updates }));
 
 const expiringOn = (expiryDate) => ({ expiryType: "fixed", expiryDate });
 
@@ -47,54 +28,9 @@ test.each([
   expect(monthSpan(from, to)).toEqual(span),
 );
 
-test.each([
-  ["2027-01-05", "expired", true],
-  ["2027-01-06", "red", true],
-  ["2027-01-20", "red", false],
-  ["2027-02-04", "red", false],
-  ["2027-02-05", "amber", false],
-  ["2027-04-05", "amber", false],
-  ["2027-04-06", "clear", false],
-])("an expiry on %s is %s", (date, badge, overdue) => {
-  const { answer } = describeCurrency({
-    currency: aCurrency(expiringOn(date)),
-    updates: [],
-    today: TODAY,
-  });
-  expect(answer).toMatchObject({ badge, overdue });
-});
-
 test("points are usable through their expiry date", () => {
   expect(plan({}, expiringOn("2028-01-06")).answer.lapsesFirst).toBe(false);
   expect(plan({}, expiringOn("2028-01-05")).answer.lapsesFirst).toBe(true);
-});
-
-test("the earning rate says what part each update played", () => {
-  const updates = [
-    anUpdate("2025-12-01", 1000),
-    anUpdate("2026-02-01", 5000, { isRedemption: true }),
-    anUpdate("2026-07-06", 10000),
-    anUpdate("2026-09-01", 4000, { isRedemption: true }),
-    anUpdate("2026-10-01", 54000, { isRedemption: true }),
-    anUpdate("2026-11-06", 55000),
-    anUpdate(TODAY, 57000),
-  ];
-  const row = plan({}, {}, updates).workings.find(
-    ({ id }) => id === "derivedRate",
-  );
-  expect(row).toMatchObject({
-    arithmetic: "(57,000 − 10,000 − 44,000) ÷ 6",
-    result: "500",
-  });
-  expect(row.updates.map(describeUse)).toEqual([
-    "Last update used",
-    "Between the first and the last",
-    "Flagged: 50,000 not earned, taken out",
-    "Flagged: 6,000 spent, added back",
-    "First update used",
-    "Flagged. Left out: not between the first and the last",
-    "Left out: over 12 months old",
-  ]);
 });
 
 test("the workings show the last month that falls short and the first that does not", () => {
@@ -131,13 +67,6 @@ test("a redemption a hair under the point's value does not print as level with i
     "1.49998¢",
     "1.5¢",
   ]);
-});
-
-test("a balance is stale only when it is over 60 days old", () => {
-  expect(tellStaleness(plan({}, {}, [anUpdate("2026-11-07", 1)]))).toBeNull();
-  expect(tellStaleness(plan({}, {}, [anUpdate("2026-11-06", 1)]))).toMatch(
-    "61 days old",
-  );
 });
 
 test.each([

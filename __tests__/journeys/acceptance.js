@@ -29,7 +29,7 @@ const inactiveSince = async (app, lastActivity) => {
 };
 
 // Each journey runs twice: in Jest on the phone code path, and in the browser.
-export const acceptance = {
+export const journeys = {
   "1. an empty first run": async (app) => {
     await app.start();
     await pressAll(app, "Next", "Next");

@@ -1,13 +1,12 @@
-import { findDamaged } from "@redux/backupThunks";
+import { findDamaged } from "@redux/thunks/backupThunks";
+import { removeCurrency, saveCurrency } from "@redux/thunks/currencyThunks";
 import {
   eraseEverything,
-  gradeVerdicts,
-  removeCurrency,
   replaceEverything,
-  saveCurrency,
   saveSettings,
-  saveTrip,
-} from "@redux/slices/recordsSlice";
+} from "@redux/thunks/settingsThunks";
+import { saveTrip } from "@redux/thunks/tripThunks";
+import { gradeVerdicts } from "@redux/thunks/verdictThunks";
 import { resetDevice } from "../support/device";
 import { memoryStorage } from "../support/memoryStorage";
 import { asDocument, asStored, aTrip, fullExample } from "../support/records";
@@ -21,7 +20,7 @@ const DAMAGE = {
   "without a version": [() => "[]", "damaged"],
   null: [() => "null", "damaged"],
   "of a newer version": [
-    (text) => text.replace('"version":1', '"version":2'),
+    (text) => text.replace('"version":2', '"version":3'),
     "newer",
   ],
 };

@@ -1,29 +1,22 @@
-import { planTrip } from "@core";
+import {
+  logActivity,
+  removeCurrency,
+  removeUpdate,
+  saveCurrency,
+  saveUpdate,
+} from "@redux/thunks/currencyThunks";
+import { removeLink, saveLink } from "@redux/thunks/linkThunks";
 import {
   eraseEverything,
-  logActivity,
-  recordOutcome,
-  removeCurrency,
-  removeLink,
-  removeTrip,
-  removeUpdate,
   replaceEverything,
-  saveCurrency,
-  saveLink,
   saveSettings,
-  saveTrip,
-  saveUpdate,
-  saveVerdict,
-} from "@redux/slices/recordsSlice";
+} from "@redux/thunks/settingsThunks";
+import { removeTrip, saveTrip } from "@redux/thunks/tripThunks";
+import { recordOutcome, saveVerdict } from "@redux/thunks/verdictThunks";
 import { resetDevice } from "../support/device";
+import { planOf } from "../support/plans";
 import { memoryStorage } from "../support/memoryStorage";
-import {
-  aCurrency,
-  aTrip,
-  fullExample,
-  MONTHLY_UPDATES,
-  TODAY,
-} from "../support/records";
+import { aCurrency, aTrip, fullExample, TODAY } from "../support/records";
 import { launchStore, userData } from "../support/testStore";
 
 // Ids are random. These name the nth record, so that two runs of a step can be compared.
@@ -36,12 +29,7 @@ const canonical = (data) => {
 };
 
 const fieldsOf = (record) => ({ ...record, id: undefined });
-const plan = planTrip({
-  currency: aCurrency(),
-  updates: MONTHLY_UPDATES,
-  trip: aTrip(),
-  today: TODAY,
-});
+const plan = planOf(fullExample());
 
 const JOURNEY = Object.entries({
   "accept the disclaimer": () => saveSettings({ disclaimerAccepted: true }),

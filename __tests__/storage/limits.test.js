@@ -1,14 +1,12 @@
-import { planTrip, readBackup, writeBackup } from "@core";
-import {
-  replaceEverything,
-  saveCurrency,
-  saveLink,
-  saveTrip,
-  saveUpdate,
-  saveVerdict,
-} from "@redux/slices/recordsSlice";
+import { readBackup, writeBackup } from "@core";
+import { saveCurrency, saveUpdate } from "@redux/thunks/currencyThunks";
+import { saveLink } from "@redux/thunks/linkThunks";
+import { replaceEverything } from "@redux/thunks/settingsThunks";
+import { saveTrip } from "@redux/thunks/tripThunks";
+import { saveVerdict } from "@redux/thunks/verdictThunks";
 import { resetDevice } from "../support/device";
 import { AT_THE_LIMITS, generateData } from "../support/generatedData";
+import { planOf } from "../support/plans";
 import { memoryStorage } from "../support/memoryStorage";
 import { asStored, NOW, TODAY } from "../support/records";
 import { launchStore, userData } from "../support/testStore";
@@ -16,12 +14,7 @@ import { launchStore, userData } from "../support/testStore";
 const data = generateData(AT_THE_LIMITS);
 const [currency] = data.currencies;
 const [trip] = data.trips;
-const plan = planTrip({
-  currency,
-  updates: [],
-  trip: { ...trip, earnRateOverride: 1 },
-  today: TODAY,
-});
+const plan = planOf(data);
 const wordy = data.verdicts.map((verdict) => ({
   ...verdict,
   inputsSnapshot: {

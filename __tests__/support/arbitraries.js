@@ -73,9 +73,15 @@ const trip = fc
   .map(([values, prices]) => aTrip({ ...values, ...prices }));
 
 /** Any input to `planTrip`. */
-export const planInput = fc.record({
-  currency,
-  updates,
-  trip,
-  today: fc.constant(TODAY),
-});
+export const planInput = fc
+  .record({ currency, updates, trip })
+  .map((parts) => ({
+    records: {
+      currencies: [parts.currency],
+      balanceUpdates: parts.updates,
+      trips: [parts.trip],
+    },
+    tripId: "t1",
+    currencyId: "c1",
+    today: TODAY,
+  }));

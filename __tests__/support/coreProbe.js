@@ -5,7 +5,11 @@ import { CASE_COUNT, caseMisses } from "./workedCases";
 // Prints how the core behaves wherever this is run: in another time zone, or on another engine.
 
 const currency = aCurrency({ expiryType: "fixed", expiryDate: "2027-03-01" });
-const { answer } = describeCurrency({ currency, updates: [], today: TODAY });
+const { answer } = describeCurrency({
+  records: { currencies: [currency] },
+  currencyId: "c1",
+  today: TODAY,
+});
 
 console.log(
   JSON.stringify({

@@ -1,5 +1,5 @@
 import { planTrip } from "../../src/core/plan/planTrip";
-import { verdictFromPlan } from "../../src/core/plan/snapshot";
+import { verdictFromPlan } from "../../src/core/verdicts/savedVerdict";
 import { NOW, TODAY } from "./records";
 
 export const USUAL = {
@@ -107,7 +107,11 @@ export const generateData = (counts, seed = 1) => {
     };
     const currency = currencies[(at % trips.length) % currencies.length];
     const today = daysAgo(random(1, 700));
-    const plan = planTrip({ currency, updates: [], trip, today });
+    const plan = planTrip({
+      records: { currencies: [currency], trips: [trip] },
+      tripId: trip.id,
+      today,
+    });
     return verdictFromPlan(plan, {
       id: idOf("v", at),
       tripId: trip.id,
@@ -125,6 +129,7 @@ export const generateData = (counts, seed = 1) => {
   return {
     currencies,
     balanceUpdates,
+    expectedChanges: [],
     trips,
     transferLinks,
     verdicts,

@@ -43,6 +43,15 @@ export const aTrip = (fields) => ({
   ...fields,
 });
 
+export const aChange = (kind, points, when, fields) => ({
+  id: `e-${kind}-${when}`,
+  currencyId: "c1",
+  kind,
+  points,
+  [kind === "expire" ? "date" : "month"]: when,
+  ...fields,
+});
+
 export const aLink = (fields) => ({
   id: "l1",
   fromCurrencyId: "c2",
@@ -87,6 +96,7 @@ export const aVerdict = (fields, snapshot) => ({
 export const NOTHING = {
   currencies: [],
   balanceUpdates: [],
+  expectedChanges: [],
   trips: [],
   transferLinks: [],
   verdicts: [],
@@ -137,7 +147,7 @@ export const fullExample = (collections) =>
     ...collections,
   });
 
-export const asDocument = (data) => JSON.stringify({ version: 1, data });
+export const asDocument = (data) => JSON.stringify({ version: 2, data });
 
 const PRO = {
   isPro: true,
@@ -163,7 +173,7 @@ export const asStored = ({ data = {}, pro = false, raw = {} } = {}) => {
 export const asBackup = (data) =>
   JSON.stringify({
     app: "travel-points-tracker",
-    version: 1,
+    version: 2,
     exportedAt: NOW,
     ...data,
   });

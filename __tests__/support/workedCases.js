@@ -11,7 +11,7 @@ export const caseMisses = () =>
         ...plan,
         redemptionCents: Number(plan.redemptionCents.toFixed(6)),
       },
-      currency: describeCurrency(input).answer,
+      currency: describeCurrency({ ...input, currencyId: "c1" }).answer,
     };
     return Object.entries({ trip, currency }).flatMap(([part, expected]) =>
       Object.keys(expected)

@@ -12,7 +12,11 @@ export const SOURCES = {
   override: "Override",
 };
 
-export const assumption = (row) => ({ section: "Assumptions", ...row });
+export const assumption = (row) => ({
+  kind: row.edit ? "input" : "sum",
+  section: "Assumptions",
+  ...row,
+});
 
 export const driftSource = ({ annualDriftPct, kind }) =>
   annualDriftPct === STARTING_DRIFT_PCT[kind] ? "estimate" : "typed";
@@ -20,6 +24,7 @@ export const driftSource = ({ annualDriftPct, kind }) =>
 export const balanceRow = ({ balance, balanceDate }, origin) =>
   assumption({
     id: "balance",
+    kind: origin ? "balance" : "sum",
     label: "Balance",
     result: formatPoints(balance),
     unit: "points",

@@ -4,9 +4,12 @@ export const LIMITS = {
   // Android cannot be trusted to read back a value of over about 2 MB.
   documentBytes: 1.9e6,
   backupBytes: 8e6,
+  priceChangesOnTrip: 12,
+  linksOnTrip: 10,
   records: {
     currencies: 200,
     balanceUpdates: 10000,
+    expectedChanges: 2000,
     trips: 500,
     transferLinks: 500,
     verdicts: 2000,

@@ -1,8 +1,15 @@
 import { useDispatch, useStore } from "react-redux";
 import { tellContents, tellTroubles } from "@core";
-import { chooseBackup, exportBackup, exportDamaged } from "@redux/backupThunks";
+import {
+  chooseBackup,
+  exportBackup,
+  exportDamaged,
+} from "@redux/thunks/backupThunks";
 import { selectRecords, selectTroubles } from "@redux/selectors";
-import { eraseEverything, replaceEverything } from "@redux/slices/recordsSlice";
+import {
+  eraseEverything,
+  replaceEverything,
+} from "@redux/thunks/settingsThunks";
 import { catchUp } from "@redux/upkeep";
 import { useDialog } from "./useDialog";
 import { announce, useSave } from "./useSave";

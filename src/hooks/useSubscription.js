@@ -5,7 +5,7 @@ import {
   manageSubscription,
   purchasePlan,
   restorePurchase,
-} from "@redux/billingThunks";
+} from "@redux/thunks/billingThunks";
 
 const PURCHASE_PROBLEMS = {
   cancelled:

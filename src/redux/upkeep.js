@@ -1,7 +1,8 @@
-import { restorePurchase } from "./billingThunks";
+import { restorePurchase } from "./thunks/billingThunks";
 import { selectDollarSign } from "./selectors";
 import { checkClock } from "./slices/clockSlice";
-import { gradeVerdicts, reloadRecords } from "./slices/recordsSlice";
+import { reloadRecords } from "./slices/recordsSlice";
+import { gradeVerdicts } from "./thunks/verdictThunks";
 import {
   askPermission,
   checkPermission,

@@ -28,9 +28,11 @@ export const pushedScreens = {
   [routes.tripEdit]: loadLate(() => import("./Main/trips/TripEdit")),
   [routes.tripResult]: loadLate(() => import("./Main/result/TripResult")),
   [routes.tripWorkings]: loadLate(() => import("./Main/workings/TripWorkings")),
-  [routes.fixedWorkings]: loadLate(
-    () => import("./Main/workings/FixedWorkings"),
+  [routes.sideWorkings]: loadLate(() => import("./Main/result/SideWorkings")),
+  [routes.verdictWorkings]: loadLate(
+    () => import("./Main/log/VerdictWorkings"),
   ),
+  [routes.bookingEdit]: loadLate(() => import("./Main/log/OutcomeEdit")),
   [routes.outcomeEdit]: loadLate(() => import("./Main/log/OutcomeEdit")),
   [routes.paywall]: loadLate(() => import("./Main/subscription/Paywall")),
   [routes.burnOrder]: loadLate(() => import("./Main/burnOrder/BurnOrder")),

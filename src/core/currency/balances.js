@@ -18,16 +18,6 @@ export const latestUpdate = (updates) =>
 export const updatesOf = (updates, currencyId) =>
   updates.filter((update) => update.currencyId === currencyId);
 
-export const groupByCurrency = (updates) => {
-  const groups = new Map();
-  for (const update of updates) {
-    const group = groups.get(update.currencyId);
-    if (group) group.push(update);
-    else groups.set(update.currencyId, [update]);
-  }
-  return groups;
-};
-
 /** The latest update. The currency's own copy stands in when its updates could not be loaded. */
 export const currentBalance = (currency, updates) => {
   const latest = latestUpdate(updates);

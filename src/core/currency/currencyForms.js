@@ -3,6 +3,7 @@ import { formatDay } from "../dates/format";
 import { STARTING_DRIFT_PCT } from "../limits";
 import { writeNumber } from "../numbers/readNumber";
 import {
+  dayText,
   orBlank,
   typedDay,
   typedDayUpTo,
@@ -10,8 +11,6 @@ import {
   typedNumber,
   unused,
 } from "../forms/typedFields";
-
-const dayText = (day) => (day ? formatDay(day) : "");
 
 export const startingDriftText = (kind) =>
   writeNumber(STARTING_DRIFT_PCT[kind], "decimal");

@@ -1,6 +1,31 @@
+import { daysBetween } from "../dates/calendar";
 import { formatDay } from "../dates/format";
-import { countOf, formatPoints, formatUsd } from "../numbers/format";
-import { expiryFact, UNKNOWN_EXPIRY, valueTrend } from "../wording/planNotes";
+import {
+  countOf,
+  formatPercent,
+  formatPoints,
+  formatUsd,
+} from "../numbers/format";
+
+const STALE_AFTER_DAYS = 60;
+
+export const valueTrend = (driftPct) =>
+  driftPct === 0
+    ? "Your points keep their value: drift is 0% a year."
+    : `Your points gain ${formatPercent(-driftPct)} in value a year.`;
+
+export const expiryFact = (expiryDate, today) =>
+  `These points ${expiryDate < today ? "expired" : "expire"} on ${formatDay(expiryDate)}.`;
+
+export const UNKNOWN_EXPIRY =
+  "These points can expire, and the date is not set.";
+
+export const tellStaleness = ({ balanceDate, today }) => {
+  const age = balanceDate ? daysBetween(balanceDate, today) : 0;
+  return age > STALE_AFTER_DAYS
+    ? `This uses your balance of ${formatDay(balanceDate)}, which is ${countOf(age, "day")} old.`
+    : null;
+};
 
 export const expiresIn = (daysLeft) => {
   if (daysLeft < 0) return `Expired ${countOf(-daysLeft, "day")} ago`;

@@ -7,8 +7,8 @@ import {
   signedTerm,
 } from "../numbers/format";
 import { worthInDollars } from "../numbers/rounding";
-import { currentBalance } from "./balances";
-import { deriveEarningRate } from "./earningRate";
+import { findById } from "../records/lookup";
+import { readBalanceFacts } from "./balanceFacts";
 import { findExpiry } from "./expiry";
 
 export const keepsItsValue = ({ annualDriftPct }) => annualDriftPct <= 0;
@@ -31,19 +31,17 @@ const findMonthlyLoss = ({ cppCents, annualDriftPct }, balance, dollarSign) => {
   };
 };
 
-/** What a currency's updates say. Screens keep it between edits, since only it grows with the data. */
-export const readBalanceFacts = ({ currency, updates, today }) => ({
-  ...currentBalance(currency, updates),
-  earning: deriveEarningRate(updates, today),
-});
-
-export const describeFromStanding = ({
-  currency,
-  standing,
+/** A currency's earning rate, monthly loss and expiry. Undefined when there is no such currency. */
+export const describeCurrency = ({
+  records,
+  currencyId,
   today,
   dollarSign = "$",
 }) => {
-  const { balance, earning } = standing;
+  const currency = findById(records.currencies, currencyId);
+  if (!currency) return undefined;
+  const facts = readBalanceFacts({ records, currency, today });
+  const { balance, earning } = facts;
   const loss = findMonthlyLoss(currency, balance, dollarSign);
   const expiry = findExpiry({ currency, balance, today, dollarSign });
   return {
@@ -53,7 +51,7 @@ export const describeFromStanding = ({
       ...expiry.answer,
     },
     workings: [
-      balanceRow(standing, { source: "typed" }),
+      balanceRow(facts, { source: "typed" }),
       cppRow(currency, { source: "typed", edit: "cppCents" }),
       driftRow(currency, {
         source: driftSource(currency),
@@ -63,7 +61,7 @@ export const describeFromStanding = ({
       ...earning.rows,
       ...expiry.rows,
     ],
-    ...standing,
+    ...facts,
     currency,
     today,
     daysLeft: expiry.daysLeft ?? null,
@@ -72,7 +70,3 @@ export const describeFromStanding = ({
     dollarSign,
   };
 };
-
-/** A currency's earning rate, monthly loss and expiry. `updates` are its own, in order of entry. */
-export const describeCurrency = (input) =>
-  describeFromStanding({ ...input, standing: readBalanceFacts(input) });

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { formatDay } from "../dates/format";
+import { formatDay, formatMonth } from "../dates/format";
 import { readDay, readMonth } from "../dates/readDate";
 import { priceKind } from "../money/cashCurrencies";
 import { readNumber, writeNumber } from "../numbers/readNumber";
@@ -43,6 +43,14 @@ export const typedName = (most) =>
     field.nameUpTo(most),
   );
 
+export const pickedCurrency = v.pipe(
+  v.string(),
+  v.nonEmpty("Choose a currency."),
+);
+
+export const dayText = (day) => (day ? formatDay(day) : "");
+export const monthText = (month) => (month ? formatMonth(month) : "");
+
 export const typedDay = readWith(readDay, field.day);
 export const typedMonth = readWith(readMonth, field.month);
 
@@ -66,6 +74,10 @@ const NUMBER_FIELDS = {
   balance: POINTS,
   bonusPoints: POINTS,
   earnRateOverride: POINTS,
+  rateEstimate: POINTS,
+  oneOffPoints: AWARD,
+  changePoints: AWARD,
+  pointsForgone: POINTS,
   awardPoints: AWARD,
   actualAwardPoints: AWARD,
   cppCents: CENTS,

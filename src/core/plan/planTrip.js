@@ -1,16 +1,19 @@
-import { readBalanceFacts } from "../currency/describeCurrency";
+import { readBalanceFacts } from "../currency/balanceFacts";
 import { expiryDateOf } from "../currency/expiry";
+import { findById } from "../records/lookup";
 import { solvePlan } from "./solvePlan";
 import { traceOrigins } from "./tripAssumptions";
 
-export const planFromStanding = ({
-  currency,
-  standing,
-  trip,
-  today,
-  dollarSign,
-}) => {
-  const { balance, balanceDate, earning } = standing;
+/** When a trip can be booked and what the wait costs. Undefined without the trip or its currency. */
+export const planTrip = ({ records, tripId, today, dollarSign }) => {
+  const trip = findById(records.trips, tripId);
+  const currency = trip && findById(records.currencies, trip.currencyId);
+  if (!currency) return undefined;
+  const { balance, balanceDate, earning } = readBalanceFacts({
+    records,
+    currency,
+    today,
+  });
   const inputs = {
     today,
     tripName: trip.name,
@@ -18,7 +21,8 @@ export const planFromStanding = ({
     currencyName: currency.name,
     balance,
     balanceDate,
-    earningRate: trip.earnRateOverride ?? earning.rate,
+    earningRate:
+      trip.earnRateOverride ?? earning.rate ?? currency.rateEstimate ?? null,
     cppCents: trip.cppOverride ?? currency.cppCents,
     annualDriftPct: trip.driftOverride ?? currency.annualDriftPct,
     expiryDate: expiryDateOf(currency),
@@ -40,7 +44,3 @@ export const planFromStanding = ({
   plan.expiryUnknown = currency.expiryType !== "none" && !inputs.expiryDate;
   return plan;
 };
-
-/** When a trip can be booked and what the wait costs. `updates` are the currency's own, in order of entry. */
-export const planTrip = (input) =>
-  planFromStanding({ ...input, standing: readBalanceFacts(input) });

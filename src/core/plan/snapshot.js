@@ -1,30 +1,47 @@
 import * as v from "valibot";
-import { dayOf } from "../dates/calendar";
-import { snapshotSchema } from "../records/schemas";
+import { monthsApart } from "../dates/calendar";
+import * as field from "../records/fields";
+import { optional, record } from "../records/recordShape";
+import { pricing, pricingRules } from "../trips/schemas";
+import { awardPriceAt } from "./projection";
+import { solvePlan } from "./solvePlan";
 
-export const verdictFromPlan = (
-  { answer, inputs },
-  { id, tripId, createdAt },
-) => ({
-  id,
-  tripId,
-  createdAt,
-  predictedMonth: answer.earliestMonth,
-  predictedAwardPoints: answer.awardPointsThen,
-  inflationCostUsd: answer.inflationCostUsd,
-  devaluationCostUsd: answer.devaluationCostUsd,
-  recommendation: answer.recommendation,
-  inputsSnapshot: Object.fromEntries(
-    Object.entries(inputs).filter(([, value]) => value !== undefined),
-  ),
-  status: "pending",
-});
+/** Everything that a plan is worked out from. A verdict stores one. */
+const snapshotSchema = v.pipe(
+  record({
+    today: field.day,
+    tripName: field.nameUpTo(60),
+    currencyId: field.id,
+    currencyName: field.nameUpTo(40),
+    balance: field.points,
+    balanceDate: optional(field.day, null),
+    earningRate: v.nullable(field.workedPoints),
+    cppCents: field.cppCents,
+    annualDriftPct: field.driftPct,
+    expiryDate: optional(field.day, null),
+    ...pricing,
+  }),
+  ...pricingRules,
+);
 
-/** The inputs that a verdict was worked out from, or null when an imported one lacks some. */
-export const snapshotOf = ({ inputsSnapshot }) => {
-  const { success, output } = v.safeParse(snapshotSchema, inputsSnapshot);
-  return success ? output : null;
+/** What a verdict stores, so that its plan can be shown again. */
+export const takeSnapshot = ({ inputs }) => JSON.parse(JSON.stringify(inputs));
+
+/**
+ * What the log needs of a snapshot, or null when an imported one is incomplete.
+ * `priceIn(month)` is the award price then, and `replan(dollarSign)` the whole plan.
+ */
+export const readSnapshot = (snapshot) => {
+  const { success, output: inputs } = v.safeParse(snapshotSchema, snapshot);
+  if (!success) return null;
+  const { today, tripName, currencyId, currencyName } = inputs;
+  return {
+    today,
+    tripName,
+    currencyId,
+    currencyName,
+    countsOnOthers: false,
+    priceIn: (month) => awardPriceAt(inputs, monthsApart(today, month)),
+    replan: (dollarSign) => solvePlan(inputs, { dollarSign }),
+  };
 };
-
-export const verdictDay = (verdict) =>
-  snapshotOf(verdict)?.today ?? dayOf(new Date(verdict.createdAt));

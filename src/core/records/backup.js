@@ -1,6 +1,7 @@
 import { LIMITS } from "../limits";
 import { FORMAT_VERSION, USER_COLLECTIONS } from "./collections";
 import { isOverBytes, parseJson, writeDocument } from "./documents";
+import { isKnownFormat, migrate } from "./migrate";
 
 const APP_NAME = "travel-points-tracker";
 
@@ -28,10 +29,10 @@ export const writeBackup = (data, exportedAt) => {
 const headerProblem = (backup) => {
   if (backup?.app !== APP_NAME)
     return "app: This is not a Travel Points Tracker backup.";
-  if (backup.version === FORMAT_VERSION) return null;
+  if (isKnownFormat(backup.version)) return null;
   return Number.isInteger(backup.version) && backup.version > FORMAT_VERSION
     ? `version: A newer version of the app made this backup (format ${backup.version}). Update the app to import it.`
-    : `version: Must be the number ${FORMAT_VERSION}.`;
+    : `version: Must be a number from 1 to ${FORMAT_VERSION}.`;
 };
 
 /** A backup file's text as `{ data }`, the collections by name, or its first `{ problem }`. */
@@ -52,7 +53,10 @@ export const readBackup = (text) => {
 
   const data = {};
   for (const name of USER_COLLECTIONS) {
-    const document = writeDocument(name, parsed.value[name]);
+    const document = writeDocument(
+      name,
+      migrate(name, parsed.value[name], parsed.value.version),
+    );
     if (document.problem) return { problem: document.problem };
     data[name] = document.value;
   }

@@ -3,19 +3,25 @@ import { LIMITS } from "../limits";
 import { formatPoints } from "../numbers/format";
 import {
   currencySchema,
-  entitlementSchema,
-  linkSchema,
-  settingsSchema,
-  tripSchema,
+  expectedChangeSchema,
   updateSchema,
-  verdictSchema,
-} from "./schemas";
+} from "../currency/schemas";
+import { entitlementSchema } from "../subscription/schemas";
+import { linkSchema } from "../transfers/schemas";
+import { tripSchema } from "../trips/schemas";
+import { verdictSchema } from "../verdicts/schemas";
+import { settingsSchema } from "./settingsSchema";
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const COLLECTIONS = {
   currencies: { title: "currencies", schema: currencySchema, empty: [] },
   balanceUpdates: { title: "balance updates", schema: updateSchema, empty: [] },
+  expectedChanges: {
+    title: "expected changes",
+    schema: expectedChangeSchema,
+    empty: [],
+  },
   trips: { title: "trips", schema: tripSchema, empty: [] },
   transferLinks: { title: "transfer links", schema: linkSchema, empty: [] },
   verdicts: { title: "verdicts", schema: verdictSchema, empty: [] },

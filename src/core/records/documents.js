@@ -1,5 +1,6 @@
 import { LIMITS } from "../limits";
 import { checkCollection, COLLECTIONS, FORMAT_VERSION } from "./collections";
+import { isKnownFormat, migrate } from "./migrate";
 
 // No character takes over three bytes a code unit, so most texts need no count.
 export const isOverBytes = (text, limit) =>
@@ -20,8 +21,9 @@ export const readDocument = (name, text) => {
   const { version, data } = parseJson(text).value ?? {};
   if (Number.isInteger(version) && version > FORMAT_VERSION)
     return { trouble: "newer" };
-  const { value } =
-    version === FORMAT_VERSION ? checkCollection(name, data) : {};
+  const { value } = isKnownFormat(version)
+    ? checkCollection(name, migrate(name, data, version))
+    : {};
   return value ? { value } : { trouble: "damaged" };
 };
 

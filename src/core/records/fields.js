@@ -30,6 +30,12 @@ const aboveZero = (most) =>
 export const oneOf = (options) =>
   v.picklist(options, `Must be one of: ${options.join(", ")}.`);
 
+export const listOf = (item, most) =>
+  v.pipe(
+    v.array(item, "Must be a list."),
+    v.maxLength(most, `The limit is ${most}.`),
+  );
+
 export const nameUpTo = (most) =>
   v.pipe(
     text,
@@ -80,6 +86,8 @@ export const cashCurrency = v.pipe(
 
 export const points = between(0, LIMITS.points, whole);
 export const awardPoints = between(1, LIMITS.points, whole);
+export const signedPoints = between(-LIMITS.points, LIMITS.points, whole);
+export const feeCents = between(0, 10);
 export const cppCents = between(0.01, 10);
 export const driftPct = between(-50, 50);
 export const inflationPct = between(-20, 100);

@@ -1,14 +1,14 @@
 import * as v from "valibot";
-import { formatMonth } from "../dates/format";
 import { STARTING_INFLATION_PCT } from "../limits";
 import { isCashCurrency, priceKind } from "../money/cashCurrencies";
 import { describeExchange } from "../money/exchange";
 import { readNumber, writeNumber } from "../numbers/readNumber";
-import { ratioSides } from "../transfers/transfers";
 import * as field from "../records/fields";
-import { linkRules, pricingRules } from "../records/schemas";
+import { pricingRules } from "./schemas";
 import {
+  monthText,
   orBlank,
+  pickedCurrency,
   readField,
   typedMonth,
   typedName,
@@ -16,13 +16,9 @@ import {
   unused,
 } from "../forms/typedFields";
 
-const pickedCurrency = v.pipe(v.string(), v.nonEmpty("Choose a currency."));
-
 export const cashCode = (text) => text.trim().toUpperCase();
 
 export const isForeignCode = (code) => code !== "USD" && isCashCurrency(code);
-
-const monthText = (month) => (month ? formatMonth(month) : "");
 
 const startingCurrency = (trip, currencies) => {
   if (trip.id)
@@ -95,51 +91,4 @@ export const exchangePreview = (
   return rate
     ? describeExchange(amount, { cashCurrency, fxToUsd: rate }, dollarSign)
     : null;
-};
-
-export const rateForm = {
-  defaults: { earnRateOverride: "" },
-  schema: v.object({ earnRateOverride: typedNumber("earnRateOverride") }),
-};
-
-export const outcomeForm = (verdict = {}) => ({
-  defaults: {
-    actualMonth: monthText(verdict.actualMonth),
-    actualAwardPoints: writeNumber(verdict.actualAwardPoints, "points"),
-    paidCash: verdict.paidCash ?? false,
-  },
-  schema: v.object({
-    actualMonth: typedMonth,
-    actualAwardPoints: orBlank(typedNumber("actualAwardPoints")),
-    paidCash: v.boolean(),
-  }),
-});
-
-export const linkForm = (link = { ratio: 1 }) => {
-  const sides = ratioSides(link.ratio);
-  const defaults = {
-    fromCurrencyId: link.fromCurrencyId ?? "",
-    toCurrencyId: link.toCurrencyId ?? "",
-    sent: writeNumber(sides.sent, "money"),
-    received: writeNumber(sides.received, "money"),
-    bonusPct: writeNumber(link.bonusPct, "decimal"),
-  };
-  const fields = v.object({
-    fromCurrencyId: pickedCurrency,
-    toCurrencyId: pickedCurrency,
-    sent: typedNumber("sent"),
-    received: typedNumber("received"),
-    bonusPct: orBlank(typedNumber("bonusPct"), 0),
-  });
-  return {
-    defaults,
-    schema: v.pipe(
-      fields,
-      ...linkRules,
-      v.transform(({ sent, received, ...rest }) => ({
-        ...rest,
-        ratio: received / sent,
-      })),
-    ),
-  };
 };

@@ -1,8 +1,7 @@
 import { inOrder } from "../currency/balances";
 import { monthOf, monthsApart } from "../dates/calendar";
 import { HORIZON_MONTHS } from "../limits";
-import { awardPriceAt } from "../plan/projection";
-import { snapshotOf, verdictDay } from "../plan/snapshot";
+import { snapshotOf, verdictDay } from "./savedVerdict";
 
 const MONTHS_OF_GRACE = 1;
 
@@ -57,10 +56,7 @@ const gradeFromUpdates = (verdict, inputs, updates) => {
   )) {
     if (update.isRedemption) break;
     const late = monthsApart(verdict.predictedMonth, update.date);
-    if (
-      update.balance >=
-      awardPriceAt(inputs, monthsApart(inputs.today, update.date))
-    ) {
+    if (update.balance >= inputs.priceIn(update.date)) {
       if (late > MONTHS_OF_GRACE && proven === PENDING) break;
       return {
         status: Math.abs(late) <= MONTHS_OF_GRACE ? "right" : "wrong",
@@ -86,10 +82,9 @@ export const withAutomaticGrade = (
   verdict,
   { updatesByCurrency, today, now },
 ) => {
-  const updates = updatesByCurrency.get(verdict.inputsSnapshot.currencyId);
-  const inputs =
-    updates && isOpenToGrading(verdict, today) && snapshotOf(verdict);
-  if (!inputs) return verdict;
+  const inputs = isOpenToGrading(verdict, today) && snapshotOf(verdict);
+  const updates = inputs && updatesByCurrency.get(inputs.currencyId);
+  if (!updates) return verdict;
   const { status, actualMonth } = gradeFromUpdates(verdict, inputs, updates);
   if (
     status === verdict.status &&

@@ -1,7 +1,7 @@
-import { groupByCurrency } from "../currency/balances";
+import { groupByCurrency } from "../records/lookup";
 import { refusal } from "../refusal";
 import { withAutomaticGrade, withOutcome } from "./grading";
-import { verdictFromPlan } from "../plan/snapshot";
+import { verdictFromPlan } from "./savedVerdict";
 import { amend, mustFind } from "../records/lists";
 
 export const addVerdict = (data, { plan, tripId }, { newId, now }) => {

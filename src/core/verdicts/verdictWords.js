@@ -4,7 +4,7 @@ import { addDollars } from "../numbers/rounding";
 import { NOT_REACHABLE } from "../plan/reach";
 import { verdictLabel } from "../plan/recommendation";
 import { testOutcome } from "./grading";
-import { snapshotOf, verdictDay } from "../plan/snapshot";
+import { snapshotOf, verdictDay } from "./savedVerdict";
 
 const STATUS_LABELS = { pending: "Pending", right: "Right", wrong: "Wrong" };
 
@@ -68,7 +68,7 @@ export const tellLoggedVerdict = (verdict, dollarSign) => {
     title: inputs?.tripName ?? "A trip",
     saved: inputs ? `${saved} · ${inputs.currencyName}` : saved,
     status: STATUS_LABELS[verdict.status],
-    prediction: `${verdictLabel(verdict.recommendation, inputs ?? {})}. ${prediction(verdict, dollarSign)}`,
+    prediction: `${verdictLabel(verdict.recommendation, inputs?.replan().inputs ?? {})}. ${prediction(verdict, dollarSign)}`,
     tests: testLines(verdict),
   };
 };

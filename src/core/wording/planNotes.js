@@ -1,5 +1,9 @@
-import { daysBetween } from "../dates/calendar";
-import { formatDay, formatMonth } from "../dates/format";
+import {
+  expiryFact,
+  UNKNOWN_EXPIRY,
+  valueTrend,
+} from "../currency/currencyWords";
+import { formatMonth } from "../dates/format";
 import { HORIZON_MONTHS } from "../limits";
 import {
   countOf,
@@ -8,23 +12,10 @@ import {
   formatUsd,
 } from "../numbers/format";
 
-const STALE_AFTER_DAYS = 60;
-
-export const valueTrend = (driftPct) =>
-  driftPct === 0
-    ? "Your points keep their value: drift is 0% a year."
-    : `Your points gain ${formatPercent(-driftPct)} in value a year.`;
-
 const priceTrend = (inflationPct) =>
   inflationPct === 0
     ? "The award price is flat: inflation is 0% a year."
     : `The award price falls ${formatPercent(-inflationPct)} a year.`;
-
-export const expiryFact = (expiryDate, today) =>
-  `These points ${expiryDate < today ? "expired" : "expire"} on ${formatDay(expiryDate)}.`;
-
-export const UNKNOWN_EXPIRY =
-  "These points can expire, and the date is not set.";
 
 /** Why the points are worth holding, and what pulls the other way. Null when they are not. */
 export const tellHolding = ({
@@ -63,13 +54,6 @@ export const tellHolding = ({
       .join(" "),
     against: against.filter(Boolean).join(" "),
   };
-};
-
-export const tellStaleness = ({ inputs: { balanceDate, today } }) => {
-  const age = balanceDate ? daysBetween(balanceDate, today) : 0;
-  return age > STALE_AFTER_DAYS
-    ? `This uses your balance of ${formatDay(balanceDate)}, which is ${countOf(age, "day")} old.`
-    : null;
 };
 
 const targetText = ({ target, goneFrom, inputs }) => {

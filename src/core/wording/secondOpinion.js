@@ -1,3 +1,4 @@
+import { tellStaleness } from "../currency/currencyWords";
 import { formatDay, formatMonth } from "../dates/format";
 import { HORIZON_MONTHS } from "../limits";
 import {
@@ -10,7 +11,7 @@ import { whatMovesTheMonth } from "../plan/whatIf";
 import { CONFIRM_WITH_PROGRAMME } from "./disclaimer";
 import { tellHalves } from "./planDetail";
 import { tellVerdict } from "./planHeadline";
-import { tellHolding, tellNotes, tellStaleness } from "./planNotes";
+import { tellHolding, tellNotes } from "./planNotes";
 
 const sentences = (...parts) => parts.filter(Boolean).join(" ");
 
@@ -104,7 +105,7 @@ export const secondOpinion = (plan) => {
       `${inputs.tripName} costs ${countOf(inputs.awardPoints, "point")} today, and your ${inputs.currencyName} balance is ${formatPoints(inputs.balance)}.`,
       timing(plan),
       lapse && ifLapsed(plan),
-      tellStaleness(plan),
+      tellStaleness(inputs),
     ),
     waiting(plan),
     againstCash(plan),

@@ -1,20 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
-import {
-  addVerdict,
-  dropCurrency,
-  dropLink,
-  dropTrip,
-  dropUpdate,
-  emptyCollections,
-  markActivity,
-  putCurrency,
-  putLink,
-  putOutcome,
-  putTrip,
-  putUpdate,
-  regradeVerdicts,
-  USER_COLLECTIONS,
-} from "@core";
+import { emptyCollections } from "@core";
 
 /** Makes a thunk of a core edit. It rejects when the save does not land. */
 export const saving =
@@ -25,30 +10,6 @@ export const saving =
       (data) => edit(data, input, { ...readClock(), newId }),
       options,
     );
-
-export const saveCurrency = saving(putCurrency);
-export const removeCurrency = saving(dropCurrency);
-export const logActivity = saving(markActivity);
-export const saveUpdate = saving(putUpdate);
-export const removeUpdate = saving(dropUpdate);
-export const saveTrip = saving(putTrip);
-export const removeTrip = saving(dropTrip);
-export const saveLink = saving(putLink);
-export const removeLink = saving(dropLink);
-export const saveVerdict = saving(addVerdict);
-export const recordOutcome = saving(putOutcome);
-export const gradeVerdicts = saving(regradeVerdicts);
-export const saveSettings = saving((data, change) => ({
-  settings: { ...data.settings, ...change },
-}));
-export const replaceEverything = saving((data, backup) => backup);
-
-export const eraseEverything =
-  () =>
-  async (dispatch, getState, { repository, files }) => {
-    await files.discardExports();
-    await repository.erase(USER_COLLECTIONS);
-  };
 
 export const reloadRecords =
   () =>
@@ -64,13 +25,11 @@ const recordsSlice = createSlice({
   name: "records",
   initialState: { isLoaded: false, troubles: {}, ...emptyCollections() },
   reducers: {
-    // Frozen at the top, so that Immer does not walk every record on every save.
-    recordsStored: (state, { payload }) =>
-      Object.freeze({
-        isLoaded: true,
-        troubles: payload.troubles,
-        ...payload.data,
-      }),
+    // Frozen, so that Immer does not walk every record, and the core can keep its look-ups.
+    recordsStored: (state, { payload: { data, troubles } }) => {
+      Object.values(data).forEach(Object.freeze);
+      return Object.freeze({ isLoaded: true, troubles, ...data });
+    },
   },
 });
 

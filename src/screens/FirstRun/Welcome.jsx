@@ -8,7 +8,7 @@ import Page from "@components/frames/Page";
 import WelcomePicture from "@components/WelcomePicture";
 import { DISCLAIMER } from "@core";
 import { useSave } from "@hooks/useSave";
-import { saveSettings } from "@redux/slices/recordsSlice";
+import { saveSettings } from "@redux/thunks/settingsThunks";
 import { useColumn } from "@utils/useColumn";
 
 const CARDS = [

@@ -19,7 +19,7 @@ import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { useSave } from "@hooks/useSave";
 import { useTypedForm } from "@hooks/useTypedForm";
 import { selectCurrency, selectToday, selectUpdates } from "@redux/selectors";
-import { removeUpdate, saveUpdate } from "@redux/slices/recordsSlice";
+import { removeUpdate, saveUpdate } from "@redux/thunks/currencyThunks";
 
 const BalanceSheet = ({ currencyId, update, onClosed }) => {
   const currency = useFocusedSelector(selectCurrency, currencyId);

@@ -13,7 +13,7 @@ import {
   selectToday,
   selectUpdates,
 } from "@redux/selectors";
-import { removeCurrency, saveCurrency } from "@redux/slices/recordsSlice";
+import { removeCurrency, saveCurrency } from "@redux/thunks/currencyThunks";
 import FormPage from "../forms/FormPage";
 
 const KINDS = [

@@ -9,7 +9,7 @@ import Section from "@components/Section";
 import { formatDay, formatUsd } from "@core";
 import { useDialog } from "@hooks/useDialog";
 import { useSave } from "@hooks/useSave";
-import { logActivity } from "@redux/slices/recordsSlice";
+import { logActivity } from "@redux/thunks/currencyThunks";
 
 const ExpiryPanel = ({
   description: { answer, currency, today, dollarSign },

@@ -21,10 +21,7 @@ const LoggedVerdict = ({ verdict }) => {
   );
 
   const openWorkings = () =>
-    navigation.navigate(routes.fixedWorkings, {
-      inputs,
-      intro: `${title} · ${saved}. These are that day's figures, and later edits do not change them.`,
-    });
+    navigation.navigate(routes.verdictWorkings, { verdictId: verdict.id });
 
   return (
     <Card>

@@ -6,7 +6,7 @@ import { outcomeForm, tellLoggedVerdict } from "@core";
 import { useEditor } from "@hooks/useEditor";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDollarSign, selectVerdict } from "@redux/selectors";
-import { recordOutcome } from "@redux/slices/recordsSlice";
+import { recordOutcome } from "@redux/thunks/verdictThunks";
 import FormPage from "../forms/FormPage";
 
 const OutcomeEdit = ({ route }) => {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import Button from "@components/Button";
 import { useSave } from "@hooks/useSave";
-import { saveVerdict } from "@redux/slices/recordsSlice";
+import { saveVerdict } from "@redux/thunks/verdictThunks";
 
 const VerdictButtons = ({ tripId, plan }) => {
   const save = useSave();

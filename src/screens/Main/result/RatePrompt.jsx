@@ -5,12 +5,12 @@ import FormField from "@components/fields/FormField";
 import { rateForm } from "@core";
 import { useSave } from "@hooks/useSave";
 import { useTypedForm } from "@hooks/useTypedForm";
-import { saveTrip } from "@redux/slices/recordsSlice";
+import { saveCurrency } from "@redux/thunks/currencyThunks";
 
-const RatePrompt = ({ tripId, plan }) => {
+const RatePrompt = ({ plan }) => {
   const save = useSave();
   const form = useTypedForm(rateForm, (values) =>
-    save(saveTrip, { id: tripId, ...values }),
+    save(saveCurrency, { id: plan.inputs.currencyId, ...values }),
   );
 
   return (
@@ -19,7 +19,7 @@ const RatePrompt = ({ tripId, plan }) => {
       <StyledText look="muted">{`${plan.rateUnknownBecause} Type an estimate for this trip.`}</StyledText>
       <FormField
         form={form}
-        name="earnRateOverride"
+        name="rateEstimate"
         label="Points you earn a month"
         onSubmitEditing={form.submit}
       />

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 import { EditIcon } from "@assets/icons";
-import Button from "@components/Button";
 import HoldingNote from "@components/cards/HoldingNote";
 import Notice from "@components/cards/Notice";
 import StyledText from "@components/StyledText";
@@ -16,10 +15,10 @@ import {
   formatMonth,
   tellHolding,
   tellNotes,
-  tellStaleness,
 } from "@core";
 import TroubleNotice from "../storage/TroubleNotice";
 import { useBalanceSheet } from "../balances/useBalanceSheet";
+import BalanceNotices from "../balances/BalanceNotices";
 import BonusTrial from "./BonusTrial";
 import CashSection from "./CashSection";
 import ChartSection from "./ChartSection";
@@ -36,19 +35,18 @@ const ResultPage = ({ tripId, plan }) => {
   const { inputs, answer } = plan;
   const { sheet, open: openBalanceSheet } = useBalanceSheet(inputs.currencyId);
   const holding = tellHolding(plan);
-  const staleness = tellStaleness(plan);
   const needsRate = answer.reach === "needs_rate";
 
   const openRow = (rowId) =>
     navigation.navigate(routes.tripWorkings, { tripId, rowId });
   const openMonth = (t) =>
-    navigation.navigate(routes.fixedWorkings, {
+    navigation.navigate(routes.sideWorkings, {
       inputs,
       t,
       intro: `Where ${inputs.tripName} stands in ${formatMonth(plan.months[t].month)}.`,
     });
   const openScenario = (scenario) =>
-    navigation.navigate(routes.fixedWorkings, {
+    navigation.navigate(routes.sideWorkings, {
       inputs: scenario.plan.inputs,
       rowId: "earliestMonth",
       intro: `${scenario.label}: ${scenario.detail}. Your trip is unchanged.`,
@@ -70,16 +68,11 @@ const ResultPage = ({ tripId, plan }) => {
       <PageScroll>
         <TroubleNotice />
         <Headline plan={plan} onOpenRow={openRow} />
-        {needsRate && <RatePrompt tripId={tripId} plan={plan} />}
-        {staleness && (
-          <Notice tone="warning" text={staleness}>
-            <Button
-              look="small"
-              label="Update balance"
-              onPress={openBalanceSheet}
-            />
-          </Notice>
-        )}
+        {needsRate && <RatePrompt plan={plan} />}
+        <BalanceNotices
+          currencyId={inputs.currencyId}
+          onOpenSheet={openBalanceSheet}
+        />
         <ChartSection
           plan={plan}
           onOpenMonth={openMonth}
@@ -103,7 +96,7 @@ const ResultPage = ({ tripId, plan }) => {
           />
         ))}
         {!needsRate && inputs.earningRate === null && (
-          <RatePrompt tripId={tripId} plan={plan} />
+          <RatePrompt plan={plan} />
         )}
         <WaitingSection plan={plan} onOpenRow={openRow} />
         <CashSection plan={plan} onOpenRow={openRow} />

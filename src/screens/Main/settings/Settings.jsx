@@ -13,9 +13,9 @@ import { DISCLAIMER, DOLLAR_SIGNS } from "@core";
 import { useBackup } from "@hooks/useBackup";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { useSave } from "@hooks/useSave";
-import { findDamaged } from "@redux/backupThunks";
+import { findDamaged } from "@redux/thunks/backupThunks";
 import { selectDollarSign, selectSubscriptionText } from "@redux/selectors";
-import { saveSettings } from "@redux/slices/recordsSlice";
+import { saveSettings } from "@redux/thunks/settingsThunks";
 import TroubleNotice from "../storage/TroubleNotice";
 import ReminderStatus from "./ReminderStatus";
 

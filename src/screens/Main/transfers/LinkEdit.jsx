@@ -6,7 +6,7 @@ import { linkForm } from "@core";
 import { useEditor } from "@hooks/useEditor";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectCurrencies, selectLink } from "@redux/selectors";
-import { removeLink, saveLink } from "@redux/slices/recordsSlice";
+import { removeLink, saveLink } from "@redux/thunks/linkThunks";
 import FormPage from "../forms/FormPage";
 
 const LinkEdit = ({ route }) => {

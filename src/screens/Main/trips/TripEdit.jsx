@@ -12,7 +12,8 @@ import { tripForm } from "@core";
 import { useEditor } from "@hooks/useEditor";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectCurrencies, selectTrip } from "@redux/selectors";
-import { removeTrip, saveTrip, takeNewId } from "@redux/slices/recordsSlice";
+import { takeNewId } from "@redux/slices/recordsSlice";
+import { removeTrip, saveTrip } from "@redux/thunks/tripThunks";
 import FormPage from "../forms/FormPage";
 import CashFields from "./CashFields";
 

@@ -1,7 +1,7 @@
 import { tellCurrency } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
-import { saveCurrency } from "@redux/slices/recordsSlice";
+import { saveCurrency } from "@redux/thunks/currencyThunks";
 import MissingRecordPage from "../storage/MissingRecordPage";
 import WorkingsPage from "./WorkingsPage";
 

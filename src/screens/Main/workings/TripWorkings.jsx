@@ -1,5 +1,5 @@
 import { summarisePlan } from "@core";
-import { saveTrip } from "@redux/slices/recordsSlice";
+import { saveTrip } from "@redux/thunks/tripThunks";
 import PlanGate from "../result/PlanGate";
 import WorkingsPage from "./WorkingsPage";
 

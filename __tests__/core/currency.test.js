@@ -1,67 +1,63 @@
-import fc from "fast-check";
 import {
   burnOrder,
   burnReason,
-  describeCurrency,
+  describeUse,
   entryDay,
   groupByCurrency,
   monthlyHistory,
-  planTrip,
-  pointsToTransfer,
-  priceTransfer,
-  tellLink,
-  visibleTrips,
+  tellStaleness,
 } from "@core";
-import { rowsThatMiss } from "../support/calculator";
-import { aCurrency, anUpdate, aTrip, TODAY } from "../support/records";
+import { descriptionOf } from "../support/plans";
+import { aCurrency, anUpdate, example, TODAY } from "../support/records";
 
-const described = (currency) =>
-  describeCurrency({ currency, updates: [], today: TODAY });
+const expiringOn = (expiryDate) => ({ expiryType: "fixed", expiryDate });
+const described = (currency) => descriptionOf({ currencies: [currency] });
 
 test.each([
-  [20000, 1 / 3, 0, 60000, "3 to 1"],
-  [1150, 1, 15, 1000, "1 to 1, with a 15% bonus"],
-  [1000, 1.5, 0, 667, "2 to 3"],
-  [10000, 0.4, 25, 20000, "5 to 2, with a 25% bonus"],
-])(
-  "%d points at a ratio of %d with a %d percent bonus need %d",
-  (points, ratio, bonusPct, needed, words) => {
-    expect(pointsToTransfer(points, { ratio, bonusPct })).toBe(needed);
-    expect(tellLink({ ratio, bonusPct })).toBe(words);
-  },
-);
+  ["2027-01-05", "expired", true],
+  ["2027-01-06", "red", true],
+  ["2027-01-20", "red", false],
+  ["2027-02-04", "red", false],
+  ["2027-02-05", "amber", false],
+  ["2027-04-05", "amber", false],
+  ["2027-04-06", "clear", false],
+])("an expiry on %s is %s", (date, badge, overdue) => {
+  const { answer } = descriptionOf(example({ currency: expiringOn(date) }));
+  expect(answer).toMatchObject({ badge, overdue });
+});
 
-test("a transfer needs the fewest points that cover the price, and its arithmetic holds", () => {
-  const side = fc.integer({ min: 1, max: 1000 });
-  fc.assert(
-    fc.property(
-      fc.integer({ min: 1, max: 2e6 }),
-      side,
-      side,
-      fc.nat(200),
-      (awardPoints, sent, received, bonusPct) => {
-        const link = { ratio: received / sent, bonusPct };
-        const [over, under] = [
-          BigInt(awardPoints * sent * 100),
-          BigInt(received * (100 + bonusPct)),
-        ];
-        expect(pointsToTransfer(awardPoints, link)).toBe(
-          Number((over + under - 1n) / under),
-        );
-        const plan = planTrip({
-          currency: aCurrency(),
-          updates: [],
-          trip: aTrip({ awardPoints }),
-          today: TODAY,
-        });
-        expect(
-          rowsThatMiss(
-            priceTransfer({ plan, link, source: described(aCurrency()) })
-              .workings,
-          ),
-        ).toEqual([]);
-      },
-    ),
+test("the earning rate says what part each update played", () => {
+  const updates = [
+    anUpdate("2025-12-01", 1000),
+    anUpdate("2026-02-01", 5000, { isRedemption: true }),
+    anUpdate("2026-07-06", 10000),
+    anUpdate("2026-09-01", 4000, { isRedemption: true }),
+    anUpdate("2026-10-01", 54000, { isRedemption: true }),
+    anUpdate("2026-11-06", 55000),
+    anUpdate(TODAY, 57000),
+  ];
+  const row = descriptionOf(example({ balanceUpdates: updates })).workings.find(
+    ({ id }) => id === "derivedRate",
+  );
+  expect(row).toMatchObject({
+    arithmetic: "(57,000 − 10,000 − 44,000) ÷ 6",
+    result: "500",
+  });
+  expect(row.updates.map(describeUse)).toEqual([
+    "Last update used",
+    "Between the first and the last",
+    "Flagged: 50,000 not earned, taken out",
+    "Flagged: 6,000 spent, added back",
+    "First update used",
+    "Flagged. Left out: not between the first and the last",
+    "Left out: over 12 months old",
+  ]);
+});
+
+test("a balance is stale only when it is over 60 days old", () => {
+  expect(tellStaleness({ balanceDate: "2026-11-07", today: TODAY })).toBeNull();
+  expect(tellStaleness({ balanceDate: "2026-11-06", today: TODAY })).toMatch(
+    "61 days old",
   );
 });
 
@@ -98,14 +94,6 @@ test("burn order gives the rule that decided each place", () => {
     "Dear: Loses 2% a year ($1.35 a month). Ahead of Gain, whose drift is lower (−3%).",
     "Gain: Gains 3% a year ($1.48 a month). Behind Dear, whose drift is higher (2%). It is worth holding, since it is not losing value.",
   ]);
-});
-
-test("the free plan keeps the oldest trip open, whatever the stored order", () => {
-  const oldest = aTrip({ id: "old", createdAt: "2027-01-05T20:00:00+09:00" });
-  expect(visibleTrips([aTrip(), oldest], false)).toEqual({
-    shown: [oldest],
-    hidden: 1,
-  });
 });
 
 test("history takes each month's last balance and carries it forward", () => {

@@ -1,5 +1,5 @@
-import { checkClock } from "./slices/clockSlice";
-import { saving } from "./slices/recordsSlice";
+import { checkClock } from "../slices/clockSlice";
+import { saving } from "../slices/recordsSlice";
 
 const storeEntitlement = saving((data, entitlement, { now }) => {
   if (entitlement) return { entitlement };

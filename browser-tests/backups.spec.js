@@ -1,0 +1,4 @@
+import { journeys } from "../__tests__/journeys/backups";
+import { testJourneys } from "./appTest";
+
+testJourneys(journeys);

@@ -1,0 +1,1 @@
+export { numberField, readField, tidyField } from "./typedFields";

@@ -1,0 +1,1 @@
+export { cachedRateFor } from "./exchange";

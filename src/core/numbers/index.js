@@ -1,0 +1,8 @@
+export {
+  countOf,
+  formatCents,
+  formatCompact,
+  formatPoints,
+  formatUsd,
+} from "./format";
+export { flipSign, readNumber, writeNumber } from "./readNumber";

@@ -1,0 +1,9 @@
+export {
+  canAddTrip,
+  FREE_LIMITS,
+  isProAt,
+  visibleHistory,
+  visibleTrips,
+  visibleVerdicts,
+} from "./access";
+export { tellSubscription } from "./subscriptionWords";

@@ -1,0 +1,9 @@
+export { tellSharedPoints } from "./compare";
+export { dropTrip, putTrip } from "./tripEdits";
+export {
+  cashCode,
+  exchangePreview,
+  isForeignCode,
+  respellPrice,
+  tripForm,
+} from "./tripForms";

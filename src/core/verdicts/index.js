@@ -1,0 +1,3 @@
+export { outcomeForm } from "./outcomeForm";
+export { addVerdict, putOutcome, regradeVerdicts } from "./verdictEdits";
+export { tellLoggedVerdict } from "./verdictWords";

@@ -1,0 +1,6 @@
+export * from "./basics";
+export * from "./currencies";
+export * from "./storage";
+export * from "./transfers";
+export * from "./trips";
+export * from "./verdicts";

@@ -1,0 +1,1 @@
+export const selectTroubles = (state) => state.records.troubles;
