@@ -1,13 +1,45 @@
-import { ofCurrency } from "../records/lookup";
-import { currentBalance } from "./balances";
+import { keptWhileFrozen, ofCurrency } from "../records/lookup";
+import { splitByClock } from "./balances";
 import { deriveEarningRate } from "./earningRate";
 
-/** What a currency's updates say: `balance`, `balanceDate`, `lastActivityDate` and `earning`. */
-export const readBalanceFacts = ({ records, currency, today }) => {
-  const updates = ofCurrency(records.balanceUpdates, currency.id);
+const readSeries = (updates, today) => {
+  const { counted, setAside } = splitByClock(updates, today);
   return {
-    ...currentBalance(currency, updates),
-    lastActivityDate: currency.lastActivityDate ?? null,
-    earning: deriveEarningRate(updates, today),
+    today,
+    counted,
+    setAside,
+    activityDate: counted.filter((update) => update.countsAsActivity).pop()
+      ?.date,
+    earning: deriveEarningRate(counted, today),
+  };
+};
+
+const lastReadingOf = keptWhileFrozen(() => ({}));
+
+const seriesOn = (updates, today) => {
+  const last = lastReadingOf(updates);
+  if (last.series?.today !== today) last.series = readSeries(updates, today);
+  return last.series;
+};
+
+/**
+ * What a currency's updates say: `balance`, `balanceDate`, `lastActivityDate`,
+ * `earning`, the `updates` that count, in order, and those `setAside` for their
+ * date. With none that counts, the currency's own copy of the balance stands in.
+ */
+export const readBalanceFacts = ({ records, currency, today }) => {
+  const { counted, setAside, activityDate, earning } = seriesOn(
+    ofCurrency(records.balanceUpdates, currency.id),
+    today,
+  );
+  const latest = counted[counted.length - 1];
+  const activityDates = [activityDate, currency.lastActivityDate];
+  return {
+    balance: latest?.balance ?? currency.balance,
+    balanceDate: latest?.date ?? null,
+    lastActivityDate: activityDates.filter(Boolean).sort().pop() ?? null,
+    earning,
+    updates: counted,
+    setAside,
   };
 };

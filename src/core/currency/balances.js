@@ -9,6 +9,19 @@ export const inOrder = (updates) =>
     .sort((a, b) => byDate(a.update, b.update) || a.entry - b.entry)
     .map(({ update }) => update);
 
+/**
+ * The updates that count, in order, and those over a day ahead, which only a
+ * wrong clock or an import can make.
+ */
+export const splitByClock = (updates, today) => {
+  const tomorrow = shiftDays(today, 1);
+  const ordered = inOrder(updates);
+  return {
+    counted: ordered.filter(({ date }) => date <= tomorrow),
+    setAside: ordered.filter(({ date }) => date > tomorrow),
+  };
+};
+
 export const latestUpdate = (updates) =>
   updates.reduce(
     (latest, update) => (latest?.date > update.date ? latest : update),

@@ -91,14 +91,14 @@ export const markActivity = (data, { id }, { today }) => ({
 });
 
 /** Its trips stay, and read "missing currency". */
-export const dropCurrency = (data, { id }) => ({
-  currencies: without(data.currencies, (currency) => currency.id === id),
-  balanceUpdates: without(
-    data.balanceUpdates,
-    (update) => update.currencyId === id,
-  ),
-  transferLinks: without(
-    data.transferLinks,
-    (link) => link.fromCurrencyId === id || link.toCurrencyId === id,
-  ),
-});
+export const dropCurrency = (data, { id }) => {
+  const isItsOwn = ({ currencyId }) => currencyId === id;
+  const touchesIt = (link) =>
+    link.fromCurrencyId === id || link.toCurrencyId === id;
+  return {
+    currencies: without(data.currencies, (currency) => currency.id === id),
+    balanceUpdates: without(data.balanceUpdates, isItsOwn),
+    expectedChanges: without(data.expectedChanges, isItsOwn),
+    transferLinks: without(data.transferLinks, touchesIt),
+  };
+};

@@ -9,7 +9,8 @@ import {
 import { worthInDollars } from "../numbers/rounding";
 import { findById } from "../records/lookup";
 import { readBalanceFacts } from "./balanceFacts";
-import { findExpiry } from "./expiry";
+import { batchesOf } from "./batches";
+import { explainExpiry, findDeadlines } from "./expiry";
 
 export const keepsItsValue = ({ annualDriftPct }) => annualDriftPct <= 0;
 
@@ -43,7 +44,13 @@ export const describeCurrency = ({
   const facts = readBalanceFacts({ records, currency, today });
   const { balance, earning } = facts;
   const loss = findMonthlyLoss(currency, balance, dollarSign);
-  const expiry = findExpiry({ currency, balance, today, dollarSign });
+  const batches = batchesOf({ records, currencyId, facts });
+  const deadlines = findDeadlines({ currency, facts, batches, today });
+  const expiry = explainExpiry(deadlines, {
+    currency,
+    facts,
+    dollarSign,
+  });
   return {
     answer: {
       earningRate: earning.rate,
@@ -64,8 +71,9 @@ export const describeCurrency = ({
     ...facts,
     currency,
     today,
-    daysLeft: expiry.daysLeft ?? null,
-    daysToReset: expiry.daysToReset ?? null,
+    deadlines,
+    daysLeft: deadlines.next?.daysLeft ?? null,
+    daysToReset: deadlines.next?.daysToAct ?? null,
     worthHolding: keepsItsValue(currency),
     dollarSign,
   };

@@ -7,25 +7,27 @@ import {
   signedTerm,
 } from "../numbers/format";
 import { roundNearest } from "../numbers/rounding";
-import { inOrder } from "./balances";
 
 const SECTION = "Earning rate";
 const LEAST_DAYS = 28;
 
+const hasAmount = ({ oneOffPoints }) => typeof oneOffPoints === "number";
+
 const USES = {
   old: () => "Left out: over 12 months old",
   first: () => "First update used",
-  last: () => "Last update used",
+  last: (oneOff) =>
+    `Last update used${oneOff ? `. ${USES.flagged(oneOff)}` : ""}`,
   between: () => "Between the first and the last",
   waiting: () => "Counts once there is a rate",
   outside: () => "Flagged. Left out: not between the first and the last",
-  flagged: (change) =>
-    change < 0
-      ? `Flagged: ${formatPoints(-change)} spent, added back`
-      : `Flagged: ${formatPoints(change)} not earned, taken out`,
+  flagged: (oneOff) =>
+    oneOff < 0
+      ? `Flagged: ${formatPoints(-oneOff)} spent, added back`
+      : `Flagged: ${formatPoints(oneOff)} not earned, taken out`,
 };
 
-export const describeUse = ({ use, change }) => USES[use](change);
+export const describeUse = ({ use, oneOff }) => USES[use](oneOff);
 
 const whyUnknown = (first, last, hasOthers) => {
   if (first === last) {
@@ -45,7 +47,8 @@ const measureRate = (first, last, entries) => {
   const months = whole + days / outOf;
   const monthsSum = days ? `${whole} + ${days} ÷ ${outOf}` : null;
   const flagged = entries.reduce(
-    (sum, { use, change }) => (use === "flagged" ? sum + change : sum),
+    (sum, { use, oneOff }) =>
+      use === "flagged" || use === "last" ? sum + oneOff : sum,
     0,
   );
   const perMonth = roundNearest(
@@ -80,12 +83,12 @@ const measureRate = (first, last, entries) => {
   };
 };
 
-/** The monthly rate that the updates show, or why it is unknown, with the part each update played. */
-export const deriveEarningRate = (updates, today) => {
-  const ordered = inOrder(updates);
+/** The monthly rate that updates in order show, or why it is unknown, with the part each update played. */
+export const deriveEarningRate = (ordered, today) => {
   const since = shiftMonths(today, -12);
   const plain = ordered.filter(
-    ({ date, isRedemption }) => date >= since && !isRedemption,
+    (update) =>
+      update.date >= since && (!update.isRedemption || hasAmount(update)),
   );
   const first = plain[0];
   const last = plain[plain.length - 1];
@@ -95,18 +98,22 @@ export const deriveEarningRate = (updates, today) => {
   const lastAt = ordered.indexOf(last);
   const partPlayed = (update, at) => {
     if (update.date < since) return "old";
-    if (update.isRedemption)
-      return at > firstAt && at < lastAt ? "flagged" : "outside";
+    if (at < firstAt || at > lastAt) return "outside";
     if (unknownBecause) return "waiting";
     if (at === firstAt) return "first";
-    return at === lastAt ? "last" : "between";
+    if (at === lastAt) return "last";
+    return update.isRedemption ? "flagged" : "between";
   };
   const entries = ordered
-    .map((update, at) => ({
-      update,
-      use: partPlayed(update, at),
-      change: at ? update.balance - ordered[at - 1].balance : 0,
-    }))
+    .map((update, at) => {
+      const change = at ? update.balance - ordered[at - 1].balance : 0;
+      return {
+        update,
+        use: partPlayed(update, at),
+        change,
+        oneOff: update.isRedemption ? (update.oneOffPoints ?? change) : 0,
+      };
+    })
     .reverse();
 
   if (!unknownBecause)

@@ -51,49 +51,82 @@ export const expiryDateRows = (expiryDate, rule, section = SECTION) => [
   },
 ];
 
-export const findExpiry = ({ currency, balance, today, dollarSign }) => {
-  const expiryDate = expiryDateOf(currency);
-  if (!expiryDate) {
-    const badge = currency.expiryType === "none" ? "none" : "unset";
-    return {
-      answer: {
-        expiryDate,
-        lastSafeDate: null,
-        overdue: false,
-        badge,
-        expiryCostUsd: null,
-      },
-      rows: [],
-    };
-  }
+/** One day on which points go: the rule's, which takes the whole balance, or a batch's. */
+const deadlineOn = (date, points, { currency, today }) => {
+  const daysLeft = daysBetween(today, date);
+  return {
+    date,
+    points,
+    lastSafeDate: lastSafeDateBefore(date),
+    daysLeft,
+    daysToAct: daysLeft - SAFETY_DAYS,
+    badge: badgeFor(daysLeft),
+    costUsd: worthInDollars(points, currency.cppCents),
+  };
+};
 
-  const lastSafeDate = lastSafeDateBefore(expiryDate);
-  const daysLeft = daysBetween(today, expiryDate);
-  const expiryCostUsd = worthInDollars(balance, currency.cppCents);
+const reasonFor = ({ kind }, { currency, facts }) =>
+  ({
+    fixed: () => "The fixed date that you typed",
+    batch: () => "The date of your next batch",
+    inactivity: () =>
+      `${countOf(currency.inactivityMonths, "month")} after your last activity, on ${formatDay(facts.lastActivityDate)}`,
+  })[kind]();
+
+const deadlineRows = (next, context) => [
+  ...expiryDateRows(next.date, reasonFor(next, context)),
+  {
+    id: "expiryCost",
+    section: SECTION,
+    label: "Cost at expiry",
+    formula: `${next.kind === "batch" ? "the batch's points" : "balance"} × cents per point ÷ 100`,
+    arithmetic: `${formatPoints(next.points)} × ${formatCents(context.currency.cppCents)} ÷ 100`,
+    result: formatUsd(next.costUsd, context.dollarSign),
+  },
+];
+
+/**
+ * A currency's deadlines, each with a `kind` of "fixed", "inactivity" or
+ * "batch": its `rule`'s, its `batches` still to come, those `passed`, and the
+ * `next` of them. `isUnset` when the rule may take points on an unknown day.
+ */
+export const findDeadlines = ({ currency, facts, batches, today }) => {
+  const { balance, lastActivityDate } = facts;
+  const context = { currency, today };
+  const ruleDate = expiryDateOf({ ...currency, lastActivityDate });
   const rule =
-    currency.expiryType === "fixed"
-      ? "The fixed date that you typed"
-      : `${countOf(currency.inactivityMonths, "month")} after your last activity, on ${formatDay(currency.lastActivityDate)}`;
+    ruleDate && balance > 0
+      ? {
+          kind: currency.expiryType,
+          ...deadlineOn(ruleDate, balance, context),
+        }
+      : null;
+  const dated = batches.map((batch) => ({
+    ...batch,
+    kind: "batch",
+    ...deadlineOn(batch.date, batch.points, context),
+  }));
+  const coming = dated.filter(({ date }) => date >= today);
+  const [batch = null] = coming;
+  return {
+    rule,
+    batches: coming,
+    passed: dated.filter(({ date }) => date < today),
+    next: rule && !(batch?.date < rule.date) ? rule : batch,
+    isUnset: balance > 0 && !ruleDate && currency.expiryType !== "none",
+  };
+};
+
+export const explainExpiry = ({ next, isUnset }, context) => {
+  const looksSafe = !next || next.badge === "clear";
   return {
     answer: {
-      expiryDate,
-      lastSafeDate,
-      overdue: lastSafeDate < today,
-      badge: badgeFor(daysLeft),
-      expiryCostUsd,
+      expiryDate: next?.date ?? null,
+      lastSafeDate: next?.lastSafeDate ?? null,
+      overdue: next?.daysToAct < 0,
+      badge: isUnset && looksSafe ? "unset" : (next?.badge ?? "none"),
+      expiryCostUsd: next?.costUsd ?? null,
     },
-    daysLeft,
-    daysToReset: daysLeft - SAFETY_DAYS,
-    rows: [
-      ...expiryDateRows(expiryDate, rule),
-      {
-        id: "expiryCost",
-        section: SECTION,
-        label: "Cost at expiry",
-        formula: "balance × cents per point ÷ 100",
-        arithmetic: `${formatPoints(balance)} × ${formatCents(currency.cppCents)} ÷ 100`,
-        result: formatUsd(expiryCostUsd, dollarSign),
-      },
-    ],
+    rows: next ? deadlineRows(next, context) : [],
   };
 };

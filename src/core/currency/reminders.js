@@ -2,7 +2,7 @@ import { shiftDays } from "../dates/calendar";
 import { formatDay } from "../dates/format";
 import { countOf, formatUsd } from "../numbers/format";
 import { currentBalance } from "./balances";
-import { findExpiry } from "./expiry";
+import { findDeadlines } from "./expiry";
 
 export const REMINDER_HOUR = 9;
 
@@ -24,12 +24,10 @@ export const planReminders = ({
         currency,
         updatesByCurrency.get(currency.id) ?? [],
       );
-      const { expiryDate, lastSafeDate, expiryCostUsd } = findExpiry({
-        currency,
-        balance,
-        today,
-      }).answer;
-      if (!expiryDate || balance === 0) return [];
+      const facts = { balance, lastActivityDate: currency.lastActivityDate };
+      const { rule } = findDeadlines({ currency, facts, batches: [], today });
+      if (!rule) return [];
+      const { date: expiryDate, lastSafeDate, costUsd: expiryCostUsd } = rule;
       return DAYS_AHEAD.map((days) => ({
         id: `${currency.id}:${days}`,
         day: shiftDays(lastSafeDate, -days),

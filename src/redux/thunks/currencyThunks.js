@@ -1,8 +1,10 @@
 import {
   dropCurrency,
+  dropExpectedChange,
   dropUpdate,
   markActivity,
   putCurrency,
+  putExpectedChange,
   putUpdate,
 } from "@core";
 import { saving } from "../slices/recordsSlice";
@@ -12,3 +14,5 @@ export const removeCurrency = saving(dropCurrency);
 export const logActivity = saving(markActivity);
 export const saveUpdate = saving(putUpdate);
 export const removeUpdate = saving(dropUpdate);
+export const saveExpectedChange = saving(putExpectedChange);
+export const removeExpectedChange = saving(dropExpectedChange);
