@@ -32,6 +32,41 @@ let focused;
 
 const field = (label) => screen.getByLabelText(label);
 
+const leaveField = () => {
+  if (screen.root?.findAll((node) => node === focused).length)
+    fireEvent(focused, "blur");
+  focused = null;
+};
+
+const enterField = async (label) => {
+  if ((await screen.findByLabelText(label)) !== focused) {
+    leaveField();
+    await settle(0);
+    focused = field(label);
+    fireEvent(focused, "focus");
+  }
+  return focused;
+};
+
+const changeText = async (input, text) => {
+  fireEvent.changeText(input, text);
+  await settle(0);
+};
+
+const moveApp = async (status) => {
+  const { calls, results } = AppState.addEventListener.mock;
+  await act(async () =>
+    calls.forEach(([event, listener], at) => {
+      const isListening = !results[at].value.remove.mock.calls.length;
+      if (event === "change" && isListening) listener(status);
+    }),
+  );
+  await settle();
+};
+
+// There is no layout here, so every double tap is at one point.
+const TAP = { nativeEvent: { pageX: 180, pageY: 600 } };
+
 /** Drives the whole app on its phone code path. browser-tests/driveApp.js has the same calls. */
 export const app = {
   start: async ({ now = NOW, prepare, ...stored } = {}) => {
@@ -40,6 +75,7 @@ export const app = {
     await launch(now);
   },
   restart: async (now) => {
+    await app.leaveApp();
     screen.unmount();
     await launch(now);
   },
@@ -48,11 +84,32 @@ export const app = {
     fireEvent.press(target);
     await settle();
   },
+  /** Two taps 150 ms apart. `under` names what a browser's layout would put beneath the second. */
+  pressTwice: async (name, under = name) => {
+    const [first] = await screen.findAllByRole(PRESSABLE, { name });
+    fireEvent.press(first, TAP);
+    await settle(150);
+    const [second] = screen.queryAllByRole(PRESSABLE, { name: under });
+    if (second) fireEvent.press(second, TAP);
+    await settle(400);
+  },
+  /** Types over the field's text, one key at a time, and stays in it. */
   type: async (label, text) => {
-    const input = await screen.findByLabelText(label);
-    if (input !== focused) fireEvent(input, "focus");
-    focused = input;
-    fireEvent.changeText(field(label), text);
+    const input = await enterField(label);
+    const [first = "", ...rest] = text;
+    await changeText(input, first);
+    for (const key of rest) await changeText(input, input.props.value + key);
+    await settle();
+  },
+  paste: async (label, text) => {
+    await changeText(await enterField(label), text);
+    await settle();
+  },
+  /** Empties the field one key at a time. */
+  backspace: async (label) => {
+    const input = await enterField(label);
+    for (let left = input.props.value.length; left > 0; left -= 1)
+      await changeText(input, input.props.value.slice(0, -1));
     await settle();
   },
   leave: async (label) => {
@@ -77,14 +134,10 @@ export const app = {
     device.pickable = text;
     await app.press(name);
   },
+  leaveApp: () => moveApp("background"),
   returnToForeground: async (now) => {
     jest.setSystemTime(new Date(now));
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(
-        ([event, listener]) => event === "change" && listener("active"),
-      ),
-    );
-    await settle();
+    await moveApp("active");
   },
   expect,
 };

@@ -22,7 +22,7 @@ const Button = ({
 }) => (
   <TouchTarget
     aria-label={name}
-    onPress={() => onPress()}
+    onPress={onPress}
     disabled={disabled}
     style={[styles.base, looks[look], style]}
   >

@@ -5,11 +5,7 @@ import { GUTTER, SOFT_SHADOW } from "@assets/theme";
 import TouchTarget from "./TouchTarget";
 
 const FloatingAddButton = ({ name, onPress }) => (
-  <TouchTarget
-    aria-label={name}
-    onPress={() => onPress()}
-    style={styles.button}
-  >
+  <TouchTarget aria-label={name} onPress={onPress} style={styles.button}>
     <AddIcon size={26} color={colors.white} aria-hidden />
   </TouchTarget>
 );

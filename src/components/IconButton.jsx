@@ -2,10 +2,11 @@ import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 import TouchTarget from "./TouchTarget";
 
-const IconButton = ({ name, Icon, onPress, fill = colors.grey }) => (
+const IconButton = ({ name, Icon, onPress, repeats, fill = colors.grey }) => (
   <TouchTarget
     aria-label={name}
-    onPress={() => onPress()}
+    onPress={onPress}
+    repeats={repeats}
     style={styles.target}
   >
     <View style={[styles.circle, { backgroundColor: fill }]}>

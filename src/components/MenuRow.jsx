@@ -5,7 +5,7 @@ import StyledText from "./StyledText";
 import TouchTarget from "./TouchTarget";
 
 const MenuRow = ({ label, detail, name, Icon = RightIcon, onPress }) => (
-  <TouchTarget aria-label={name} onPress={() => onPress()} style={styles.row}>
+  <TouchTarget aria-label={name} onPress={onPress} style={styles.row}>
     <View style={styles.words}>
       <StyledText look="label">{label}</StyledText>
       {detail ? <StyledText look="caption">{detail}</StyledText> : null}

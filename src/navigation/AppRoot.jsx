@@ -7,6 +7,7 @@ import {
 import colors from "@assets/colors";
 import DeviceRoot from "@components/frames/DeviceRoot";
 import Dialog from "@components/frames/Dialog";
+import TapShield from "@components/frames/TapShield";
 import Toasts from "@components/frames/Toasts";
 import { DialogContext, useDialogHost } from "@hooks/useDialog";
 import { useLifecycle } from "@hooks/useLifecycle";
@@ -40,6 +41,7 @@ const AppRoot = () => {
           </View>
         </DialogContext>
         {question && <Dialog question={question} onAnswer={answer} />}
+        <TapShield />
       </SafeAreaProvider>
     </DeviceRoot>
   );

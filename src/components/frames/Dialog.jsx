@@ -1,15 +1,16 @@
-import { StyleSheet, ScrollView, View } from "react-native";
+import { StyleSheet, ScrollView } from "react-native";
 import colors from "@assets/colors";
 import Button from "../Button";
 import StyledText from "../StyledText";
 import Overlay from "./Overlay";
+import Scrim from "./Scrim";
 
 const Dialog = ({
   question: { title, message, choices, dismiss = "Cancel" },
   onAnswer,
 }) => (
   <Overlay label={title} onDismiss={() => onAnswer()}>
-    <View style={styles.scrim}>
+    <Scrim style={styles.scrim}>
       <ScrollView style={styles.box} contentContainerStyle={styles.content}>
         <StyledText look="section" role="heading" aria-level={2}>
           {title}
@@ -31,21 +32,14 @@ const Dialog = ({
           onPress={onAnswer}
         />
       </ScrollView>
-    </View>
+    </Scrim>
   </Overlay>
 );
 
 export default Dialog;
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: 20,
-    paddingVertical: 56,
-    backgroundColor: colors.scrim,
-  },
+  scrim: { paddingHorizontal: 20, paddingVertical: 56 },
   box: {
     flexGrow: 0,
     width: "100%",

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { Pressable, StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import colors from "@assets/colors";
@@ -7,10 +8,15 @@ import { CloseIcon } from "@assets/icons";
 import StyledText from "../StyledText";
 import IconButton from "../IconButton";
 import { pageContent } from "./pageContent";
+import { useSinglePress } from "./useSinglePress";
 
 /** A bottom sheet, open while it is mounted. `onLeave` is a request to close; `onClosed` follows a swipe down. */
 const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
   const { top, bottom } = useSafeAreaInsets();
+  const leaveOnce = useSinglePress(onLeave);
+  // The sheet hears only of a keyboard that opens after it, and would sit behind one that is up.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <GestureHandlerRootView
       role="dialog"
@@ -21,7 +27,7 @@ const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onLeave}
+        onPress={leaveOnce}
         style={styles.scrim}
       />
       <BottomSheet

@@ -1,16 +1,27 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import colors from "@assets/colors";
 import StyledText from "../StyledText";
 
-const config = {
-  done: ({ text1, isVisible }) => (
+// A phone's screen reader does not read out a view for appearing; a browser's reads the alert.
+const ToastText = ({ text, isVisible }) => {
+  useEffect(() => {
+    if (isVisible && text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text, isVisible]);
+  return (
     <View style={styles.toast} aria-hidden={!isVisible}>
       <StyledText look="label" role="alert" style={styles.text}>
-        {text1}
+        {text}
       </StyledText>
     </View>
+  );
+};
+
+const config = {
+  done: ({ text1, isVisible }) => (
+    <ToastText text={text1} isVisible={isVisible} />
   ),
 };
 
