@@ -5,8 +5,10 @@ import { DownIcon, UpIcon } from "@assets/icons";
 import StyledText from "./StyledText";
 import TouchTarget from "./TouchTarget";
 
-const Foldout = ({ title, children }) => {
-  const [isOpen, setIsOpen] = useState(false);
+/** `mustOpen` unfolds it and keeps it so, as when a field inside has an error. */
+const Foldout = ({ title, startsOpen = false, mustOpen = false, children }) => {
+  const [isOpen, setIsOpen] = useState(startsOpen);
+  if (mustOpen && !isOpen) setIsOpen(true);
   const Chevron = isOpen ? UpIcon : DownIcon;
   return (
     <View style={styles.foldout}>

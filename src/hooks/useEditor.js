@@ -2,25 +2,17 @@ import { useLeaveGuard } from "./useLeaveGuard";
 import { useSave } from "./useSave";
 import { useTypedForm } from "./useTypedForm";
 
-/**
- * A screen that edits one record. `onValid` gets every value, and then only those that the
- * user changed or cleared: saving those never undoes what another window changed meanwhile.
- */
+/** A screen that edits one record: a typed form that asks before its text is lost. */
 export const useEditor = (definition, onValid) => {
   const save = useSave();
-  const form = useTypedForm(definition, (values) => {
-    const typed = form.getValues();
-    const { defaultValues } = form.formState;
-    const changes = Object.entries(values).filter(
-      ([name, value]) =>
-        value === undefined || typed[name] !== defaultValues[name],
-    );
-    return onValid(values, Object.fromEntries(changes));
-  });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const form = useTypedForm(definition, onValid);
+  const leave = useLeaveGuard(form.formState.isDirty, form.isSaving);
 
-  const saveAndLeave = async (thunk, input, go) => {
-    if (await save(thunk, input)) leave(go);
+  /** Resolves to whether the save landed. `go` leaves the screen, and `doneText` is a toast. */
+  const saveAndLeave = async (thunk, input, go, doneText) => {
+    const hasLanded = await save(thunk, input, doneText);
+    if (hasLanded) leave(go);
+    return hasLanded;
   };
-  return { form, saveAndLeave };
+  return { form, saveAndLeave, leave };
 };

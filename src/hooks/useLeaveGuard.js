@@ -10,18 +10,24 @@ export const DISCARD_QUESTION = {
 };
 
 /** Asks before typed text is lost. Returns a function that leaves without asking, for after a save. */
-export const useLeaveGuard = (isDirty) => {
+export const useLeaveGuard = (isDirty, isSaving) => {
   const navigation = useNavigation();
   const { confirm } = useDialog();
   const mayLeave = useRef(false);
 
+  // A save under way closes the screen when it lands, and keeps what was typed when it fails.
   usePreventRemove(isDirty, async ({ data }) => {
-    if (mayLeave.current || (await confirm(DISCARD_QUESTION)))
+    if (mayLeave.current || (!isSaving() && (await confirm(DISCARD_QUESTION))))
       navigation.dispatch(data.action);
   });
 
   return (go = navigation.goBack) => {
     mayLeave.current = true;
-    go();
+    if (navigation.isFocused()) return go();
+    // Going now would close whichever screen is in front.
+    const stopWaiting = navigation.addListener("focus", () => {
+      stopWaiting();
+      go();
+    });
   };
 };

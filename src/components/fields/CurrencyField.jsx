@@ -58,7 +58,7 @@ const CurrencyField = ({ label, currencies, value, onChange, error, hint }) => {
           </View>
         </Card>
       )}
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage label={label} error={error} hint={hint} />
     </View>
   );
 };

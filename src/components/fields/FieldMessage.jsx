@@ -1,14 +1,24 @@
-import { StyleSheet } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import colors from "@assets/colors";
 import StyledText from "../StyledText";
 
-const FieldMessage = ({ error, hint }) => {
-  if (!error)
-    return hint ? <StyledText look="caption">{hint}</StyledText> : null;
+/** The error and the hint under the field of this `label`. */
+const FieldMessage = ({ label, error, hint }) => {
+  // Phones ignore the alert role on text, which is what a browser announces.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
+
   return (
-    <StyledText look="tag" role="alert" aria-live="polite" style={styles.error}>
-      {error}
-    </StyledText>
+    <>
+      {error ? (
+        <StyledText look="tag" role="alert" style={styles.error}>
+          {error}
+        </StyledText>
+      ) : null}
+      {hint ? <StyledText look="caption">{hint}</StyledText> : null}
+    </>
   );
 };
 

@@ -1,45 +1,33 @@
-import { StyleSheet } from "react-native";
-import colors from "@assets/colors";
-import { flipSign, numberField, tidyField } from "@core";
-import StyledText from "../StyledText";
-import TouchTarget from "../TouchTarget";
+import { numberField, readField, tidyField } from "@core";
+import ExtraKeys from "./ExtraKeys";
 import TextField from "./TextField";
 
-/** The number field that the core knows as `name`. */
-const NumberField = ({ name, cashCurrency, ...props }) => {
-  const { kind, signed } = numberField(name, cashCurrency);
-  // The decimal pad of iOS has no minus key.
-  const signKey = signed && (
-    <TouchTarget
-      aria-label={`Change the sign of ${props.label}`}
-      onPress={() => props.onChange(flipSign(props.value))}
-      style={styles.key}
-    >
-      <StyledText look="title" style={styles.sign}>
-        ±
-      </StyledText>
-    </TouchTarget>
-  );
+/** The number field that the core knows as `name`. With `changeFrom`, `+750` is added to that. */
+const NumberField = ({ name, cashCurrency, changeFrom, ...props }) => {
+  const { kind, signed, changeKeys } = numberField(name, cashCurrency);
+  const takesChange = Number.isFinite(changeFrom);
+  const keys = takesChange ? changeKeys : signed && ["±"];
+  const { sum } = takesChange
+    ? readField(name, props.value, cashCurrency, changeFrom)
+    : {};
   return (
     <TextField
       inputMode={kind === "points" ? "numeric" : "decimal"}
-      tidy={(text) => tidyField(name, text, cashCurrency)}
-      accessory={signKey}
+      tidy={(text) => tidyField(name, text, cashCurrency, changeFrom)}
+      accessory={
+        keys && (
+          <ExtraKeys
+            keys={keys}
+            label={props.label}
+            value={props.value}
+            onChange={props.onChange}
+          />
+        )
+      }
       {...props}
+      hint={sum ?? props.hint}
     />
   );
 };
 
 export default NumberField;
-
-const styles = StyleSheet.create({
-  key: { alignItems: "center", justifyContent: "center" },
-  sign: {
-    minWidth: 30,
-    paddingVertical: 4,
-    borderRadius: 6,
-    overflow: "hidden",
-    textAlign: "center",
-    backgroundColor: colors.white,
-  },
-});

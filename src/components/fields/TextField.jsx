@@ -75,7 +75,7 @@ const TextField = ({
         ) : null}
         {accessory}
       </View>
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage label={label} error={error} hint={hint} />
     </View>
   );
 };

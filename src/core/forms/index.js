@@ -1,1 +1,2 @@
-export { numberField, readField, tidyField } from "./typedFields";
+export { changedValues, openDoubts } from "./changes";
+export { doubtField, numberField, readField, tidyField } from "./numberFields";

@@ -1,13 +1,12 @@
 import * as v from "valibot";
 import { formatDay, formatMonth } from "../dates/format";
 import { readDay, readMonth } from "../dates/readDate";
-import { priceKind } from "../money/cashCurrencies";
-import { readNumber, writeNumber } from "../numbers/readNumber";
 import * as field from "../records/fields";
+import { readField } from "./numberFields";
 
 // A form's field is the text as typed, read into a value, then held to the record's own rule.
 
-const readWith = (read, rule) =>
+const readWith = (read, ...rules) =>
   v.pipe(
     v.string(),
     v.rawTransform(({ dataset, addIssue, NEVER }) => {
@@ -16,7 +15,7 @@ const readWith = (read, rule) =>
       addIssue({ message: problem });
       return NEVER;
     }),
-    rule,
+    ...rules,
   );
 
 /** An empty field stands for `fallback`. */
@@ -63,71 +62,13 @@ export const typedDayUpTo = (latest) =>
     ),
   );
 
-const CENTS = { kind: "decimal", rule: field.cppCents, inCents: true };
-const DRIFT = { kind: "decimal", rule: field.driftPct, signed: true };
-const POINTS = { kind: "points", rule: field.points };
-const AWARD = { kind: "points", rule: field.awardPoints };
-// Read like money, so that both "1,000 to 400" and "2.5 to 1" mean what they say.
-const RATIO_SIDE = { kind: "money", rule: field.ratioSide };
+export const typedNumber = (name, cashCurrency, base) =>
+  readWith((text) => readField(name, text, cashCurrency, base));
 
-const NUMBER_FIELDS = {
-  balance: POINTS,
-  bonusPoints: POINTS,
-  earnRateOverride: POINTS,
-  rateEstimate: POINTS,
-  oneOffPoints: AWARD,
-  changePoints: AWARD,
-  pointsForgone: POINTS,
-  awardPoints: AWARD,
-  actualAwardPoints: AWARD,
-  cppCents: CENTS,
-  cppOverride: CENTS,
-  annualDriftPct: DRIFT,
-  driftOverride: DRIFT,
-  awardInflationPct: {
-    kind: "decimal",
-    rule: field.inflationPct,
-    signed: true,
-  },
-  inactivityMonths: { kind: "decimal", rule: field.inactivityMonths },
-  cashPrice: { kind: "money", rule: field.cashPrice },
-  taxesCash: { kind: "money", rule: field.taxesCash },
-  fxToUsd: { kind: "decimal", rule: field.fxToUsd },
-  bonusPct: { kind: "decimal", rule: field.bonusPct },
-  sent: RATIO_SIDE,
-  received: RATIO_SIDE,
-};
+/** A new balance, where `+750` and `-5,000` are changes from the `earlier` one. */
+export const typedBalance = (earlier) =>
+  typedNumber("balance", undefined, earlier);
 
-/** How the number field of this name is read: its `kind`, and whether it is `signed`. */
-export const numberField = (name, cashCurrency) => {
-  const spec = NUMBER_FIELDS[name];
-  return spec.kind === "money"
-    ? { ...spec, kind: priceKind(cashCurrency) }
-    : spec;
-};
-
-export const typedNumber = (name, cashCurrency) => {
-  const { kind, rule, inCents } = numberField(name, cashCurrency);
-  return readWith(
-    // Ignoring the sign of "$0.015" would value the points at a hundredth of what was meant.
-    (text) =>
-      inCents && /\$|usd/i.test(text)
-        ? { problem: "Type this in cents: $0.015 is 1.5." }
-        : readNumber(text, kind),
-    rule,
-  );
-};
-
-/** One number field outside a form, as `{ value }` or `{ problem }`. */
-export const readField = (name, text, cashCurrency) => {
-  const { issues, output } = v.safeParse(typedNumber(name, cashCurrency), text);
-  return issues ? { problem: issues[0].message } : { value: output };
-};
-
-/** A field's text as it was understood, or untouched when it was refused. */
-export const tidyField = (name, text, cashCurrency) => {
-  const { value, problem } = readField(name, text, cashCurrency);
-  return problem
-    ? text
-    : writeNumber(value, numberField(name, cashCurrency).kind);
-};
+/** A new award price: points, or a change from `price` such as `+20%`, rounded up. */
+export const typedAwardPrice = (price) =>
+  typedNumber("awardPoints", undefined, price);

@@ -5,4 +5,5 @@ export {
   formatPoints,
   formatUsd,
 } from "./format";
-export { flipSign, readNumber, writeNumber } from "./readNumber";
+export { pressKey } from "./readChange";
+export { readNumber, writeNumber } from "./readNumber";

@@ -134,11 +134,3 @@ export const readNumber = (text, kind) => {
 /** A number as its field shows it. `readNumber` reads it back. */
 export const writeNumber = (value, kind) =>
   value === null || value === undefined ? "" : KINDS[kind].write(value);
-
-/** For keypads with no minus key. */
-export const flipSign = (text) => {
-  const typed = plainText(text);
-  return typed.startsWith("-")
-    ? typed.slice(1)
-    : `−${typed.replace(/^\+/, "")}`;
-};

@@ -9,12 +9,12 @@ import {
   monthText,
   orBlank,
   pickedCurrency,
-  readField,
   typedMonth,
   typedName,
   typedNumber,
   unused,
 } from "../forms/typedFields";
+import { readField } from "../forms/numberFields";
 
 export const cashCode = (text) => text.trim().toUpperCase();
 

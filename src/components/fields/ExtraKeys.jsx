@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import colors from "@assets/colors";
+import { pressKey } from "@core";
+import StyledText from "../StyledText";
+import TouchTarget from "../TouchTarget";
+
+const KEYS = {
+  "±": { types: "−", name: "Change the sign of" },
+  "+": { types: "+", name: "Plus sign for" },
+  "−": { types: "−", name: "Minus sign for" },
+  "%": { types: "%", name: "Per cent sign for" },
+};
+
+// In a browser a press would otherwise leave the field, which tidies a half-typed change.
+const keepFocus = (event) => event.preventDefault();
+
+/** The keys that the number pads of iOS lack, inside the field of this `label`. */
+const ExtraKeys = ({ keys, label, value, onChange }) => (
+  <View style={styles.keys} onMouseDown={keepFocus}>
+    {keys.map((key) => (
+      <TouchTarget
+        key={key}
+        aria-label={`${KEYS[key].name} ${label}`}
+        onPress={() => onChange(pressKey(value, KEYS[key].types))}
+        style={styles.key}
+      >
+        <StyledText look="title" style={styles.sign}>
+          {key}
+        </StyledText>
+      </TouchTarget>
+    ))}
+  </View>
+);
+
+export default ExtraKeys;
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: "row" },
+  key: { alignItems: "center", justifyContent: "center" },
+  sign: {
+    minWidth: 30,
+    paddingVertical: 4,
+    borderRadius: 6,
+    overflow: "hidden",
+    textAlign: "center",
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,92 @@
+import * as v from "valibot";
+import { priceKind } from "../money/cashCurrencies";
+import { isChange, readChange } from "../numbers/readChange";
+import { readNumber, writeNumber } from "../numbers/readNumber";
+import * as field from "../records/fields";
+import { doubtCents, doubtFeeCents } from "./doubts";
+
+// Ignoring the sign of "$0.015" would value the points at a hundredth of what was meant.
+const readCents = (text) =>
+  /\$|usd/i.test(text)
+    ? { problem: "Type this in cents: $0.015 is 1.5." }
+    : readNumber(text, "decimal");
+
+const CENTS = {
+  kind: "decimal",
+  rule: field.cppCents,
+  read: readCents,
+  doubt: doubtCents,
+};
+const DRIFT = { kind: "decimal", rule: field.driftPct, signed: true };
+const POINTS = { kind: "points", rule: field.points };
+const AWARD = { kind: "points", rule: field.awardPoints };
+const RATIO_SIDE = { kind: "money", rule: field.ratioSide };
+
+const NUMBER_FIELDS = {
+  balance: { ...POINTS, changeKeys: ["+", "−"] },
+  bonusPoints: POINTS,
+  earnRateOverride: POINTS,
+  rateEstimate: POINTS,
+  oneOffPoints: AWARD,
+  changePoints: AWARD,
+  pointsForgone: POINTS,
+  awardPoints: { ...AWARD, changeKeys: ["+", "−", "%"] },
+  actualAwardPoints: AWARD,
+  cppCents: CENTS,
+  cppOverride: CENTS,
+  annualDriftPct: DRIFT,
+  driftOverride: DRIFT,
+  awardInflationPct: { ...DRIFT, rule: field.inflationPct },
+  inactivityMonths: { kind: "decimal", rule: field.inactivityMonths },
+  cashPrice: { kind: "money", rule: field.cashPrice },
+  taxesCash: { kind: "money", rule: field.taxesCash },
+  fxToUsd: { kind: "decimal", rule: field.fxToUsd },
+  bonusPct: { kind: "decimal", rule: field.bonusPct },
+  sent: RATIO_SIDE,
+  received: RATIO_SIDE,
+  blockPoints: AWARD,
+  extraPoints: AWARD,
+  extraEvery: AWARD,
+  feeCents: { ...CENTS, rule: field.feeCents, doubt: doubtFeeCents },
+  feeCapUsd: { kind: "money", rule: field.taxesCash },
+};
+
+/**
+ * How the number field of this name is read: its `kind`, whether it is `signed`, and the
+ * `changeKeys` that type a change from an earlier figure.
+ */
+export const numberField = (name, cashCurrency) => {
+  const spec = NUMBER_FIELDS[name];
+  return spec.kind === "money"
+    ? { ...spec, kind: priceKind(cashCurrency) }
+    : spec;
+};
+
+const readText = ({ kind, read, changeKeys }, text, cashCurrency, base) => {
+  if (changeKeys && Number.isFinite(base))
+    return readChange(text, base, changeKeys.includes("%"));
+  if (changeKeys && isChange(text))
+    return { problem: "Type the whole amount here, with no + or −." };
+  return read ? read(text, cashCurrency) : readNumber(text, kind);
+};
+
+/** One number field, as `{ value }` or `{ problem }`. A change from `base` also has its `sum`. */
+export const readField = (name, text, cashCurrency, base) => {
+  const spec = numberField(name, cashCurrency);
+  const result = readText(spec, text, cashCurrency, base);
+  if (result.problem) return result;
+  const { issues } = v.safeParse(spec.rule, result.value);
+  return issues ? { problem: issues[0].message } : result;
+};
+
+/** A field's text as it was understood, or untouched when it was refused. */
+export const tidyField = (name, text, cashCurrency, base) => {
+  const { value, problem } = readField(name, text, cashCurrency, base);
+  return problem
+    ? text
+    : writeNumber(value, numberField(name, cashCurrency).kind);
+};
+
+/** The question to ask before a number field's value is stored, if there is one. */
+export const doubtField = (name, value) =>
+  NUMBER_FIELDS[name].doubt?.(value, { name }) ?? null;
