@@ -110,3 +110,46 @@ test("Manage opens the store's subscription page", async () => {
     "https://apps.apple.com/account/subscriptions",
   );
 });
+
+test.each([
+  ["Choose monthly", false, ({ kind }) => kind === "write"],
+  ["Restore", true, ({ kind }) => kind === "write"],
+  ["Restore", true, ({ keys }) => keys.includes("sandboxBilling")],
+])("%s blames storage when storage fails", async (button, pro, failWhen) => {
+  await openPaywall({ pro });
+  device.storage.failWhen = failWhen;
+  await app.press(button);
+  await app.see("This device's storage failed");
+  await app.seeNo(/Billing could not|purchase failed/);
+});
+
+test("an explanation from Manage is no alert", async () => {
+  mockCalls.openManage =
+    require("@api/services/subscriptionPage.web").openSubscriptionPage;
+  await openPaywall();
+  await app.press("Manage");
+  const text = screen.getByText(/nothing to cancel/);
+  const rolesAround = [];
+  for (let node = text; node; node = node.parent)
+    rolesAround.push(node.props.role);
+  expect(rolesAround).toContain("status");
+  expect(rolesAround).not.toContain("alert");
+});
+
+test("a store's billing brings its own terms and legal pages", async () => {
+  mockCalls.getTerms = async () => ({
+    renewal: "Renews until you cancel.",
+    links: [{ label: "Privacy policy", url: "https://example.com/privacy" }],
+  });
+  await openPaywall();
+  await app.see("Renews until you cancel.");
+  await app.seeNo("sandbox");
+  await app.press("Privacy policy");
+  expect(Linking.openURL).toHaveBeenCalledWith("https://example.com/privacy");
+});
+
+test("a subscription that billing withdraws early ended that day", async () => {
+  mockCalls.restore = async () => null;
+  await openPaywall({ pro: true });
+  await app.see("Pro ended on 6 Jan 2027.");
+});

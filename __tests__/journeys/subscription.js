@@ -1,5 +1,5 @@
 import { fullExample } from "../support/records";
-import { pressAll } from "./steps";
+import { pressAll, seeAll } from "./steps";
 
 export const journeys = {
   "a trial ends, the plan ends and hides data, and subscribing again brings it back":
@@ -17,7 +17,13 @@ export const journeys = {
       await app.see("This needs Pro");
       app.expect(await app.stored("trips")).toHaveLength(2);
       await app.press("See Pro");
-      await app.see("Free trial already used");
+      await seeAll(
+        app,
+        "Free trial already used",
+        "Pro ended on 6 Feb 2027.",
+        "What Pro adds",
+        "does not renew",
+      );
       await app.press("Choose yearly");
       await app.see("Points against cash");
     },

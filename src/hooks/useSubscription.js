@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from "react";
+import { Linking } from "react-native";
 import { useDispatch } from "react-redux";
 import {
   loadOffer,
@@ -18,14 +19,20 @@ const PURCHASE_PROBLEMS = {
     "The purchase went through, but could not be saved on this device. Tap Restore to try again.",
 };
 
+const STORAGE_FAILED =
+  "This device's storage failed, and your plan is unchanged. If it is full, free some space and try again.";
+
 const UNREACHABLE =
   "Billing could not be reached, and your plan is unchanged. Please try again.";
 
-/** The Paywall's calls to billing. One runs at a time, so a double tap buys once. */
+/**
+ * The Paywall's calls to billing. One runs at a time, so a double tap buys once.
+ * `message` is what the last one has to say, as `{ text, isProblem }`.
+ */
 export const useSubscription = (onUnlocked) => {
   const dispatch = useDispatch();
   const [offer, setOffer] = useState(null);
-  const [problem, setProblem] = useState(null);
+  const [message, setMessage] = useState(null);
   const [isBusy, setIsBusy] = useState(true);
   const isRunning = useRef(false);
 
@@ -33,8 +40,13 @@ export const useSubscription = (onUnlocked) => {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);
-    setProblem(null);
-    await call().catch((error) => setProblem(explain(error)));
+    setMessage(null);
+    await call().catch((error) =>
+      setMessage({
+        text: error.code === "storage" ? STORAGE_FAILED : explain(error),
+        isProblem: true,
+      }),
+    );
     isRunning.current = false;
     setIsBusy(false);
   }, []);
@@ -50,7 +62,7 @@ export const useSubscription = (onUnlocked) => {
 
   return {
     offer,
-    problem,
+    message,
     isBusy,
     loadPlans,
     purchase: (planId) =>
@@ -61,12 +73,18 @@ export const useSubscription = (onUnlocked) => {
     restore: () =>
       run(async () => {
         if (await dispatch(restorePurchase())) onUnlocked();
-        else setProblem("There is no active subscription to restore.");
+        else
+          setMessage({ text: "There is no active subscription to restore." });
       }),
     manage: () =>
+      run(async () => {
+        const { explanation } = (await dispatch(manageSubscription())) ?? {};
+        if (explanation) setMessage({ text: explanation });
+      }),
+    openLink: (url) =>
       run(
-        async () => dispatch(manageSubscription()),
-        (error) => (error.code === "refused" ? error.message : UNREACHABLE),
+        () => Linking.openURL(url),
+        () => `That page could not be opened. It is at ${url}`,
       ),
   };
 };

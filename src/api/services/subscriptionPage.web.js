@@ -1,7 +1,4 @@
-import { refusal } from "@core";
-
-export const openSubscriptionPage = async () => {
-  throw refusal(
-    "Subscriptions are managed in a phone's app store. This sandbox plan ends by itself and does not renew.",
-  );
-};
+export const openSubscriptionPage = async () => ({
+  explanation:
+    "Subscriptions are managed in a phone's app store. This sandbox plan ends by itself, so there is nothing to cancel.",
+});

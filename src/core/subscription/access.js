@@ -4,6 +4,14 @@ export const FREE_LIMITS = { trips: 1, historyMonths: 3, verdicts: 3 };
 export const isProAt = ({ isPro, expiresAt }, now) =>
   isPro && (!expiresAt || Date.parse(expiresAt) > Date.parse(now));
 
+/** The entitlement once billing has no subscription. `expiresAt` stays, as when Pro ended. */
+export const withoutPro = (entitlement, now) => ({
+  isPro: false,
+  plan: "none",
+  expiresAt: isProAt(entitlement, now) ? now : entitlement.expiresAt,
+  lastCheckedAt: now,
+});
+
 export const canAddTrip = (trips, isPro) =>
   isPro || trips.length < FREE_LIMITS.trips;
 

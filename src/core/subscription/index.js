@@ -5,5 +5,6 @@ export {
   visibleHistory,
   visibleTrips,
   visibleVerdicts,
+  withoutPro,
 } from "./access";
 export { tellSubscription } from "./subscriptionWords";

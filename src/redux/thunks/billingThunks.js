@@ -1,10 +1,12 @@
+import { refusal, withoutPro } from "@core";
+import { selectTroubles } from "../selectors";
 import { checkClock } from "../slices/clockSlice";
 import { saving } from "../slices/recordsSlice";
 
-const storeEntitlement = saving((data, entitlement, { now }) => {
+const storeEntitlement = saving((data, { entitlement, isDamaged }, { now }) => {
   if (entitlement) return { entitlement };
-  return data.entitlement.isPro
-    ? { entitlement: { isPro: false, plan: "none", lastCheckedAt: now } }
+  return data.entitlement.isPro || isDamaged
+    ? { entitlement: withoutPro(data.entitlement, now) }
     : {};
 });
 
@@ -12,32 +14,34 @@ export const loadOffer =
   () =>
   async (dispatch, getState, { billing }) => ({
     plans: await billing.getPlans(),
-    isSandbox: Boolean(billing.isSandbox),
+    terms: await billing.getTerms(),
   });
 
-const keep = async (dispatch, entitlement, options) => {
+const keep = (entitlement, failureCode, options) => (dispatch, getState) => {
   dispatch(checkClock());
+  const isDamaged = selectTroubles(getState()).entitlement === "damaged";
   // Billing is the authority on this collection, so no unreadable copy is worth asking about.
-  await dispatch(
-    storeEntitlement(entitlement, { overUnreadable: true, ...options }),
-  );
+  return dispatch(
+    storeEntitlement(
+      { entitlement, isDamaged },
+      { overUnreadable: true, ...options },
+    ),
+  ).catch((error) => {
+    throw refusal(error.message, failureCode);
+  });
 };
 
 export const purchasePlan =
   (planId) =>
-  async (dispatch, getState, { billing }) => {
-    const entitlement = await billing.purchase(planId);
-    await keep(dispatch, entitlement).catch((error) => {
-      throw Object.assign(error, { code: "unsaved" });
-    });
-  };
+  async (dispatch, getState, { billing }) =>
+    dispatch(keep(await billing.purchase(planId), "unsaved"));
 
 /** Resolves to whether there is a subscription. If billing is unreachable it rejects, and the stored one stands. */
 export const restorePurchase =
   (options) =>
   async (dispatch, getState, { billing }) => {
     const entitlement = await billing.restore();
-    await keep(dispatch, entitlement, options);
+    await dispatch(keep(entitlement, "storage", options));
     return Boolean(entitlement);
   };
 

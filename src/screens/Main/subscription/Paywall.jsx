@@ -29,16 +29,24 @@ const Paywall = ({ navigation, route }) => {
   const isPro = useFocusedSelector(selectIsPro);
   const status = useFocusedSelector(selectSubscriptionText);
 
-  const { offer, problem, isBusy, loadPlans, purchase, restore, manage } =
-    useSubscription(() => {
-      announce("Pro is on");
-      // A slow purchase may end after the user has left.
-      if (!navigation.isFocused()) return;
-      if (!next) navigation.goBack();
-      else if (next.name === routes.tabs)
-        navigation.popTo(next.name, next.params);
-      else navigation.replace(next.name, next.params);
-    });
+  const {
+    offer,
+    message,
+    isBusy,
+    loadPlans,
+    purchase,
+    restore,
+    manage,
+    openLink,
+  } = useSubscription(() => {
+    announce("Pro is on");
+    // A slow purchase may end after the user has left.
+    if (!navigation.isFocused()) return;
+    if (!next) navigation.goBack();
+    else if (next.name === routes.tabs)
+      navigation.popTo(next.name, next.params);
+    else navigation.replace(next.name, next.params);
+  });
 
   const renderPlan = ({ id, title, priceText, trialEligible, trialDays }) => (
     <Card key={id}>
@@ -58,7 +66,7 @@ const Paywall = ({ navigation, route }) => {
     </Card>
   );
 
-  const footer = (isBusy || problem) && (
+  const footer = (isBusy || message) && (
     <>
       {isBusy && (
         <ActivityIndicator
@@ -66,25 +74,31 @@ const Paywall = ({ navigation, route }) => {
           color={colors.ink}
         />
       )}
-      {problem && <Notice tone="danger" role="alert" text={problem} />}
+      {message && (
+        <Notice
+          tone={message.isProblem ? "danger" : "info"}
+          role={message.isProblem ? "alert" : "status"}
+          text={message.text}
+        />
+      )}
     </>
   );
 
   return (
     <Page title="Travel Points Pro" footer={footer}>
       <PageScroll>
+        <StyledText>{status}</StyledText>
         <Notice
-          title={status}
+          title="What Pro adds"
           text={BENEFITS.map((benefit) => `•  ${benefit}`).join("\n")}
         />
-        {offer?.isSandbox && (
-          <StyledText look="label">
-            Purchases in this build are a sandbox. You are charged nothing.
-          </StyledText>
+        {offer?.terms.notice && (
+          <StyledText look="label">{offer.terms.notice}</StyledText>
         )}
         {offer && !isPro && (
           <SideBySide>{offer.plans.map(renderPlan)}</SideBySide>
         )}
+        {offer && <StyledText look="caption">{offer.terms.renewal}</StyledText>}
         <WrappingRow>
           {!offer && !isBusy && (
             <Button look="small" label="Load the plans" onPress={loadPlans} />
@@ -101,6 +115,14 @@ const Paywall = ({ navigation, route }) => {
             disabled={isBusy}
             onPress={manage}
           />
+          {offer?.terms.links.map(({ label, url }) => (
+            <Button
+              key={url}
+              look="small"
+              label={label}
+              onPress={() => openLink(url)}
+            />
+          ))}
         </WrappingRow>
         <StyledText look="caption">
           The free plan prices one trip in full. Nothing is deleted when Pro
