@@ -56,7 +56,7 @@ test("import reads a local copy by its decoded path, then removes it", async () 
   });
   expect(fileSystem.readFile).toHaveBeenCalledWith(
     "file:///cache/a copy/import.json",
-    "utf8",
+    "ascii",
   );
   expect(device.files).toEqual({});
   await app.see("Replace everything with this backup?");

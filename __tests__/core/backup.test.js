@@ -1,8 +1,15 @@
 import fc from "fast-check";
-import { readBackup, tellLoggedVerdict, writeBackup } from "@core";
+import {
+  readBackup,
+  tellContents,
+  tellLoggedVerdict,
+  writeBackup,
+} from "@core";
 import fixture from "../fixtures/backup-format-1.json";
+import { FORMAT_ONE_BACKUP } from "../support/formatOne";
 import { generateData, USUAL } from "../support/generatedData";
 import {
+  aChange,
   aCurrency,
   aLink,
   anUpdate,
@@ -11,15 +18,10 @@ import {
   aVerdict,
   example,
   fullExample,
-  NOTHING,
   NOW,
   TODAY,
 } from "../support/records";
 import { descriptionOf, planOf } from "../support/plans";
-
-const collections = Object.fromEntries(
-  Object.keys(NOTHING).map((name) => [name, fixture[name] ?? []]),
-);
 
 const reversedKeys = (key, value) =>
   value?.constructor === Object
@@ -43,7 +45,7 @@ test.each(
     }),
   }),
 )("the format 1 backup reads the same %s", (name, text) =>
-  expect(readBackup(text)).toEqual({ data: collections }),
+  expect(readBackup(text)).toEqual({ data: FORMAT_ONE_BACKUP }),
 );
 
 test("a lone cached rate is read as a list of one", () => {
@@ -61,8 +63,8 @@ const withFault = (change) => asBackup(example(change));
 test.each(
   [
     ["", "The file is empty."],
-    [asBackup(example()).slice(0, -20), "not complete JSON"],
-    ["name,balance\nSky,40000", "not complete JSON"],
+    [asBackup(example()).slice(0, -20), "cut short or changed"],
+    ["name,balance\nSky,40000", "not a Travel Points Tracker backup"],
     ["null", "not a Travel Points Tracker backup"],
     [
       withFault({ version: 3 }),
@@ -113,12 +115,36 @@ test.each(
       withFault({ verdicts: [aVerdict({}, { note: "é".repeat(1e6) })] }),
       "The limit is 1.9 MB of verdicts.",
     ],
-    [" ".repeat(8e6 + 1), "The limit is 8 MB for a backup file."],
   ].map(([text, problem]) => ({ text, problem })),
 )("refuses with “$problem”", ({ text, problem }) => {
   expect(readBackup(text)).toEqual({
     problem: expect.stringContaining(problem),
   });
+});
+
+test("no refusal quotes the parser", () => {
+  for (const text of ["{", '{"app":"travel-points-tracker",}', "<html>"])
+    expect(readBackup(text).problem).not.toMatch(/JSON|token|position/);
+});
+
+test.each([33, 200000])("a snapshot nested %i deep is refused", (depth) => {
+  const text = withFault({
+    verdicts: [aVerdict({}, { deep: "here" })],
+  }).replace('"here"', "[".repeat(depth) + "]".repeat(depth));
+  expect(readBackup(text).problem).toBe(
+    "verdicts[0].inputsSnapshot: The limit is 32 levels, one inside another.",
+  );
+});
+
+test("contents count expected changes only when there are some", () => {
+  expect(tellContents(example())).toBe(
+    "1 currency, 3 balance updates, 1 trip, 0 transfer links and 0 verdicts",
+  );
+  expect(
+    tellContents(
+      example({ expectedChanges: [aChange("arrive", 1, "2027-03")] }),
+    ),
+  ).toContain("3 balance updates, 1 expected change, 1 trip");
 });
 
 test("generated data comes back from its export unchanged", () =>

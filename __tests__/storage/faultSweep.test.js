@@ -13,6 +13,7 @@ import {
 } from "@redux/thunks/settingsThunks";
 import { removeTrip, saveTrip } from "@redux/thunks/tripThunks";
 import { recordOutcome, saveVerdict } from "@redux/thunks/verdictThunks";
+import formatOne from "../fixtures/stored-format-1.json";
 import { resetDevice } from "../support/device";
 import { planOf } from "../support/plans";
 import { memoryStorage } from "../support/memoryStorage";
@@ -122,6 +123,27 @@ const FAULTS = {
 };
 
 beforeEach(() => resetDevice());
+
+test("whichever read or write fails while format 1 is migrated, the next launch has it all", async () => {
+  const clean = memoryStorage(formatOne);
+  const migrated = userData(await launchStore(clean));
+  for (const call of clean.calls) {
+    for (const [kind, fault] of Object.entries(FAULTS)) {
+      const { data, troubles, storage } = await attempt(
+        formatOne,
+        async () => {},
+        fault(call),
+      );
+      const where = `call ${call.index} fails ${kind}`;
+      expect([where, data, troubles]).toEqual([where, migrated, {}]);
+      expect([where, storage.entries.trips]).toEqual([
+        where,
+        clean.entries.trips,
+      ]);
+    }
+  }
+  expect(clean.entries.trips).toMatch(/^{"version":2/);
+});
 
 test("whichever read or write fails, a step is whole and reported done, or absent and reported failed", async () => {
   let entries = {};

@@ -1,4 +1,4 @@
-/* eslint-env jest */
+/* eslint-env jest, node */
 import { AuthorizationStatus } from "@notifee/react-native/dist/types/Notification";
 import { AndroidStyle } from "@notifee/react-native/dist/types/NotificationAndroid";
 import {
@@ -71,9 +71,13 @@ export const fileSystem = {
   writeFile: jest.fn(async (path, text) => {
     device.files[withoutScheme(path)] = text;
   }),
-  readFile: jest.fn(async (path) => device.files[withoutScheme(path)]),
+  readFile: jest.fn(async (path, encoding) =>
+    Buffer.from(device.files[withoutScheme(path)]).toString(
+      encoding === "ascii" ? "latin1" : encoding,
+    ),
+  ),
   stat: jest.fn(async (path) => ({
-    size: device.files[withoutScheme(path)].length,
+    size: Buffer.byteLength(device.files[withoutScheme(path)]),
   })),
   unlink: jest.fn(async (path) => {
     for (const file of filesUnder(path)) delete device.files[file];
@@ -98,7 +102,7 @@ export const picker = {
       {
         uri: "content://documents/7",
         name: "backup.json",
-        size: device.pickable.length,
+        size: Buffer.byteLength(device.pickable),
       },
     ];
   }),

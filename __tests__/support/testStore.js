@@ -6,12 +6,13 @@ import { wakeUp } from "@redux/upkeep";
 import { NOTHING, NOW, TODAY } from "./records";
 
 /** The real store and repository over `storage`, launched at a fixed time, once background work is done. */
-export const launchStore = async (storage) => {
+export const launchStore = async (storage, services) => {
   const readClock = () => ({ now: NOW, today: TODAY, hour: 12, zoneOffset: 0 });
   const store = makeStore({
     ...connectServices(storage),
     readClock,
     reminders: openReminders(),
+    ...services,
   });
   await store.dispatch(wakeUp());
   await new Promise(setImmediate);

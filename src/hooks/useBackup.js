@@ -1,11 +1,11 @@
 import { useDispatch, useStore } from "react-redux";
-import { tellContents, tellTroubles } from "@core";
+import { tellContents, tellExportGaps } from "@core";
 import {
   chooseBackup,
   exportBackup,
   exportDamaged,
 } from "@redux/thunks/backupThunks";
-import { selectRecords, selectTroubles } from "@redux/selectors";
+import { selectLosses, selectRecords } from "@redux/selectors";
 import {
   eraseEverything,
   replaceEverything,
@@ -31,13 +31,13 @@ export const useBackup = () => {
 
   const exportAll = async () => {
     await dispatch(catchUp());
-    const troubles = tellTroubles(selectTroubles(store.getState()));
+    const gaps = tellExportGaps(selectLosses(store.getState()));
     const question = {
       title: "This backup will be incomplete",
-      message: `${troubles} They will be missing from the file, so keep your older backups.`,
+      message: `${gaps} The file holds only what the app shows now, so keep your older backups.`,
       action: "Export anyway",
     };
-    if (!troubles || (await confirm(question))) await offer(exportBackup);
+    if (!gaps || (await confirm(question))) await offer(exportBackup);
   };
 
   const importAll = async () => {

@@ -5,6 +5,11 @@ import { useDialog } from "./useDialog";
 
 export const announce = (text) => Toast.show({ type: "done", text1: text });
 
+export const tellSaveFailure = ({ code, message }) =>
+  code === "refused"
+    ? message
+    : `The device's storage failed (${message}). If it is full, free some space and try again.`;
+
 /** Runs a saving thunk and resolves to whether it landed. The user is told when it did not. */
 export const useSave = () => {
   const dispatch = useDispatch();
@@ -26,11 +31,10 @@ export const useSave = () => {
             });
             return Boolean(agreed) && attempt({ overUnreadable: true });
           }
-          const cause =
-            error.code === "refused"
-              ? error.message
-              : `The device's storage failed (${error.message}). If it is full, free some space and try again.`;
-          await tell("Not saved", `${cause} Nothing was changed.`);
+          await tell(
+            "Not saved",
+            `${tellSaveFailure(error)} Nothing was changed.`,
+          );
           return false;
         }
       };

@@ -2,11 +2,12 @@ import { configureStore } from "@reduxjs/toolkit";
 import clock from "./slices/clockSlice";
 import records, { recordsStored } from "./slices/recordsSlice";
 import reminders from "./slices/remindersSlice";
-import { catchUp, upkeep } from "./upkeep";
+import storage from "./slices/storageSlice";
+import { catchUp, makeUpkeep } from "./upkeep";
 
 export const makeStore = (services) => {
   const store = configureStore({
-    reducer: { clock, records, reminders },
+    reducer: { clock, records, reminders, storage },
     preloadedState: { clock: services.readClock() },
     middleware: (defaults) =>
       // These development checks walk every record on every action; the schemas cover them.
@@ -14,7 +15,7 @@ export const makeStore = (services) => {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(upkeep),
+      }).concat(makeUpkeep(services)),
     devTools: false,
   });
   services.repository.onChange((stored) =>

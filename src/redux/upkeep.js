@@ -1,13 +1,15 @@
-import { restorePurchase } from "./thunks/billingThunks";
-import { selectDollarSign } from "./selectors";
+import { createListenerMiddleware } from "@reduxjs/toolkit";
+import { selectDollarSign, selectLosses } from "./selectors";
 import { checkClock } from "./slices/clockSlice";
 import { reloadRecords } from "./slices/recordsSlice";
-import { gradeVerdicts } from "./thunks/verdictThunks";
 import {
   askPermission,
   checkPermission,
   scheduleReminders,
 } from "./slices/remindersSlice";
+import { gradingEnded } from "./slices/storageSlice";
+import { restorePurchase } from "./thunks/billingThunks";
+import { gradeVerdicts } from "./thunks/verdictThunks";
 
 // Work that the user did not ask for. It never writes over a collection that
 // failed to load, and what fails now is tried again at the next change or launch.
@@ -27,47 +29,76 @@ export const wakeUp = () => async (dispatch) => {
   ]);
 };
 
-const hasExpiryRule = ({ records }) =>
-  records.currencies.some(({ expiryType }) => expiryType !== "none");
+// Updates that are missing would seem to prove things that never happened.
+const hasEveryUpdate = (state) => {
+  const { troubles, replaced } = selectLosses(state);
+  return !troubles.balanceUpdates && !replaced.includes("balanceUpdates");
+};
+
+export const gradeInBackground = () => async (dispatch, getState) => {
+  try {
+    if (getState().records.verdicts.length && hasEveryUpdate(getState()))
+      await dispatch(gradeVerdicts(null, IN_BACKGROUND));
+    if (getState().storage.gradingFailure) dispatch(gradingEnded());
+  } catch ({ code, message }) {
+    dispatch(gradingEnded({ code, message }));
+  }
+};
+
+const hasExpiryDate = ({ records }) =>
+  records.currencies.some(({ expiryType }) =>
+    ["fixed", "inactivity"].includes(expiryType),
+  ) || records.expectedChanges.some(({ kind }) => kind === "expire");
 
 const reminderInputs = (state) => [
   state.records.currencies,
   state.records.balanceUpdates,
+  state.records.expectedChanges,
   selectDollarSign(state),
   state.clock.today,
   state.clock.zoneOffset,
   state.reminders.permission,
 ];
 
-const gradingInputs = ({ records, clock }) => [
-  records.verdicts,
-  records.balanceUpdates,
-  clock.today,
+const gradingInputs = (state) => [
+  state.records.verdicts,
+  state.records.balanceUpdates,
+  state.clock.today,
+  hasEveryUpdate(state),
 ];
 
-/** Middleware that keeps reminders and automatic grades in step with the records and the clock. */
-export const upkeep =
-  ({ dispatch, getState }) =>
-  (next) =>
-  (action) => {
-    const before = getState();
-    const result = next(action);
-    const after = getState();
-    if (!after.records.isLoaded) return result;
+const changed = (inputs, now, before) => {
+  const old = inputs(before);
+  return inputs(now).some((input, at) => input !== old[at]);
+};
 
-    const changed = (inputs) => {
-      const old = inputs(before);
-      return inputs(after).some((input, at) => input !== old[at]);
-    };
-    if (
-      before.records.isLoaded &&
-      !hasExpiryRule(before) &&
-      hasExpiryRule(after)
-    )
-      dispatch(askPermission());
-    if (changed(reminderInputs) && after.reminders.permission !== "unknown")
-      dispatch(scheduleReminders());
-    if (changed(gradingInputs) && after.records.verdicts.length)
-      dispatch(gradeVerdicts(null, IN_BACKGROUND)).catch(tryLater);
-    return result;
-  };
+/** Middleware that keeps reminders and automatic grades in step with the records and the clock. */
+export const makeUpkeep = (services) => {
+  const { middleware, startListening } = createListenerMiddleware();
+  const when = (holds, makeAction) =>
+    startListening({
+      predicate: (action, now, before) =>
+        now.records.isLoaded && holds(now, before),
+      effect: (action, { dispatch }) => dispatch(makeAction()),
+    });
+
+  when(
+    (now, before) =>
+      before.records.isLoaded && !hasExpiryDate(before) && hasExpiryDate(now),
+    askPermission,
+  );
+  when(
+    (now, before) =>
+      now.reminders.permission !== "unknown" &&
+      changed(reminderInputs, now, before),
+    scheduleReminders,
+  );
+  when((now, before) => changed(gradingInputs, now, before), gradeInBackground);
+  // Some browsers put this to the user, so it waits until there is something to keep.
+  when(
+    (now, before) =>
+      now.records.currencies.length > 0 && !before.records.currencies.length,
+    () => () => services.askToKeepStorage().catch(tryLater),
+  );
+  return middleware;
+};

@@ -13,6 +13,8 @@ import {
   pick,
 } from "@react-native-documents/picker";
 import Share from "react-native-share";
+import { textOrRefusal, tooLarge } from "./fileRefusals";
+import { decodeUtf8 } from "./utf8";
 
 // Android shares only from the cache folder.
 const EXPORTS = `${CachesDirectoryPath}/exports`;
@@ -47,11 +49,11 @@ const pickOne = async () => {
   }
 };
 
-/** Resolves to `{ text }`, to `{ isTooLarge }`, or to null when the user cancels. */
+/** Resolves to a file's text, or to null when the user cancels. Refuses one that is too large, or not UTF-8. */
 export const chooseFile = async (mostBytes) => {
   const file = await pickOne();
   if (!file) return null;
-  if (file.size > mostBytes) return { isTooLarge: true };
+  if (file.size > mostBytes) throw tooLarge(mostBytes);
 
   const [copy] = await keepLocalCopy({
     files: [{ uri: file.uri, fileName: "import.json" }],
@@ -61,8 +63,10 @@ export const chooseFile = async (mostBytes) => {
   const path = decodeURIComponent(copy.localUri);
   try {
     // Some providers give no size, so the copy is measured too.
-    if ((await stat(path)).size > mostBytes) return { isTooLarge: true };
-    return { text: await readFile(path, "utf8") };
+    if ((await stat(path)).size > mostBytes) throw tooLarge(mostBytes);
+    // The library's "ascii" gives every byte unchanged, as one character.
+    const bytes = await readFile(path, "ascii");
+    return textOrRefusal(() => decodeUtf8(bytes));
   } finally {
     await unlink(path);
   }

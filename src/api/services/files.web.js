@@ -1,3 +1,5 @@
+import { textOrRefusal, tooLarge } from "./fileRefusals";
+
 const DOWNLOAD_GRACE_MS = 60000;
 
 // A download leaves no copy with the app.
@@ -22,7 +24,9 @@ export const chooseFile = async (mostBytes) => {
     input.click();
   });
   if (!file) return null;
-  return file.size > mostBytes
-    ? { isTooLarge: true }
-    : { text: await file.text() };
+  if (file.size > mostBytes) throw tooLarge(mostBytes);
+  const bytes = await file.arrayBuffer();
+  return textOrRefusal(() =>
+    new TextDecoder("utf-8", { fatal: true }).decode(bytes),
+  );
 };

@@ -3,6 +3,7 @@ import { openBilling } from "./billing";
 import { readClock } from "./clock";
 import * as files from "./files";
 import { newId } from "./ids";
+import { askToKeepStorage } from "./persistence";
 import { openReminders } from "./reminders";
 import { openRepository } from "./repository";
 import { DATABASE_NAME } from "./storedKeys";
@@ -16,6 +17,7 @@ export const connectServices = (
   billing: openBilling({ storage, readClock }),
   reminders: openReminders(),
   files,
+  askToKeepStorage,
   readClock,
   newId,
 });

@@ -4,10 +4,16 @@ import {
   emptyCollections,
   readDocument,
   refusal,
+  titlesOf,
+  USER_COLLECTIONS,
   writeDocument,
 } from "@core";
 import { inTurn } from "./inTurn";
+import { NO_NOTES, noteEntries, notesSetTo, readNotes } from "./notes";
 import { RECOVERY_PREFIX, REVISION_KEY } from "./storedKeys";
+
+const isUsers = (name) => USER_COLLECTIONS.includes(name);
+const holdsRecords = (name) => Array.isArray(COLLECTIONS[name].empty);
 
 /**
  * The stored collections. Every save starts from what is stored now, and lands
@@ -18,10 +24,13 @@ export const openRepository = ({ storage, windows, newId }) => {
   const exclusively = (task) => next(() => windows.alone(task));
 
   let data = emptyCollections();
+  let notes = NO_NOTES;
   // For each collection that did not load: why, and its bytes if they could be read.
-  let faults = Object.fromEntries(
+  const faults = Object.fromEntries(
     COLLECTION_NAMES.map((name) => [name, { trouble: "unreadable" }]),
   );
+  // The collections that loaded, and are still stored in an older format.
+  const outdated = new Set();
   let revision;
   // The text behind each loaded collection, so that rereading an unchanged one keeps its records.
   const texts = {};
@@ -30,6 +39,7 @@ export const openRepository = ({ storage, windows, newId }) => {
   const publish = () =>
     listener({
       data,
+      notes,
       troubles: Object.fromEntries(
         Object.entries(faults).map(([name, { trouble }]) => [name, trouble]),
       ),
@@ -38,12 +48,9 @@ export const openRepository = ({ storage, windows, newId }) => {
   const readCollection = async (name) => {
     try {
       const bytes = await storage.getItem(name);
-      const isUnchanged = !faults[name] && bytes === texts[name];
-      return {
-        name,
-        bytes,
-        ...(isUnchanged ? { value: data[name] } : readDocument(name, bytes)),
-      };
+      return !faults[name] && bytes === texts[name]
+        ? { name, bytes, value: data[name], isOutdated: outdated.has(name) }
+        : { name, bytes, ...readDocument(name, bytes) };
     } catch (error) {
       // Records already on screen must not turn into an empty collection.
       if (!faults[name]) throw error;
@@ -59,21 +66,31 @@ export const openRepository = ({ storage, windows, newId }) => {
         ? Object.keys(faults)
         : COLLECTION_NAMES;
     if (!names.length) return;
-    for (const { name, value, trouble, bytes } of await Promise.all(
-      names.map(readCollection),
-    )) {
+    const [storedNotes, ...collections] = await Promise.all([
+      readNotes(storage).catch(() => null),
+      ...names.map(readCollection),
+    ]);
+    for (const { name, value, trouble, bytes, isOutdated } of collections) {
       data = { ...data, [name]: value ?? COLLECTIONS[name].empty };
       texts[name] = bytes;
       if (trouble) faults[name] = { trouble, bytes };
       else delete faults[name];
+      if (isOutdated) outdated.add(name);
+      else outdated.delete(name);
     }
-    revision = stored;
+    notes = storedNotes ?? notes;
+    // Without a revision, notes that could not be read are tried again next time.
+    revision = storedNotes ? stored : undefined;
     publish();
   };
 
-  const commit = async (changes, otherEntries) => {
+  const commit = async (changes, newNotes = {}, otherEntries = {}) => {
     const values = {};
-    const entries = { ...otherEntries, [REVISION_KEY]: newId() };
+    const entries = {
+      ...otherEntries,
+      ...noteEntries(newNotes),
+      [REVISION_KEY]: newId(),
+    };
     for (const [name, change] of Object.entries(changes)) {
       const { value, text, problem } = writeDocument(name, change, data[name]);
       if (problem) throw refusal(problem);
@@ -81,20 +98,54 @@ export const openRepository = ({ storage, windows, newId }) => {
       entries[name] = text;
     }
     await storage.setMany(entries);
-    revision = entries[REVISION_KEY];
+    if (revision !== undefined) revision = entries[REVISION_KEY];
     data = { ...data, ...values };
-    for (const name of Object.keys(values)) texts[name] = entries[name];
-    faults = Object.fromEntries(
-      Object.entries(faults).filter(([name]) => !values[name]),
-    );
+    notes = { ...notes, ...newNotes };
+    for (const name of Object.keys(values)) {
+      texts[name] = entries[name];
+      delete faults[name];
+      outdated.delete(name);
+    }
     publish();
     windows.announce();
   };
+
+  // Each document carries its own version, so if this fails they all still open, and it is tried again.
+  const storeMigrated = () =>
+    commit(Object.fromEntries([...outdated].map((name) => [name, data[name]])));
+
+  const recoveryCopies = (names) =>
+    Object.fromEntries(
+      names
+        .filter((name) => faults[name].bytes)
+        .map((name) => [
+          `${RECOVERY_PREFIX}${name}.${newId()}`,
+          faults[name].bytes,
+        ]),
+    );
 
   const recoveryKeys = async () =>
     (await storage.getAllKeys()).filter((key) =>
       key.startsWith(RECOVERY_PREFIX),
     );
+
+  // An edit that looked into an unreadable collection and found nothing would be left half done.
+  const refuseUnreadable = (touched, changed, overUnreadable) => {
+    const unreadable = touched.filter(
+      (name) => faults[name]?.trouble === "unreadable",
+    );
+    const canReplace = unreadable.every((name) => changed.includes(name));
+    if (unreadable.length && !(canReplace && overUnreadable)) {
+      throw refusal(
+        `Your saved ${titlesOf(unreadable)} still cannot be read.`,
+        canReplace ? "unreadable" : "refused",
+      );
+    }
+  };
+
+  // Billing holds the true entitlement, so a damaged copy of it is no loss.
+  const canHeal = (name) =>
+    !isUsers(name) && faults[name].trouble === "damaged";
 
   return {
     onChange: (onChange) => {
@@ -103,44 +154,61 @@ export const openRepository = ({ storage, windows, newId }) => {
 
     onOtherWindowSave: windows.listen,
 
-    refresh: () => exclusively(catchUp),
+    refresh: () =>
+      exclusively(async () => {
+        await catchUp();
+        if (outdated.size) await storeMigrated();
+      }).catch((error) => {
+        // A browser that blocks site data refuses even the lock, and the screen must still be told.
+        publish();
+        throw error;
+      }),
 
-    /** `edit` takes the stored collections and returns the ones that it acts on. */
-    save: (edit, { inBackground = false, overUnreadable = false } = {}) =>
+    /** `edit` takes the stored collections and returns the ones that it acts on. `withNotes` land with them. */
+    save: (edit, { today, withNotes, inBackground, overUnreadable }) =>
       exclusively(async () => {
         await catchUp();
         const edited = edit(data);
         const changes = Object.entries(edited).filter(
           ([name, value]) => value !== data[name],
         );
-        const faulty = changes
-          .map(([name]) => name)
-          .filter((name) => faults[name]);
+        const changed = changes.map(([name]) => name);
+        const faulty = changed.filter((name) => faults[name] && !canHeal(name));
         if (inBackground && faulty.length) return;
+        refuseUnreadable(Object.keys(edited), changed, overUnreadable);
+        if (!changed.length) return;
 
-        // An edit that looked into an unreadable collection and found nothing would be left half done.
-        const unreadable = Object.keys(edited).filter(
-          (name) => faults[name]?.trouble === "unreadable",
+        const isFirstChange =
+          !inBackground && !notes.changedOn && changed.some(holdsRecords);
+        await commit(
+          Object.fromEntries(changes),
+          {
+            ...(isFirstChange && { changedOn: today }),
+            ...notesSetTo("replaced", faulty.filter(isUsers)),
+            ...withNotes,
+          },
+          recoveryCopies(faulty),
         );
-        const canReplace = unreadable.every((name) => faulty.includes(name));
-        if (unreadable.length && !(canReplace && overUnreadable)) {
-          const titles = unreadable
-            .map((name) => COLLECTIONS[name].title)
-            .join(" and ");
-          throw refusal(
-            `Your saved ${titles} still cannot be read.`,
-            canReplace ? "unreadable" : "refused",
-          );
-        }
-        if (!changes.length) return;
+      }),
 
-        const copies = faulty
-          .filter((name) => faults[name].bytes)
-          .map((name) => [
-            `${RECOVERY_PREFIX}${name}.${newId()}`,
-            faults[name].bytes,
-          ]);
-        await commit(Object.fromEntries(changes), Object.fromEntries(copies));
+    note: (newNotes) =>
+      exclusively(async () => {
+        await catchUp();
+        await commit({}, newNotes);
+      }),
+
+    /** Forgets what was replaced, and sets aside those of `names` that are still damaged. */
+    dismissLosses: (names) =>
+      exclusively(async () => {
+        await catchUp();
+        const damaged = names.filter(
+          (name) => faults[name]?.trouble === "damaged",
+        );
+        await commit(
+          emptyCollections(damaged),
+          notesSetTo("", USER_COLLECTIONS),
+          recoveryCopies(damaged),
+        );
       }),
 
     // Recovery copies are blanked and not removed, so that they go in the same batch.
@@ -148,7 +216,11 @@ export const openRepository = ({ storage, windows, newId }) => {
       exclusively(async () => {
         await catchUp();
         const blanks = (await recoveryKeys()).map((key) => [key, ""]);
-        await commit(emptyCollections(names), Object.fromEntries(blanks));
+        await commit(
+          emptyCollections(names),
+          NO_NOTES,
+          Object.fromEntries(blanks),
+        );
       }),
 
     /** The bytes of every damaged collection, whether still in place or copied aside. */

@@ -1,11 +1,10 @@
-import { LIMITS } from "../limits";
 import { FORMAT_VERSION, USER_COLLECTIONS } from "./collections";
-import { isOverBytes, parseJson, writeDocument } from "./documents";
+import { parseJson, writeDocument } from "./documents";
 import { isKnownFormat, migrate } from "./migrate";
 
 const APP_NAME = "travel-points-tracker";
 
-export const BACKUP_TOO_LARGE = `The limit is ${LIMITS.backupBytes / 1e6} MB for a backup file.`;
+const NOT_A_BACKUP = "This is not a Travel Points Tracker backup.";
 
 // A record a line: easy to read, and small enough that a full app still fits the import limit.
 const lineByLine = (value) =>
@@ -27,35 +26,37 @@ export const writeBackup = (data, exportedAt) => {
 };
 
 const headerProblem = (backup) => {
-  if (backup?.app !== APP_NAME)
-    return "app: This is not a Travel Points Tracker backup.";
+  if (backup?.app !== APP_NAME) return NOT_A_BACKUP;
   if (isKnownFormat(backup.version)) return null;
   return Number.isInteger(backup.version) && backup.version > FORMAT_VERSION
     ? `version: A newer version of the app made this backup (format ${backup.version}). Update the app to import it.`
     : `version: Must be a number from 1 to ${FORMAT_VERSION}.`;
 };
 
+const whyNotJson = (text) => {
+  // UTF-16 without a byte-order mark passes as UTF-8, with a zero beside each letter.
+  if (text.slice(0, 2).includes("\0"))
+    return "The file is not UTF-8 text. Choose the original file, or save this one again as UTF-8.";
+  return text.includes(APP_NAME)
+    ? "The backup has been cut short or changed, and cannot be read. Choose the original file, or export it again."
+    : NOT_A_BACKUP;
+};
+
 /** A backup file's text as `{ data }`, the collections by name, or its first `{ problem }`. */
 export const readBackup = (text) => {
-  if (isOverBytes(text, LIMITS.backupBytes))
-    return { problem: BACKUP_TOO_LARGE };
   // Trimming also drops a byte-order mark.
   const json = text.trim();
   if (json === "") return { problem: "The file is empty." };
-  const parsed = parseJson(json);
-  if (parsed.problem) {
-    return {
-      problem: `The file is not complete JSON in UTF-8. It may be cut short, or another kind of file. (${parsed.problem})`,
-    };
-  }
-  const problem = headerProblem(parsed.value);
+  const backup = parseJson(json);
+  if (backup === undefined) return { problem: whyNotJson(json) };
+  const problem = headerProblem(backup);
   if (problem) return { problem };
 
   const data = {};
   for (const name of USER_COLLECTIONS) {
     const document = writeDocument(
       name,
-      migrate(name, parsed.value[name], parsed.value.version),
+      migrate(name, backup[name], backup.version),
     );
     if (document.problem) return { problem: document.problem };
     data[name] = document.value;

@@ -10,9 +10,28 @@ import { entitlementSchema } from "../subscription/schemas";
 import { linkSchema } from "../transfers/schemas";
 import { tripSchema } from "../trips/schemas";
 import { verdictSchema } from "../verdicts/schemas";
+import { ruleAt } from "./recordShape";
 import { settingsSchema } from "./settingsSchema";
 
 export const FORMAT_VERSION = 2;
+
+const SNAPSHOT_DEPTH = 32;
+
+const nestsWithin = (value, depth) =>
+  typeof value !== "object" ||
+  value === null ||
+  (depth > 0 &&
+    Object.values(value).every((inner) => nestsWithin(inner, depth - 1)));
+
+// A snapshot's keys are open, and one that nests without end would overflow the stack when written.
+const storedVerdictSchema = v.pipe(
+  verdictSchema,
+  ruleAt(
+    "inputsSnapshot",
+    ({ inputsSnapshot }) => nestsWithin(inputsSnapshot, SNAPSHOT_DEPTH),
+    `The limit is ${SNAPSHOT_DEPTH} levels, one inside another.`,
+  ),
+);
 
 export const COLLECTIONS = {
   currencies: { title: "currencies", schema: currencySchema, empty: [] },
@@ -24,7 +43,7 @@ export const COLLECTIONS = {
   },
   trips: { title: "trips", schema: tripSchema, empty: [] },
   transferLinks: { title: "transfer links", schema: linkSchema, empty: [] },
-  verdicts: { title: "verdicts", schema: verdictSchema, empty: [] },
+  verdicts: { title: "verdicts", schema: storedVerdictSchema, empty: [] },
   settings: {
     title: "settings",
     schema: settingsSchema,

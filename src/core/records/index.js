@@ -1,4 +1,5 @@
-export { BACKUP_TOO_LARGE, readBackup, writeBackup } from "./backup";
+export { readBackup, writeBackup } from "./backup";
+export { suggestBackup, tellLastBackup } from "./backupAge";
 export {
   COLLECTION_NAMES,
   COLLECTIONS,
@@ -8,4 +9,11 @@ export {
 export { readDocument, writeDocument } from "./documents";
 export { findById, groupByCurrency, ofCurrency } from "./lookup";
 export { DOLLAR_SIGNS } from "./settingsSchema";
-export { tellContents, tellTroubles } from "./storageWords";
+export {
+  tellContents,
+  tellExportGaps,
+  tellLosses,
+  tellMissing,
+  tellTroubles,
+  titlesOf,
+} from "./storageWords";

@@ -6,10 +6,10 @@ export const saving =
   (edit) =>
   (input, options) =>
   (dispatch, getState, { repository, readClock, newId }) =>
-    repository.save(
-      (data) => edit(data, input, { ...readClock(), newId }),
-      options,
-    );
+    repository.save((data) => edit(data, input, { ...readClock(), newId }), {
+      today: readClock().today,
+      ...options,
+    });
 
 export const reloadRecords =
   () =>

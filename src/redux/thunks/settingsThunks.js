@@ -4,7 +4,17 @@ import { saving } from "../slices/recordsSlice";
 export const saveSettings = saving((data, change) => ({
   settings: { ...data.settings, ...change },
 }));
-export const replaceEverything = saving((data, backup) => backup);
+
+const storeBackup = saving((data, backup) => backup);
+
+// What has just come from a backup needs no other.
+export const replaceEverything = (backup, options) =>
+  storeBackup(backup, { ...options, withNotes: { changedOn: "" } });
+
+export const dismissLosses =
+  (damaged) =>
+  (dispatch, getState, { repository }) =>
+    repository.dismissLosses(damaged);
 
 export const eraseEverything =
   () =>

@@ -14,7 +14,11 @@ import { useBackup } from "@hooks/useBackup";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { useSave } from "@hooks/useSave";
 import { findDamaged } from "@redux/thunks/backupThunks";
-import { selectDollarSign, selectSubscriptionText } from "@redux/selectors";
+import {
+  selectDollarSign,
+  selectLastBackup,
+  selectSubscriptionText,
+} from "@redux/selectors";
 import { saveSettings } from "@redux/thunks/settingsThunks";
 import TroubleNotice from "../storage/TroubleNotice";
 import ReminderStatus from "./ReminderStatus";
@@ -27,6 +31,7 @@ const Settings = ({ navigation }) => {
   const { exportAll, importAll, eraseAll, exportDamagedBytes } = useBackup();
   const dollarSign = useFocusedSelector(selectDollarSign);
   const subscription = useFocusedSelector(selectSubscriptionText);
+  const lastBackup = useFocusedSelector(selectLastBackup);
   const [hasDamaged, setHasDamaged] = useState(false);
 
   useFocusEffect(
@@ -68,7 +73,11 @@ const Settings = ({ navigation }) => {
           <StyledText look="muted">
             This device holds the only copy. Export a backup now and then.
           </StyledText>
-          <MenuRow label="Export backup" onPress={exportAll} />
+          <MenuRow
+            label="Export backup"
+            detail={lastBackup}
+            onPress={exportAll}
+          />
           <MenuRow label="Import backup" onPress={importAll} />
           {hasDamaged && (
             <MenuRow

@@ -1,29 +1,82 @@
 import { useDispatch } from "react-redux";
 import Button from "@components/Button";
 import Notice from "@components/cards/Notice";
-import { tellTroubles } from "@core";
+import WrappingRow from "@components/WrappingRow";
+import { tellLosses, tellTroubles } from "@core";
+import { useDialog } from "@hooks/useDialog";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
-import { selectTroubles } from "@redux/selectors";
-import { catchUp } from "@redux/upkeep";
+import { tellSaveFailure, useSave } from "@hooks/useSave";
+import { selectGradingFailure, selectLosses } from "@redux/selectors";
+import { dismissLosses } from "@redux/thunks/settingsThunks";
+import { catchUp, gradeInBackground } from "@redux/upkeep";
 
-/** Shows while any stored collection has failed to load. */
-const TroubleNotice = () => {
+const LossNotice = () => {
   const dispatch = useDispatch();
-  const troubles = tellTroubles(useFocusedSelector(selectTroubles));
-  if (!troubles) return null;
+  const save = useSave();
+  const { confirm } = useDialog();
+  const { troubles, replaced } = useFocusedSelector(selectLosses);
+  const text = tellLosses({ troubles, replaced });
+  if (!text) return null;
+
+  const damaged = Object.entries(troubles).filter(
+    ([, trouble]) => trouble === "damaged",
+  );
+  const dismiss = async () => {
+    const question = {
+      title: "Carry on without them?",
+      message: `${tellTroubles(Object.fromEntries(damaged))} They will be set aside, and Settings can still export the damaged data.`,
+      action: "Carry on",
+    };
+    if (!damaged.length || (await confirm(question)))
+      await save(
+        dismissLosses,
+        damaged.map(([name]) => name),
+      );
+  };
+
+  return (
+    <Notice tone="danger" role="alert" text={text}>
+      <WrappingRow>
+        {Object.keys(troubles).length > 0 && (
+          <Button
+            look="small"
+            label="Read again"
+            onPress={() => dispatch(catchUp())}
+          />
+        )}
+        {damaged.length + replaced.length > 0 && (
+          <Button look="small" label="Dismiss" onPress={dismiss} />
+        )}
+      </WrappingRow>
+    </Notice>
+  );
+};
+
+const GradingNotice = () => {
+  const dispatch = useDispatch();
+  const failure = useFocusedSelector(selectGradingFailure);
+  if (!failure) return null;
   return (
     <Notice
-      tone="danger"
+      tone="warning"
       role="alert"
-      text={`${troubles} They are not shown, and have not been erased. Settings can export damaged data.`}
+      text={`A grade in the Decision Log could not be saved. ${tellSaveFailure(failure)}`}
     >
       <Button
         look="small"
-        label="Read again"
-        onPress={() => dispatch(catchUp())}
+        label="Grade again"
+        onPress={() => dispatch(gradeInBackground())}
       />
     </Notice>
   );
 };
+
+/** Says what storage has failed to load or to keep. Shows nothing while all is well. */
+const TroubleNotice = () => (
+  <>
+    <LossNotice />
+    <GradingNotice />
+  </>
+);
 
 export default TroubleNotice;
