@@ -83,7 +83,7 @@ export const useSubscription = (onUnlocked) => {
       }),
     openLink: (url) =>
       run(
-        () => Linking.openURL(url),
+        async () => Linking.openURL(url),
         () => `That page could not be opened. It is at ${url}`,
       ),
   };
