@@ -1,15 +1,23 @@
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
-import { DownIcon, TickIcon, UpIcon } from "@assets/icons";
+import { AddIcon, DownIcon, TickIcon, UpIcon } from "@assets/icons";
 import Card from "../cards/Card";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
 import FieldMessage from "./FieldMessage";
 import { fieldStyles } from "./fieldStyles";
 
-/** Picks one of the user's points currencies by id, from a list that unfolds. */
-const CurrencyField = ({ label, currencies, value, onChange, error, hint }) => {
+/** Picks one of the user's points currencies by id, from a list that unfolds. `onAdd` offers a new one. */
+const CurrencyField = ({
+  label,
+  currencies,
+  value,
+  onChange,
+  onAdd,
+  error,
+  hint,
+}) => {
   const [isOpen, setIsOpen] = useState(false);
   const chosen = currencies.find(({ id }) => id === value);
   const Chevron = isOpen ? UpIcon : DownIcon;
@@ -22,6 +30,11 @@ const CurrencyField = ({ label, currencies, value, onChange, error, hint }) => {
   const handlePick = (id) => {
     onChange(id);
     setIsOpen(false);
+  };
+
+  const handleAdd = () => {
+    setIsOpen(false);
+    onAdd();
   };
 
   return (
@@ -56,6 +69,14 @@ const CurrencyField = ({ label, currencies, value, onChange, error, hint }) => {
               </TouchTarget>
             ))}
           </View>
+          {onAdd && (
+            <TouchTarget onPress={handleAdd} style={styles.row}>
+              <StyledText look="label" style={styles.name}>
+                Add currency
+              </StyledText>
+              <AddIcon size={18} color={colors.ink} aria-hidden />
+            </TouchTarget>
+          )}
         </Card>
       )}
       <FieldMessage label={label} error={error} hint={hint} />

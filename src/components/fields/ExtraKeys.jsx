@@ -22,6 +22,7 @@ const ExtraKeys = ({ keys, label, value, onChange }) => (
         key={key}
         aria-label={`${KEYS[key].name} ${label}`}
         onPress={() => onChange(pressKey(value, KEYS[key].types))}
+        repeats
         style={styles.key}
       >
         <StyledText look="title" style={styles.sign}>

@@ -1,15 +1,11 @@
 import * as v from "valibot";
 import { priceKind } from "../money/cashCurrencies";
+import { readPrice } from "../money/readPrice";
 import { isChange, readChange } from "../numbers/readChange";
 import { readNumber, writeNumber } from "../numbers/readNumber";
 import * as field from "../records/fields";
 import { doubtCents, doubtFeeCents } from "./doubts";
-
-// Ignoring the sign of "$0.015" would value the points at a hundredth of what was meant.
-const readCents = (text) =>
-  /\$|usd/i.test(text)
-    ? { problem: "Type this in cents: $0.015 is 1.5." }
-    : readNumber(text, "decimal");
+import { readCents, readMonths, readPercent, readRate } from "./readUnits";
 
 const CENTS = {
   kind: "decimal",
@@ -17,10 +13,12 @@ const CENTS = {
   read: readCents,
   doubt: doubtCents,
 };
-const DRIFT = { kind: "decimal", rule: field.driftPct, signed: true };
+const PERCENT = { kind: "decimal", read: readPercent };
+const DRIFT = { ...PERCENT, rule: field.driftPct, signed: true };
+const PRICE = { kind: "money", read: readPrice };
 const POINTS = { kind: "points", rule: field.points };
 const AWARD = { kind: "points", rule: field.awardPoints };
-const RATIO_SIDE = { kind: "money", rule: field.ratioSide };
+const RATIO_SIDE = { kind: "ratioSide", rule: field.ratioSide };
 
 const NUMBER_FIELDS = {
   balance: { ...POINTS, changeKeys: ["+", "−"] },
@@ -37,18 +35,22 @@ const NUMBER_FIELDS = {
   annualDriftPct: DRIFT,
   driftOverride: DRIFT,
   awardInflationPct: { ...DRIFT, rule: field.inflationPct },
-  inactivityMonths: { kind: "decimal", rule: field.inactivityMonths },
-  cashPrice: { kind: "money", rule: field.cashPrice },
-  taxesCash: { kind: "money", rule: field.taxesCash },
-  fxToUsd: { kind: "decimal", rule: field.fxToUsd },
-  bonusPct: { kind: "decimal", rule: field.bonusPct },
-  sent: RATIO_SIDE,
-  received: RATIO_SIDE,
+  inactivityMonths: {
+    kind: "decimal",
+    rule: field.inactivityMonths,
+    read: readMonths,
+  },
+  cashPrice: { ...PRICE, rule: field.cashPrice },
+  taxesCash: { ...PRICE, rule: field.taxesCash },
+  fxToUsd: { kind: "decimal", rule: field.fxToUsd, read: readRate },
+  bonusPct: { ...PERCENT, rule: field.bonusPct },
+  ratioSent: RATIO_SIDE,
+  ratioReceived: RATIO_SIDE,
   blockPoints: AWARD,
   extraPoints: AWARD,
   extraEvery: AWARD,
   feeCents: { ...CENTS, rule: field.feeCents, doubt: doubtFeeCents },
-  feeCapUsd: { kind: "money", rule: field.taxesCash },
+  feeCapUsd: { ...PRICE, rule: field.taxesCash },
 };
 
 /**

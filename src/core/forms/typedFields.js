@@ -38,7 +38,9 @@ export const unused = v.pipe(
 export const typedName = (most) =>
   v.pipe(
     v.string(),
-    v.transform((name) => name.replace(/\s+/g, " ").trim().normalize("NFC")),
+    v.transform((name) =>
+      field.withoutControls(name).replace(/\s+/g, " ").trim().normalize("NFC"),
+    ),
     field.nameUpTo(most),
   );
 

@@ -24,9 +24,11 @@ const SIGNS = { EUR: "€", GBP: "£", INR: "₹", JPY: "¥", KRW: "₩" };
 
 export const isCashCurrency = (code) => DECIMALS.has(code);
 
-/** A price of three decimals would read as thousands under the rules for money. */
+// A price of three decimals would read as thousands under the rules for money.
+const KIND_BY_DECIMALS = { 0: "wholeMoney", 3: "decimal" };
+
 export const priceKind = (code) =>
-  DECIMALS.get(code) === 3 ? "decimal" : "money";
+  KIND_BY_DECIMALS[DECIMALS.get(code)] ?? "money";
 
 export const formatForeign = (amount, code) => {
   // A fraction that was typed is never hidden, even in yen.

@@ -16,5 +16,22 @@ export const plainText = (text) =>
     .replace(/[’‘ʼ`´\u066c]/g, "'")
     .replace(/[，\u060c]/g, ",")
     .replace(/[．\u066b]/g, ".")
+    .replace(/[＄＋％：]/g, (mark) => mark.normalize("NFKC"))
+    .replace(/￥/g, "¥")
+    .replace(/￦/g, "₩")
     .replace(/\s+/g, " ")
     .trim();
+
+// Letters of any script, by range, since Hermes has no Unicode property classes.
+export const WORD =
+  /[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+/gi;
+
+export const NEGATIVE = { problem: "This cannot be negative." };
+export const NO_DIGITS = { problem: "The number has no digits yet." };
+
+/** Refuses the word or the character that `text` starts with. */
+export const refuseStray = (text) => {
+  const [word] = text.match(WORD) ?? [];
+  const stray = word && text.startsWith(word) ? word : Array.from(text)[0];
+  return { problem: `“${stray}” is not part of a number.` };
+};

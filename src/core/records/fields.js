@@ -36,13 +36,25 @@ export const listOf = (item, most) =>
     v.maxLength(most, `The limit is ${most}.`),
   );
 
+// A direction mark reverses whatever is printed after the name. Joiners stay: scripts and emoji need them.
+const CONTROLS =
+  // eslint-disable-next-line no-control-regex
+  /[\u0000-\u001f\u007f-\u009f\u061c\u200e\u200f\u202a-\u202e\u2066-\u206f\ufeff\ufff9-\ufffb]/g;
+
+export const withoutControls = (name) =>
+  name.replace(/[\t-\r\u0085\u2028\u2029]+/g, " ").replace(CONTROLS, "");
+
+const isFilled = (name) => /[^\s\u200b-\u200f\u2060\u2800\u3164]/.test(name);
+
 export const nameUpTo = (most) =>
   v.pipe(
     text,
-    v.check(
-      (name) => /[^\s\u200b-\u200f\u2060\u2800\u3164]/.test(name),
-      "Enter a name.",
-    ),
+    v.check(isFilled, "Enter a name."),
+    // A stored name of nothing but such characters must not make its collection unreadable.
+    v.transform((name) => {
+      const shown = withoutControls(name);
+      return isFilled(shown) ? shown : "Unnamed";
+    }),
     v.check(
       (name) => name.length <= most || Array.from(name).length <= most,
       `The limit is ${most} characters.`,

@@ -1,8 +1,13 @@
 import { amend, mustFind, without } from "../records/lists";
 
+/** Changes the given fields of the link with this `id`, or adds a link. */
 export const putLink = (data, { id, ...fields }, { newId }) => {
-  mustFind(data.currencies, fields.fromCurrencyId, "currency");
-  mustFind(data.currencies, fields.toCurrencyId, "currency");
+  const link = {
+    ...(id && mustFind(data.transferLinks, id, "link")),
+    ...fields,
+  };
+  mustFind(data.currencies, link.fromCurrencyId, "currency");
+  mustFind(data.currencies, link.toCurrencyId, "currency");
   return {
     transferLinks: id
       ? amend(data.transferLinks, id, "link", fields)

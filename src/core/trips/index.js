@@ -1,9 +1,14 @@
 export { tellSharedPoints } from "./compare";
 export { dropTrip, putTrip } from "./tripEdits";
 export {
-  cashCode,
-  exchangePreview,
-  isForeignCode,
-  respellPrice,
+  changedTripFields,
+  INFLATION_HINT,
+  newTripFields,
   tripForm,
 } from "./tripForms";
+export {
+  cashCode,
+  sortOutPrices,
+  tellCashFields,
+  textsForCurrency,
+} from "./typedPrices";

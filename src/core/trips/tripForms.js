@@ -1,10 +1,5 @@
 import * as v from "valibot";
-import { STARTING_INFLATION_PCT } from "../limits";
-import { isCashCurrency, priceKind } from "../money/cashCurrencies";
-import { describeExchange } from "../money/exchange";
-import { readNumber, writeNumber } from "../numbers/readNumber";
-import * as field from "../records/fields";
-import { pricingRules } from "./schemas";
+import { doubtFarDate, doubtSameName } from "../forms/doubts";
 import {
   monthText,
   orBlank,
@@ -14,11 +9,14 @@ import {
   typedNumber,
   unused,
 } from "../forms/typedFields";
-import { readField } from "../forms/numberFields";
+import { STARTING_INFLATION_PCT } from "../limits";
+import { priceKind } from "../money/cashCurrencies";
+import { writeNumber } from "../numbers/readNumber";
+import * as field from "../records/fields";
+import { pricingRules } from "./schemas";
+import { cashCode, isForeignCode, sortOutPrices } from "./typedPrices";
 
-export const cashCode = (text) => text.trim().toUpperCase();
-
-export const isForeignCode = (code) => code !== "USD" && isCashCurrency(code);
+export const INFLATION_HINT = `How fast the award price rises. If you are not sure, keep ${STARTING_INFLATION_PCT}%: US award prices have risen about that much each year.`;
 
 const startingCurrency = (trip, currencies) => {
   if (trip.id)
@@ -33,62 +31,71 @@ const typedRate = (code) =>
     v.string(),
     v.regex(
       /\S/,
-      `Enter the rate by hand: how many US dollars 1 ${code} is worth. The app never goes online.`,
+      `Enter the rate by hand: how many US dollars 1 ${code} is worth.`,
     ),
     typedNumber("fxToUsd"),
   );
 
-export const tripForm = ({ trip = {}, currencies }) => ({
-  defaults: {
-    name: trip.name ?? "",
-    currencyId: startingCurrency(trip, currencies),
-    awardPoints: writeNumber(trip.awardPoints, "points"),
-    cashPrice: writeNumber(trip.cashPrice, priceKind(trip.cashCurrency)),
-    taxesCash: writeNumber(trip.taxesCash, priceKind(trip.cashCurrency)),
-    cashCurrency: trip.cashCurrency ?? "USD",
-    fxToUsd: writeNumber(trip.fxToUsd, "decimal"),
-    awardInflationPct: writeNumber(
-      trip.awardInflationPct ?? STARTING_INFLATION_PCT,
-      "decimal",
-    ),
-    targetMonth: monthText(trip.targetMonth),
-  },
-  schema: v.lazy((typed) => {
-    const code = cashCode(typed.cashCurrency);
-    const fields = v.object({
-      name: typedName(60),
-      currencyId: pickedCurrency,
-      awardPoints: typedNumber("awardPoints"),
-      cashPrice: typedNumber("cashPrice", code),
-      taxesCash: orBlank(typedNumber("taxesCash", code), 0),
-      cashCurrency: v.pipe(
-        v.string(),
-        v.transform(cashCode),
-        field.cashCurrency,
-      ),
-      fxToUsd: isForeignCode(code) ? typedRate(code) : unused,
-      awardInflationPct: typedNumber("awardInflationPct"),
-      targetMonth: orBlank(typedMonth),
-    });
-    return v.pipe(fields, ...pricingRules);
-  }),
+const tripTexts = (trip, currencies) => ({
+  name: trip.name ?? "",
+  currencyId: startingCurrency(trip, currencies),
+  awardPoints: writeNumber(trip.awardPoints, "points"),
+  cashPrice: writeNumber(trip.cashPrice, priceKind(trip.cashCurrency)),
+  taxesCash: writeNumber(trip.taxesCash, priceKind(trip.cashCurrency)),
+  cashCurrency: trip.cashCurrency ?? "USD",
+  fxToUsd: writeNumber(trip.fxToUsd, "decimal"),
+  awardInflationPct: writeNumber(
+    trip.awardInflationPct ?? STARTING_INFLATION_PCT,
+    "decimal",
+  ),
+  targetMonth: monthText(trip.targetMonth),
+  pointsForgone: writeNumber(trip.pointsForgone, "points"),
 });
 
-/** "1,400" is thousands in dollars but a decimal in dinars, so a price is respelled when its currency changes. */
-export const respellPrice = (text, fromCode, toCode) => {
-  const [from, to] = [fromCode, toCode].map(priceKind);
-  const { value } = readNumber(text, from);
-  return from === to || value === undefined ? text : writeNumber(value, to);
-};
+const typedTrip = v.lazy((typed) => {
+  const code = cashCode(typed.cashCurrency);
+  const fields = v.object({
+    name: typedName(60),
+    currencyId: pickedCurrency,
+    awardPoints: typedNumber("awardPoints"),
+    cashPrice: typedNumber("cashPrice", code),
+    taxesCash: orBlank(typedNumber("taxesCash", code), 0),
+    cashCurrency: v.pipe(v.string(), v.transform(cashCode), field.cashCurrency),
+    fxToUsd: isForeignCode(code) ? typedRate(code) : unused,
+    awardInflationPct: typedNumber("awardInflationPct"),
+    targetMonth: orBlank(typedMonth),
+    pointsForgone: orBlank(typedNumber("pointsForgone")),
+  });
+  return v.pipe(fields, ...pricingRules);
+});
 
-/** The typed price in dollars, or one unit of its currency until a price is typed. */
-export const exchangePreview = (
-  { cashCurrency, cashPrice, fxToUsd },
-  dollarSign,
-) => {
-  const rate = readField("fxToUsd", fxToUsd).value;
-  const amount = readField("cashPrice", cashPrice, cashCurrency).value ?? 1;
-  return rate
-    ? describeExchange(amount, { cashCurrency, fxToUsd: rate }, dollarSign)
-    : null;
-};
+export const tripForm = ({ trip = {}, records, today }) => ({
+  defaults: tripTexts(trip, records.currencies),
+  schema: typedTrip,
+  sortOut: (typed) =>
+    sortOutPrices(typed, { trip, settings: records.settings }),
+  doubts: {
+    name: doubtSameName(
+      records.trips.filter(({ id }) => id !== trip.id),
+      "trip",
+    ),
+    targetMonth: doubtFarDate(today, { yearsBack: 1 }),
+  },
+});
+
+export const newTripFields = (values, changes) =>
+  "awardInflationPct" in changes
+    ? values
+    : { ...values, estimated: ["awardInflationPct"] };
+
+const CASH_FIELDS = ["cashCurrency", "fxToUsd", "cashPrice", "taxesCash"];
+
+/** An amount means nothing without its currency, so when that is not the stored `trip`'s they are all saved. */
+export const changedTripFields = (values, changes, trip) =>
+  values.cashCurrency !== trip?.cashCurrency &&
+  CASH_FIELDS.some((name) => name in changes)
+    ? {
+        ...changes,
+        ...Object.fromEntries(CASH_FIELDS.map((name) => [name, values[name]])),
+      }
+    : changes;

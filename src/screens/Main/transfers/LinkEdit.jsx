@@ -5,16 +5,31 @@ import SideBySide from "@components/SideBySide";
 import { linkForm } from "@core";
 import { useEditor } from "@hooks/useEditor";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
-import { selectCurrencies, selectLink } from "@redux/selectors";
+import {
+  selectCurrencies,
+  selectLink,
+  selectLinks,
+  selectToday,
+} from "@redux/selectors";
 import { removeLink, saveLink } from "@redux/thunks/linkThunks";
 import FormPage from "../forms/FormPage";
+import LinkTerms from "./LinkTerms";
 
 const LinkEdit = ({ route }) => {
   const id = route.params?.linkId;
   const link = useFocusedSelector(selectLink, id);
   const currencies = useFocusedSelector(selectCurrencies);
-  const { form, saveAndLeave } = useEditor(linkForm(link), (values) =>
-    saveAndLeave(saveLink, { ...values, id }),
+  const links = useFocusedSelector(selectLinks);
+  const today = useFocusedSelector(selectToday);
+  const { form, saveAndLeave } = useEditor(
+    linkForm({ link, links, today }),
+    (values, changes) =>
+      saveAndLeave(
+        saveLink,
+        id ? { ...changes, id } : values,
+        undefined,
+        "Link saved",
+      ),
   );
 
   const removal = link && {
@@ -45,8 +60,8 @@ const LinkEdit = ({ route }) => {
         currencies={currencies}
       />
       <SideBySide>
-        <FormField form={form} name="sent" label="Points sent" />
-        <FormField form={form} name="received" label="Points received" />
+        <FormField form={form} name="ratioSent" label="Points sent" />
+        <FormField form={form} name="ratioReceived" label="Points received" />
       </SideBySide>
       <StyledText look="caption">
         For a ratio of 3 to 1, you send 3 and receive 1.
@@ -58,6 +73,7 @@ const LinkEdit = ({ route }) => {
         unit="%"
         placeholder="0"
       />
+      <LinkTerms form={form} today={today} />
     </FormPage>
   );
 };

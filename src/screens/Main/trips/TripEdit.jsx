@@ -1,42 +1,48 @@
-import { useWatch } from "react-hook-form";
 import { useDispatch } from "react-redux";
-import Button from "@components/Button";
-import Notice from "@components/cards/Notice";
 import FormField from "@components/fields/FormField";
-import CurrencyField from "@components/fields/CurrencyField";
+import FormFoldout from "@components/fields/FormFoldout";
 import MonthField from "@components/fields/MonthField";
 import TextField from "@components/fields/TextField";
-import SideBySide from "@components/SideBySide";
 import routes from "@config/routes";
-import { tripForm } from "@core";
+import {
+  changedTripFields,
+  INFLATION_HINT,
+  newTripFields,
+  tripForm,
+} from "@core";
 import { useEditor } from "@hooks/useEditor";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
-import { selectCurrencies, selectTrip } from "@redux/selectors";
+import { selectRecords, selectToday, selectTrip } from "@redux/selectors";
 import { takeNewId } from "@redux/slices/recordsSlice";
 import { removeTrip, saveTrip } from "@redux/thunks/tripThunks";
 import FormPage from "../forms/FormPage";
 import CashFields from "./CashFields";
-
-const OVERRIDES_NOTE =
-  "Changing the currency resets this trip's own rate, value and drift.";
+import PayWithField from "./PayWithField";
 
 const TripEdit = ({ navigation, route }) => {
   const id = route.params?.tripId;
   const dispatch = useDispatch();
   const trip = useFocusedSelector(selectTrip, id);
-  const currencies = useFocusedSelector(selectCurrencies);
+  const records = useFocusedSelector(selectRecords);
+  const today = useFocusedSelector(selectToday);
+
+  const addTrip = (fields) => {
+    const tripId = dispatch(takeNewId());
+    return saveAndLeave(saveTrip, { ...fields, newTripId: tripId }, () =>
+      navigation.replace(routes.tripResult, { tripId }),
+    );
+  };
 
   const { form, saveAndLeave } = useEditor(
-    tripForm({ trip, currencies }),
-    (values, changes) => {
-      if (id) return saveAndLeave(saveTrip, { ...changes, id });
-      const tripId = dispatch(takeNewId());
-      return saveAndLeave(saveTrip, { ...values, newTripId: tripId }, () =>
-        navigation.replace(routes.tripResult, { tripId }),
-      );
-    },
+    tripForm({ trip, records, today }),
+    (values, changes) =>
+      id
+        ? saveAndLeave(saveTrip, {
+            ...changedTripFields(values, changes, trip),
+            id,
+          })
+        : addTrip(newTripFields(values, changes)),
   );
-  const currencyId = useWatch({ control: form.control, name: "currencyId" });
 
   const removal = trip && {
     label: "Delete trip",
@@ -52,15 +58,6 @@ const TripEdit = ({ navigation, route }) => {
       form={form}
       removal={removal}
     >
-      {currencies.length === 0 && (
-        <Notice text="A trip is priced in one of your currencies, and you have none yet.">
-          <Button
-            look="small"
-            label="Add currency"
-            onPress={() => navigation.navigate(routes.currencyEdit)}
-          />
-        </Notice>
-      )}
       <FormField
         as={TextField}
         form={form}
@@ -69,39 +66,44 @@ const TripEdit = ({ navigation, route }) => {
         placeholder="Where to"
         autoCapitalize="words"
       />
-      <FormField
-        as={CurrencyField}
-        form={form}
-        name="currencyId"
-        label="Currency"
-        currencies={currencies}
-        hint={
-          trip && currencyId && currencyId !== trip.currencyId && OVERRIDES_NOTE
-        }
-      />
+      <PayWithField form={form} trip={trip} currencies={records.currencies} />
       <FormField
         form={form}
         name="awardPoints"
         label="Award price"
         unit="points"
+        hint="Each price is the total, for all travellers and both ways."
+        onBlur={form.sortOut}
       />
-      <CashFields form={form} />
-      <SideBySide>
+      <CashFields form={form} trip={trip} />
+      <FormField
+        form={form}
+        name="awardInflationPct"
+        label="Award inflation"
+        unit="% a year"
+        hint={INFLATION_HINT}
+      />
+      <FormField
+        as={MonthField}
+        form={form}
+        name="targetMonth"
+        label="Target month to book by"
+        placeholder="Optional, as in Sep 2028"
+        hint="When you want to book, not to travel. Flights go on sale about 11 months ahead."
+      />
+      <FormFoldout
+        form={form}
+        names={["pointsForgone"]}
+        title="Would paying cash earn points?"
+      >
         <FormField
           form={form}
-          name="awardInflationPct"
-          label="Award inflation"
-          unit="%"
-          hint="A year. 5% is a starting estimate."
+          name="pointsForgone"
+          label="Points you would earn"
+          unit="points"
+          hint="What the paid ticket or stay would earn. An award earns none, so these count as part of its price."
         />
-        <FormField
-          as={MonthField}
-          form={form}
-          name="targetMonth"
-          label="Target month"
-          hint="Optional, as in Sep 2028."
-        />
-      </SideBySide>
+      </FormFoldout>
     </FormPage>
   );
 };
