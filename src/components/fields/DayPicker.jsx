@@ -1,16 +1,14 @@
 import { useState } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
-import colors from "@assets/colors";
-import { LeftIcon, RightIcon } from "@assets/icons";
-
 import { TOUCH } from "@assets/theme";
 import { formatMonth, shiftMonths } from "@core";
 import Button from "../Button";
 import Card from "../cards/Card";
+import Scrim from "../frames/Scrim";
 import StyledText from "../StyledText";
-import IconButton from "../IconButton";
 import CalendarDay from "./CalendarDay";
+import CalendarStepper from "./CalendarStepper";
 
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 const THEME = {
@@ -25,33 +23,26 @@ const noHeader = () => null;
 // The library's own header and days are too small for a thumb, and unnamed.
 const DayPicker = ({ selected, today, latest, onPick, onClose }) => {
   const [shown, setShown] = useState(selected ?? today);
+  const [month, year] = formatMonth(shown).split(" ");
   return (
     <Modal transparent aria-label="Calendar" onRequestClose={onClose}>
-      <View style={styles.scrim}>
+      <Scrim>
         <Card style={styles.card}>
-          <View style={styles.head}>
-            <IconButton
-              name="Previous month"
-              Icon={LeftIcon}
-              onPress={() => setShown(shiftMonths(shown, -1))}
+          <View style={[styles.head, styles.steppers]}>
+            <CalendarStepper
+              unit="month"
+              text={month}
+              onStep={(step) => setShown(shiftMonths(shown, step))}
             />
-            <StyledText look="title" aria-live="polite">
-              {formatMonth(shown)}
-            </StyledText>
-            <IconButton
-              name="Next month"
-              Icon={RightIcon}
-              onPress={() => setShown(shiftMonths(shown, 1))}
+            <CalendarStepper
+              unit="year"
+              text={year}
+              onStep={(step) => setShown(shiftMonths(shown, 12 * step))}
             />
           </View>
           <View style={styles.head} aria-hidden>
             {WEEKDAYS.map((day) => (
-              <StyledText
-                key={day}
-                look="caption"
-
-                style={styles.weekday}
-              >
+              <StyledText key={day} look="caption" style={styles.weekday}>
                 {day[0]}
               </StyledText>
             ))}
@@ -73,7 +64,7 @@ const DayPicker = ({ selected, today, latest, onPick, onClose }) => {
             style={styles.cancel}
           />
         </Card>
-      </View>
+      </Scrim>
     </Modal>
   );
 };
@@ -81,13 +72,6 @@ const DayPicker = ({ selected, today, latest, onPick, onClose }) => {
 export default DayPicker;
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    padding: 4,
-    backgroundColor: colors.scrim,
-  },
   cancel: { margin: 8 },
   // Seven 44-point days need nearly all of a 320-point screen.
   card: {
@@ -102,5 +86,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
+  steppers: { flexWrap: "wrap", justifyContent: "space-around" },
   weekday: { flex: 1, textAlign: "center" },
 });
