@@ -9,9 +9,11 @@ test("blocked site data is explained", async ({ app, page }) => {
   await page.addInitScript(() => {
     const denied = new DOMException("The request was denied.", "SecurityError");
     navigator.locks.request = () => Promise.reject(denied);
-    indexedDB.open = () => {
+    const refuse = () => {
       throw denied;
     };
+    indexedDB.open = refuse;
+    Object.defineProperty(window, "localStorage", { get: refuse });
   });
   await page.goto("/");
   await app.see("allow this site to keep data");

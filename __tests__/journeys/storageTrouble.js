@@ -60,7 +60,7 @@ export const journeys = {
       await seeAll(
         app,
         "You type the balances",
-        "Your saved settings are damaged.",
+        "Your saved settings are damaged. Your points, trips and verdicts are all still here.",
       );
       await acceptDisclaimer(app);
       await seeAll(
@@ -72,8 +72,8 @@ export const journeys = {
 
   "a damaged entitlement heals from billing, with no notice": async (app) => {
     for (const [pro, status] of [
-      [true, "You have Pro"],
       [false, "You are on the free plan."],
+      [true, "You have Pro"],
     ]) {
       await app.start({ ...withDamaged("entitlement"), pro });
       await app.press("Settings");

@@ -1,7 +1,9 @@
 import {
   logActivity,
   removeCurrency,
+  removeExpectedChange,
   removeUpdate,
+  saveExpectedChange,
   saveCurrency,
   saveUpdate,
 } from "@redux/thunks/currencyThunks";
@@ -48,6 +50,24 @@ const JOURNEY = Object.entries({
       isRedemption: false,
     }),
   "log activity": ({ currencies }) => logActivity({ id: currencies[0].id }),
+  "expect a bonus": ({ currencies }) =>
+    saveExpectedChange({
+      currencyId: currencies[0].id,
+      kind: "arrive",
+      points: 5000,
+      month: "2027-04",
+    }),
+  "note a batch": ({ currencies }) =>
+    saveExpectedChange({
+      currencyId: currencies[0].id,
+      kind: "expire",
+      points: 900,
+      date: "2027-08-31",
+    }),
+  "change the batch": ({ expectedChanges }) =>
+    saveExpectedChange({ id: expectedChanges[1].id, points: 800 }),
+  "delete the bonus": ({ expectedChanges }) =>
+    removeExpectedChange({ id: expectedChanges[0].id }),
   "add a trip in euros": ({ currencies }) =>
     saveTrip({
       ...fieldsOf(
@@ -76,7 +96,7 @@ const JOURNEY = Object.entries({
     }),
   "delete an update": ({ balanceUpdates }) =>
     removeUpdate({ id: balanceUpdates[2].id }),
-  "delete a currency, with its updates and link": ({ currencies }) =>
+  "delete a currency, with its updates, batch and link": ({ currencies }) =>
     removeCurrency({ id: currencies[0].id }),
   "import a backup": () => replaceEverything(fullExample()),
   "delete a link": () => removeLink({ id: "l1" }),

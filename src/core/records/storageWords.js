@@ -51,6 +51,9 @@ export const tellLosses = ({ troubles, replaced }) => {
   if (COLLECTION_NAMES.every((name) => troubles[name] === "unreadable"))
     return NOTHING_READS;
   const kinds = kindsIn(troubles);
+  const lost = [...Object.keys(troubles), ...replaced];
+  if (lost.length === 1 && troubles.settings)
+    return `${tellTroubles(troubles)} Your points, trips and verdicts are all still here.`;
   return sentences(
     tellTroubles(troubles),
     kinds.length && "They are not shown, and have not been erased.",

@@ -6,10 +6,8 @@ import Button from "@components/Button";
 import StyledText from "@components/StyledText";
 import Page from "@components/frames/Page";
 import WelcomePicture from "@components/WelcomePicture";
-import { DISCLAIMER, tellLosses } from "@core";
-import { useFocusedSelector } from "@hooks/useFocusedSelector";
+import { DISCLAIMER } from "@core";
 import { useSave } from "@hooks/useSave";
-import { selectLosses } from "@redux/selectors";
 import { saveSettings } from "@redux/thunks/settingsThunks";
 import { useColumn } from "@utils/useColumn";
 import TroubleNotice from "../Main/storage/TroubleNotice";
@@ -31,8 +29,6 @@ const CARDS = [
 const Welcome = () => {
   const { width, height } = useColumn();
   const save = useSave();
-  // Someone whose settings failed to load lands here, and must not think that all is lost.
-  const hasTrouble = Boolean(tellLosses(useFocusedSelector(selectLosses)));
   const pager = useRef(null);
   const [current, setCurrent] = useState(0);
   // While "Next" slides the pager, positions on the way are not the user's choice.
@@ -98,16 +94,14 @@ const Welcome = () => {
             aria-hidden={at !== current}
             tabIndex={at === current ? 0 : -1}
           >
-            {hasTrouble ? (
-              at === current && <TroubleNotice />
-            ) : (
-              <View style={styles.picture}>
-                <WelcomePicture
-                  name={picture}
-                  size={Math.min(width - 80, height * 0.62 - 190)}
-                />
-              </View>
-            )}
+            {/* Someone whose settings failed to load lands here too. */}
+            {at === current && <TroubleNotice />}
+            <View style={styles.picture}>
+              <WelcomePicture
+                name={picture}
+                size={Math.min(width - 80, height * 0.62 - 190)}
+              />
+            </View>
             <StyledText
               look="page"
               role="heading"
