@@ -2,7 +2,7 @@ import { Linking, Platform } from "react-native";
 import { acceptDisclaimer, addCurrency, pressAll } from "../journeys/steps";
 import { device, notifee } from "../support/device";
 import { app } from "../support/nativeApp";
-import { aCurrency, asBackup, NOTHING } from "../support/records";
+import { aChange, aCurrency, asBackup, NOTHING } from "../support/records";
 
 const expiring = (expiryDate, fields) =>
   aCurrency({ expiryType: "fixed", expiryDate, ...fields });
@@ -38,7 +38,7 @@ test("the first expiry rule asks permission, and schedules three reminders at ni
   ]);
   expect(device.scheduled[1]).toMatchObject({
     title: "Sky Miles Club: last safe date in 7 days",
-    body: "40,000 points, worth $600.00, will expire on 30 Jun 2027. The last safe date to reset the clock is 16 Jun 2027.",
+    body: "40,000 points, worth $600.00, will expire on 30 Jun 2027. Use or extend them by 16 Jun 2027.",
     android: { channelId: "expiry", smallIcon: "ic_notification" },
   });
 
@@ -125,10 +125,13 @@ test("reminders follow logged activity, deletion, import and erase", async () =>
   await acceptDisclaimer(app);
 });
 
-test("reminders are not cancelled because currencies failed to load", async () => {
-  await startAllowed([], { raw: { currencies: "{" } });
-  expect(notifee.cancelTriggerNotifications).not.toHaveBeenCalled();
-});
+test.each(["currencies", "balanceUpdates", "expectedChanges"])(
+  "reminders are not cancelled because %s failed to load",
+  async (name) => {
+    await startAllowed([], { raw: { [name]: "{" } });
+    expect(notifee.cancelTriggerNotifications).not.toHaveBeenCalled();
+  },
+);
 
 test("a failure to schedule shows in Settings, and can be retried", async () => {
   await startAllowed([]);
@@ -149,4 +152,19 @@ test("on Android the alarm is inexact, and a name is not read as HTML", async ()
     title: "&lt;b>B&amp;B&lt;/b>: last safe date is today",
     alarmManager: { type: 1 },
   });
+});
+
+test("a batch has reminders under no rule", async () => {
+  await startAllowed([], {
+    data: {
+      ...NOTHING,
+      currencies: [aCurrency()],
+      expectedChanges: [aChange("expire", 5000, "2027-06-30")],
+    },
+  });
+  expect(times()).toEqual([
+    nineOn(2027, 5, 17),
+    nineOn(2027, 6, 9),
+    nineOn(2027, 6, 16),
+  ]);
 });

@@ -1,14 +1,23 @@
 import {
+  apartReason,
   burnOrder,
   burnReason,
   describeUse,
   entryDay,
-  groupByCurrency,
   monthlyHistory,
+  planReminders,
+  tellComing,
+  tellCurrency,
   tellStaleness,
 } from "@core";
 import { descriptionOf } from "../support/plans";
-import { aCurrency, anUpdate, example, TODAY } from "../support/records";
+import {
+  aChange,
+  aCurrency,
+  anUpdate,
+  example,
+  TODAY,
+} from "../support/records";
 
 const expiringOn = (expiryDate) => ({ expiryType: "fixed", expiryDate });
 const described = (currency) => descriptionOf({ currencies: [currency] });
@@ -70,17 +79,15 @@ test("burn order gives the rule that decided each place", () => {
       cppCents,
       ...(expiryDate && { expiryType: "fixed", expiryDate }),
     });
-  const ranked = burnOrder(
-    [
-      make("Gain", -3, 1.5),
-      make("Dear", 2, 2),
-      make("Day91", 10, 1.5, "2027-04-07"),
-      make("Cheap", 2, 1),
-      make("Day90", 20, 1, "2027-04-06"),
-      make("Day41", 0, 1, "2027-02-16"),
-    ],
-    TODAY,
-  );
+  const currencies = [
+    make("Gain", -3, 1.5),
+    make("Dear", 2, 2),
+    make("Day91", 10, 1.5, "2027-04-07"),
+    make("Cheap", 2, 1),
+    make("Day90", 20, 1, "2027-04-06"),
+    make("Day41", 0, 1, "2027-02-16"),
+  ];
+  const { ranked } = burnOrder({ records: { currencies }, today: TODAY });
   expect(
     ranked.map(
       ({ currency }, place) =>
@@ -107,10 +114,9 @@ test("history takes each month's last balance and carries it forward", () => {
   const currencies = [aCurrency(), aCurrency({ id: "c2", cppCents: 0.5 })];
   expect(
     monthlyHistory({
-      currencies,
-      updatesByCurrency: groupByCurrency(updates),
+      records: { currencies, balanceUpdates: updates },
       today: TODAY,
-    }),
+    }).months,
   ).toEqual([
     { month: "2027-01", balance: 833, valueUsd: 9.17 },
     { month: "2026-12", balance: 833, valueUsd: 9.17 },
@@ -122,4 +128,170 @@ test("history takes each month's last balance and carries it forward", () => {
 test("after flying west over the date line, a new balance still comes last", () => {
   expect(entryDay([anUpdate("2027-01-07", 1)], TODAY)).toBe("2027-01-07");
   expect(entryDay([anUpdate("2030-01-01", 1)], TODAY)).toBe(TODAY);
+});
+
+test("a one-off of known size can be the last update, and the rest of its change is earning", () => {
+  const balanceUpdates = [
+    anUpdate("2026-11-06", 5000),
+    anUpdate(TODAY, 51000, { isRedemption: true, oneOffPoints: 40000 }),
+  ];
+  const { earning } = descriptionOf(example({ balanceUpdates }));
+  expect(earning.rate).toBe(3000);
+  expect(describeUse(earning.entries[0])).toBe(
+    "Last update used. Flagged: 40,000 not earned, taken out",
+  );
+});
+
+test("activity logged under a wrong clock does not make points look safe", () => {
+  const { answer } = described(
+    aCurrency({
+      expiryType: "inactivity",
+      inactivityMonths: 24,
+      lastActivityDate: "2032-01-06",
+    }),
+  );
+  expect(answer).toMatchObject({ expiryDate: null, badge: "unset" });
+});
+
+test("the drift's source is read from its mark, not from its value", () => {
+  const sourceOf = (fields) =>
+    described(aCurrency(fields)).workings.find(
+      ({ id }) => id === "annualDriftPct",
+    ).source;
+  expect(sourceOf({ annualDriftPct: 2 })).toBe("typed");
+  expect(sourceOf({ estimated: ["annualDriftPct"] })).toBe("estimate");
+});
+
+describe("expired and empty currencies", () => {
+  const expired = aCurrency({ annualDriftPct: 0, ...expiringOn("2026-12-15") });
+  const empty = aCurrency({
+    id: "c2",
+    balance: 0,
+    ...expiringOn("2027-01-10"),
+  });
+  const usable = aCurrency({
+    id: "c3",
+    balance: 1000,
+    createdAt: "2026-12-10T12:00:00.000Z",
+  });
+  const records = example({ currencies: [expired, empty, usable] });
+
+  test("have no loss, no holding note and no date to act by", () => {
+    expect(tellCurrency(descriptionOf(records))).toMatchObject({
+      loss: { value: "None" },
+      holding: null,
+      safeDate: null,
+    });
+    expect(tellCurrency(described({ ...empty, id: "c1" })).badges).toEqual([
+      { badge: "none", text: "Nothing to expire" },
+    ]);
+  });
+
+  test("stand apart in the burn order", () => {
+    const { ranked, apart } = burnOrder({ records, today: TODAY });
+    expect(ranked.map(({ currency }) => currency.id)).toEqual(["c3"]);
+    expect(apart.map(apartReason)).toEqual([
+      expect.stringContaining("Expired on 15 Dec 2026"),
+      "Its balance is 0.",
+    ]);
+  });
+
+  test("leave History from their expiry on", () => {
+    expect(monthlyHistory({ records, today: TODAY })).toEqual({
+      months: [
+        { month: "2027-01", balance: 1000, valueUsd: 15 },
+        { month: "2026-12", balance: 1000, valueUsd: 15 },
+        { month: "2026-11", balance: 36000, valueUsd: 540 },
+      ],
+      leftOut: "Left out since they expired: 40,000 points of Sky Miles Club.",
+    });
+  });
+});
+
+describe("batches", () => {
+  const records = example({
+    currency: expiringOn("2027-03-20"),
+    expectedChanges: [
+      aChange("expire", 38000, "2027-09-30"),
+      aChange("arrive", 20000, "2027-04", { label: "Card bonus" }),
+      aChange("expire", 5000, "2027-01-31"),
+      aChange("expire", 100, "2027-01-20"),
+    ],
+  });
+
+  test("are cut to the balance, soonest first, and listed with what else is coming", () => {
+    expect(
+      tellComing(descriptionOf(records)).map(({ title, detail, badge }) => [
+        title,
+        detail,
+        badge,
+      ]),
+    ).toEqual([
+      [
+        "100 points expiring 20 Jan 2027",
+        "Not counted: your balance does not cover it",
+        undefined,
+      ],
+      [
+        "5,000 points expiring 31 Jan 2027",
+        "Your balance covers 2,000 · Worth $30.00 · Use by 17 Jan 2027",
+        "red",
+      ],
+      ["20,000 points arriving", "Apr 2027 · Card bonus", undefined],
+      [
+        "38,000 points expiring 30 Sep 2027",
+        "Worth $570.00 · Use by 16 Sep 2027",
+        undefined,
+      ],
+    ]);
+  });
+
+  test("never hide the rule", () => {
+    const { badges, safeDate } = tellCurrency(descriptionOf(records));
+    expect(badges).toEqual([
+      { badge: "red", text: "A batch of 2,000 expires in 25 days" },
+      { badge: "amber", text: "Expires in 73 days" },
+    ]);
+    expect(safeDate).toMatchObject({
+      label: "Use or extend by",
+      value: "6 Mar 2027",
+    });
+  });
+
+  test("have their own reminders", () => {
+    const reminders = planReminders({ records, today: TODAY, hour: 12 });
+    expect(reminders.map(({ day }) => day.slice(5))).toEqual(
+      "01-10 01-17 02-04 02-27 03-06 08-17 09-09 09-16".split(" "),
+    );
+    expect(reminders[0].body).toBe(
+      "2,000 points, worth $30.00, will expire on 31 Jan 2027. Use them by 17 Jan 2027.",
+    );
+  });
+
+  test("move a currency up the burn order", () => {
+    const withRival = {
+      ...records,
+      currencies: [
+        aCurrency({ id: "c2", name: "Rival", ...expiringOn("2027-02-15") }),
+        ...records.currencies,
+      ],
+    };
+    const { ranked } = burnOrder({ records: withRival, today: TODAY });
+    expect(ranked[0].currency.id).toBe("c1");
+    expect(burnReason(ranked, 0, descriptionOf(records))).toBe(
+      "Expires in 73 days. A batch of 2,000 expires in 25 days. Ahead of Rival, which expires later.",
+    );
+  });
+
+  test("that have passed leave History", () => {
+    const passed = example({
+      balanceUpdates: [anUpdate("2026-11-06", 36000)],
+      expectedChanges: [aChange("expire", 6000, "2026-12-31")],
+    });
+    expect(
+      monthlyHistory({ records: passed, today: TODAY }).months.map(
+        ({ balance }) => balance,
+      ),
+    ).toEqual([30000, 36000, 36000]);
+  });
 });

@@ -12,12 +12,11 @@ import ChartCard, { chartWidth } from "./ChartCard";
 
 const MOST_DOTS = 40;
 
-/** `entries` are a currency's updates, newest first. */
-const BalanceChart = ({ entries }) => {
+/** `updates` are in order, and span more than one day. */
+const BalanceChart = ({ updates }) => {
   const column = useColumn();
   const width = chartWidth(column);
   const type = chartType(column.fontScale);
-  const updates = entries.map(({ update }) => update).reverse();
   const [first, last] = [updates[0], updates[updates.length - 1]];
 
   const axis = pointsAxis(

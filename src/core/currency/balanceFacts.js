@@ -1,12 +1,13 @@
 import { keptWhileFrozen, ofCurrency } from "../records/lookup";
-import { splitByClock } from "./balances";
+import { latestTrueDay, splitByClock } from "./balances";
 import { deriveEarningRate } from "./earningRate";
 
 const readSeries = (updates, today) => {
   const { counted, setAside } = splitByClock(updates, today);
   return {
     today,
-    counted,
+    latestDay: latestTrueDay(today),
+    counted: Object.freeze(counted),
     setAside,
     activityDate: counted.filter((update) => update.countsAsActivity).pop()
       ?.date,
@@ -28,7 +29,7 @@ const seriesOn = (updates, today) => {
  * date. With none that counts, the currency's own copy of the balance stands in.
  */
 export const readBalanceFacts = ({ records, currency, today }) => {
-  const { counted, setAside, activityDate, earning } = seriesOn(
+  const { counted, setAside, activityDate, latestDay, earning } = seriesOn(
     ofCurrency(records.balanceUpdates, currency.id),
     today,
   );
@@ -37,7 +38,11 @@ export const readBalanceFacts = ({ records, currency, today }) => {
   return {
     balance: latest?.balance ?? currency.balance,
     balanceDate: latest?.date ?? null,
-    lastActivityDate: activityDates.filter(Boolean).sort().pop() ?? null,
+    lastActivityDate:
+      activityDates
+        .filter((date) => date && date <= latestDay)
+        .sort()
+        .pop() ?? null,
     earning,
     updates: counted,
     setAside,

@@ -9,68 +9,46 @@ export const inOrder = (updates) =>
     .sort((a, b) => byDate(a.update, b.update) || a.entry - b.entry)
     .map(({ update }) => update);
 
-/**
- * The updates that count, in order, and those over a day ahead, which only a
- * wrong clock or an import can make.
- */
+/** A flight west can leave a true date one day ahead. Only a wrong clock or an import leaves more. */
+export const latestTrueDay = (today) => shiftDays(today, 1);
+
+/** The updates that count, in order, and those set aside for being dated ahead. */
 export const splitByClock = (updates, today) => {
-  const tomorrow = shiftDays(today, 1);
+  const limit = latestTrueDay(today);
   const ordered = inOrder(updates);
   return {
-    counted: ordered.filter(({ date }) => date <= tomorrow),
-    setAside: ordered.filter(({ date }) => date > tomorrow),
+    counted: ordered.filter(({ date }) => date <= limit),
+    setAside: ordered.filter(({ date }) => date > limit),
   };
 };
 
-export const latestUpdate = (updates) =>
-  updates.reduce(
-    (latest, update) => (latest?.date > update.date ? latest : update),
-    undefined,
-  );
+/** The last update that counts. */
+export const latestUpdate = (updates, today) =>
+  splitByClock(updates, today).counted.pop();
 
-export const updatesOf = (updates, currencyId) =>
-  updates.filter((update) => update.currencyId === currencyId);
-
-/** The latest update. The currency's own copy stands in when its updates could not be loaded. */
-export const currentBalance = (currency, updates) => {
-  const latest = latestUpdate(updates);
-  return {
-    balance: latest?.balance ?? currency.balance,
-    balanceDate: latest?.date ?? null,
-  };
-};
-
-/**
- * The day for a new update. After a flight west the latest one can be dated
- * "tomorrow", and a new balance must still come after it.
- */
+/** The day for a new update, which must come after one dated tomorrow. */
 export const entryDay = (updates, today) => {
-  const latest = latestUpdate(updates)?.date;
-  return latest > today && latest <= shiftDays(today, 2) ? latest : today;
+  const tomorrow = latestTrueDay(today);
+  return updates.some(({ date }) => date === tomorrow) ? tomorrow : today;
 };
 
-/** How far an unflagged update, new or corrected, falls below the one before it. */
-export const unexplainedDrop = (updates, draft) => {
-  if (draft.isRedemption) return 0;
-  const isNew = !updates.some(({ id }) => id === draft.id);
-  const ordered = inOrder(
-    isNew
-      ? [...updates, draft]
-      : updates.map((old) => (old.id === draft.id ? draft : old)),
-  );
-  const before = ordered[ordered.indexOf(draft) - 1];
-  return Math.max(0, (before?.balance ?? 0) - draft.balance);
-};
+/** The updates with a draft added, or merged into the one with its `id`. */
+export const withDraft = (updates, draft) =>
+  draft.id
+    ? updates.map((old) => (old.id === draft.id ? { ...old, ...draft } : old))
+    : [...updates, draft];
 
-/** The update that a balance typed in Currency Edit stands for: today's plain one, or a new one. */
-export const updateForTypedBalance = (updates, balance, today) => {
+/** The draft that a balance typed in Currency Edit stands for: a correction of today's update, or a new one. */
+export const draftForTypedBalance = (updates, balance, today) => {
   const date = entryDay(updates, today);
-  const latest = latestUpdate(updates);
-  const corrects = latest?.date === date && !latest.isRedemption;
+  const [latest, before] = splitByClock(updates, today).counted.reverse();
+  if (latest?.date !== date) return { date, balance, isRedemption: false };
+  // What was said of a rise is not true of the drop that replaces it.
+  const keepsDirection =
+    !before || balance < before.balance === latest.balance < before.balance;
   return {
-    id: corrects ? latest.id : undefined,
-    date,
+    id: latest.id,
     balance,
-    isRedemption: false,
+    ...(!keepsDirection && { isRedemption: false, oneOffPoints: undefined }),
   };
 };

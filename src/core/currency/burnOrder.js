@@ -1,12 +1,14 @@
-import { expiryDateOf } from "./expiry";
-import { daysBetween } from "../dates/calendar";
+import { formatDay } from "../dates/format";
 import { formatCents, formatPercent, formatUsd } from "../numbers/format";
-import { expiresIn } from "./currencyWords";
+import { batchFact, expiresIn } from "./currencyWords";
+import { readHoldings } from "./holding";
 
 const SOON_DAYS = 90;
 
-const urgency = ({ daysLeft }) =>
-  daysLeft !== null && daysLeft <= SOON_DAYS ? daysLeft : SOON_DAYS + 1;
+const isSoon = (deadline) => deadline?.daysLeft <= SOON_DAYS;
+
+const urgency = ({ deadlines: { next } }) =>
+  isSoon(next) ? next.daysLeft : SOON_DAYS + 1;
 
 // Lower goes first. A later rule only breaks a tie in the ones before it.
 const RULES = [
@@ -46,35 +48,50 @@ const comparison = (item, other, isAhead) => {
   }[decidingRule(item, other)];
 };
 
-/** Ranks currencies by expiry within 90 days, then by higher drift, then by lower value. */
-export const burnOrder = (currencies, today) =>
-  currencies
-    .map((currency, entry) => {
-      const expiryDate = expiryDateOf(currency);
-      return {
-        currency,
-        entry,
-        daysLeft: expiryDate && daysBetween(today, expiryDate),
-      };
-    })
-    .sort((a, b) => {
-      const rank = RULES[decidingRule(a, b)];
-      return rank ? rank(a) - rank(b) : a.entry - b.entry;
-    });
+/**
+ * `ranked` by expiry within 90 days, then by higher drift, then by lower value.
+ * Expired and empty currencies have nothing to spend, and stand `apart`.
+ */
+export const burnOrder = ({ records, today }) => {
+  const holdings = readHoldings({ records, today });
+  const hasPoints = ({ facts, deadlines }) =>
+    facts.balance > 0 && !deadlines.isExpired;
+  return {
+    ranked: holdings
+      .filter(hasPoints)
+      .map((holding, entry) => ({ ...holding, entry }))
+      .sort((a, b) => {
+        const rank = RULES[decidingRule(a, b)];
+        return rank ? rank(a) - rank(b) : a.entry - b.entry;
+      }),
+    apart: holdings.filter((holding) => !hasPoints(holding)),
+  };
+};
+
+const expiryFacts = ({ rule, batches: [batch] }) =>
+  [
+    isSoon(rule) && `${expiresIn(rule.daysLeft)}.`,
+    isSoon(batch) && `${batchFact(batch)}.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
 
 /** The reason for a place: the described currency's own fact, and the rule that parts it from its neighbour. */
 export const burnReason = (ranked, place, item) => {
   const neighbour = ranked[place + 1] ?? ranked[place - 1];
   return [
-    urgency(item) <= SOON_DAYS
-      ? `${expiresIn(item.daysLeft)}.`
-      : driftFact(item),
+    expiryFacts(item.deadlines) || driftFact(item),
     neighbour && comparison(item, neighbour, place + 1 < ranked.length),
     item.worthHolding && "It is worth holding, since it is not losing value.",
-    item.answer.badge === "unset" &&
+    item.deadlines.isUnset &&
+      place > 0 &&
       "Its expiry date is not set, so it may belong higher.",
-    item.balance === 0 && "Its balance is 0.",
   ]
     .filter(Boolean)
     .join(" ");
 };
+
+export const apartReason = ({ deadlines: { isExpired, rule } }) =>
+  isExpired
+    ? `Expired on ${formatDay(rule.date)}. If the points were kept, open it to say so.`
+    : "Its balance is 0.";

@@ -1,94 +1,112 @@
-import { latestUpdate, updateForTypedBalance, updatesOf } from "./balances";
-import { refusal } from "../refusal";
+import { shiftDays } from "../dates/calendar";
 import { amend, mustFind, without } from "../records/lists";
+import { ofCurrency } from "../records/lookup";
+import { draftForTypedBalance } from "./balances";
+import { readHolding } from "./holding";
+import { putUpdate } from "./updateEdits";
 
-/** Stores new updates, and keeps the currency's own balance equal to its latest one. */
-const withUpdates = (data, currencyId, balanceUpdates, change = {}) => {
-  const { balance } = latestUpdate(updatesOf(balanceUpdates, currencyId));
-  return {
-    currencies: amend(data.currencies, currencyId, "currency", {
-      balance,
-      ...change,
-    }),
-    balanceUpdates,
-  };
-};
+const amendCurrency = (data, id, fields) => ({
+  currencies: amend(data.currencies, id, "currency", fields),
+});
 
-/** Adds an update, or corrects the one with this `id`. */
-export const putUpdate = (
-  data,
-  { id, currencyId, countsAsActivity, ...fields },
-  { newId, now },
-) => {
-  const { lastActivityDate } = mustFind(
-    data.currencies,
-    currencyId,
-    "currency",
-  );
-  const update = { currencyId, ...fields, enteredAt: now };
-  const updates = id
-    ? amend(data.balanceUpdates, id, "update", update)
-    : [...data.balanceUpdates, { id: newId(), ...update }];
-  const resetsClock = countsAsActivity && !(lastActivityDate > fields.date);
-  return withUpdates(
-    data,
-    currencyId,
-    updates,
-    resetsClock ? { lastActivityDate: fields.date } : {},
-  );
-};
+/** A field that the user changes is no longer a starting estimate. */
+const withoutStaleMarks = (old, fields) =>
+  old.estimated && !fields.estimated
+    ? {
+        ...fields,
+        estimated: old.estimated.filter(
+          (name) => !(name in fields) || fields[name] === old[name],
+        ),
+      }
+    : fields;
 
-export const dropUpdate = (data, { id }) => {
-  const { currencyId } = mustFind(data.balanceUpdates, id, "update");
-  if (updatesOf(data.balanceUpdates, currencyId).length === 1) {
-    throw refusal(
-      "A currency's only update can be corrected, but not deleted.",
-    );
-  }
-  return withUpdates(
-    data,
-    currencyId,
-    without(data.balanceUpdates, (update) => update.id === id),
-  );
-};
-
-/** Adds a currency, or changes the given fields of one. A `balance` is stored as an update. */
+/**
+ * Adds a currency, or changes the given fields of one. A `balance` is stored as
+ * an update, with any `answer` and `closesChangeId` as in `putUpdate`.
+ */
 export const putCurrency = (
   data,
-  { id, balance, isRedemption = false, ...fields },
+  { id, balance, answer, closesChangeId, ...fields },
   context,
 ) => {
   const currencyId = id ?? context.newId();
-  const currencies = id
-    ? amend(data.currencies, id, "currency", fields)
-    : [
-        ...data.currencies,
-        { id: currencyId, ...fields, balance, createdAt: context.now },
-      ];
+  const old = id && mustFind(data.currencies, id, "currency");
+  const { currencies } = old
+    ? amendCurrency(data, id, withoutStaleMarks(old, fields))
+    : {
+        currencies: [
+          ...data.currencies,
+          { id: currencyId, ...fields, balance, createdAt: context.now },
+        ],
+      };
   if (balance === undefined) return { currencies };
 
-  const update = updateForTypedBalance(
-    updatesOf(data.balanceUpdates, currencyId),
+  const draft = draftForTypedBalance(
+    ofCurrency(data.balanceUpdates, currencyId),
     balance,
     context.today,
   );
   return putUpdate(
     { ...data, currencies },
-    {
-      ...update,
-      id: isRedemption ? undefined : update.id,
-      currencyId,
-      isRedemption,
-    },
+    { ...draft, currencyId, answer, closesChangeId },
     context,
   );
 };
 
-export const markActivity = (data, { id }, { today }) => ({
-  currencies: amend(data.currencies, id, "currency", {
-    lastActivityDate: today,
-  }),
-});
+export const markActivity = (data, { id }, { today }) =>
+  amendCurrency(data, id, { lastActivityDate: today });
+
+// A date that has taken its points must not also take those earned later.
+const SPENT_RULES = {
+  fixed: { expiryType: "unknown", expiryDate: undefined },
+  inactivity: { lastActivityDate: undefined },
+};
+
+/**
+ * Records that expired points are gone: the batch with `batchId`, or else the
+ * whole balance. The update is flagged, so the earning rate is left as it was.
+ */
+export const writeOffExpired = (data, { id, batchId }, context) => {
+  const currency = mustFind(data.currencies, id, "currency");
+  const { facts, deadlines } = readHolding({
+    records: data,
+    currency,
+    today: context.today,
+  });
+  const lost = batchId
+    ? deadlines.passed.find((batch) => batch.id === batchId)
+    : deadlines.isExpired && deadlines.rule;
+  if (!lost) return {};
+
+  // Another batch may share the day, and would be ignored by a balance dated after it.
+  const hasTwin = deadlines.passed.some(
+    (batch) => batchId && batch.id !== batchId && batch.date === lost.date,
+  );
+  const goneOn = hasTwin ? lost.date : shiftDays(lost.date, 1);
+  const remaining = {
+    ...data,
+    ...amendCurrency(data, id, SPENT_RULES[lost.kind]),
+    // An expiry is no spend, so it raises no question about the other batches.
+    expectedChanges: [],
+  };
+  return {
+    ...putUpdate(
+      remaining,
+      {
+        currencyId: id,
+        date: facts.balanceDate > goneOn ? facts.balanceDate : goneOn,
+        balance: facts.balance - lost.points,
+        isRedemption: true,
+      },
+      context,
+    ),
+    expectedChanges: without(data.expectedChanges, (change) =>
+      batchId
+        ? change.id === batchId
+        : change.currencyId === id && change.kind === "expire",
+    ),
+  };
+};
 
 /** Its trips stay, and read "missing currency". */
 export const dropCurrency = (data, { id }) => {

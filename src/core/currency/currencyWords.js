@@ -6,6 +6,7 @@ import {
   formatPoints,
   formatUsd,
 } from "../numbers/format";
+import { SAFE_DATE_LABELS } from "./expiry";
 
 const STALE_AFTER_DAYS = 60;
 
@@ -34,24 +35,81 @@ export const expiresIn = (daysLeft) => {
     : `Expires in ${countOf(daysLeft, "day")}`;
 };
 
-const badgeText = ({ answer, daysLeft, currency }) => {
-  if (answer.badge === "none") return "No expiry";
-  if (answer.badge === "unset") {
+const expiresWhen = ({ badge, date, daysLeft }) =>
+  badge === "clear" ? `Expires ${formatDay(date)}` : expiresIn(daysLeft);
+
+export const batchFact = (batch) =>
+  expiresWhen(batch).replace(
+    "Expires",
+    `A batch of ${formatPoints(batch.points)} expires`,
+  );
+
+const ruleBadge = ({ currency, balance, lastActivityDate, deadlines }) => {
+  const { rule, isUnset, batches } = deadlines;
+  if (rule) return { badge: rule.badge, text: expiresWhen(rule) };
+  if (isUnset) {
     const lacksActivity =
-      currency.expiryType === "inactivity" && !currency.lastActivityDate;
-    return lacksActivity ? "Set last activity" : "Set expiry rule";
+      currency.expiryType === "inactivity" && !lastActivityDate;
+    return {
+      badge: "unset",
+      text: lacksActivity ? "Set last activity" : "Set expiry rule",
+    };
   }
-  return answer.badge === "clear"
-    ? `Expires ${formatDay(answer.expiryDate)}`
-    : expiresIn(daysLeft);
+  const ofRest = batches.length ? "No other expiry" : "No expiry";
+  return { badge: "none", text: balance ? ofRest : "Nothing to expire" };
 };
 
-const resetText = (days) => {
+/** The next batch and the rule each have their own, so that a small batch never hides the rule. */
+const badgesOf = (description) => {
+  const { batches, next, isExpired } = description.deadlines;
+  const [batch] = batches;
+  const ofRule = ruleBadge(description);
+  if (!batch || isExpired) return [ofRule];
+  const ofBatch = { badge: batch.badge, text: batchFact(batch) };
+  return next === batch ? [ofBatch, ofRule] : [ofRule, ofBatch];
+};
+
+const dueText = (days) => {
   if (days < 0) return `Overdue by ${countOf(-days, "day")}`;
   return days === 0 ? "Due today" : `Due in ${countOf(days, "day")}`;
 };
 
-const tellLoss = (lossUsd, dollarSign) => {
+const tellSafeDate = ({ kind, lastSafeDate, daysToAct }) => ({
+  label: SAFE_DATE_LABELS[kind],
+  value: formatDay(lastSafeDate),
+  caption: dueText(daysToAct),
+  pill: `${kind === "fixed" ? "Use or extend" : "Reset"}: ${dueText(daysToAct)}`,
+});
+
+const tellRate = ({ answer: { earningRate }, estimate, earning }) => {
+  const rate = earningRate ?? estimate;
+  const isEstimate = estimate !== null;
+  const advice = isEstimate
+    ? "Your estimate is used until then, and gives way by itself."
+    : "Add an earlier balance from a statement, or an estimate.";
+  return {
+    rate: rate === null ? "Unknown" : formatPoints(rate),
+    rateCaption: isEstimate ? "a month, by your estimate" : "points a month",
+    rateNote: earning.unknownBecause && `${earning.unknownBecause} ${advice}`,
+  };
+};
+
+const EXPIRED_LOSS = {
+  line: "Left out of your totals",
+  value: "None",
+  caption: "the points have expired",
+};
+
+const NO_POINTS_LOSS = {
+  line: "No points",
+  value: "None",
+  caption: "no points are held",
+};
+
+const tellLoss = ({ answer, balance, deadlines, dollarSign }) => {
+  if (deadlines.isExpired) return EXPIRED_LOSS;
+  if (balance === 0) return NO_POINTS_LOSS;
+  const lossUsd = answer.monthlyLossUsd;
   const amount = formatUsd(Math.abs(lossUsd), dollarSign);
   if (lossUsd === 0)
     return { line: "Steady", value: "Steady", caption: "keeps its value" };
@@ -68,32 +126,31 @@ const tellLoss = (lossUsd, dollarSign) => {
       };
 };
 
+const factAgainstHolding = ({ deadlines, today }) =>
+  [
+    deadlines.isUnset && UNKNOWN_EXPIRY,
+    deadlines.rule && expiryFact(deadlines.rule.date, today),
+    deadlines.batches[0] && `${batchFact(deadlines.batches[0])}.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+
 export const tellCurrency = (description) => {
-  const {
-    answer,
-    currency,
-    balance,
-    balanceDate,
-    daysToReset,
-    worthHolding,
-    today,
-    dollarSign,
-  } = description;
-  const expiry = answer.expiryDate ? expiryFact(answer.expiryDate, today) : "";
+  const { currency, balance, balanceDate, deadlines, worthHolding } =
+    description;
+  const { rule, isExpired } = deadlines;
+  const unit = isExpired ? "expired points" : "points";
   return {
     balance: formatPoints(balance),
-    asOf: balanceDate ? `points, as of ${formatDay(balanceDate)}` : "points",
-    rate:
-      answer.earningRate === null
-        ? "Unknown"
-        : formatPoints(answer.earningRate),
-    loss: tellLoss(answer.monthlyLossUsd, dollarSign),
-    badge: badgeText(description),
-    reset: daysToReset === null ? null : resetText(daysToReset),
+    asOf: balanceDate ? `${unit}, as of ${formatDay(balanceDate)}` : unit,
+    ...tellRate(description),
+    loss: tellLoss(description),
+    badges: badgesOf(description),
+    safeDate: rule && !isExpired ? tellSafeDate(rule) : null,
     holding: worthHolding
       ? {
           reason: valueTrend(currency.annualDriftPct),
-          against: answer.badge === "unset" ? UNKNOWN_EXPIRY : expiry,
+          against: factAgainstHolding(description),
         }
       : null,
   };

@@ -1,4 +1,4 @@
-import { balanceRow, cppRow, driftRow, driftSource } from "../assumptionRows";
+import { assumption, balanceRow, cppRow, driftRow } from "../assumptionRows";
 import {
   formatCents,
   formatPercent,
@@ -7,10 +7,10 @@ import {
   signedTerm,
 } from "../numbers/format";
 import { worthInDollars } from "../numbers/rounding";
-import { findById } from "../records/lookup";
-import { readBalanceFacts } from "./balanceFacts";
-import { batchesOf } from "./batches";
-import { explainExpiry, findDeadlines } from "./expiry";
+import { findById, ofCurrency } from "../records/lookup";
+import { movementsOf } from "./expectedChanges";
+import { explainExpiry } from "./expiry";
+import { readHolding } from "./holding";
 
 export const keepsItsValue = ({ annualDriftPct }) => annualDriftPct <= 0;
 
@@ -32,6 +32,27 @@ const findMonthlyLoss = ({ cppCents, annualDriftPct }, balance, dollarSign) => {
   };
 };
 
+const EXPIRED_LOSS_ROW = {
+  id: "monthlyLoss",
+  section: "Value",
+  label: "Monthly loss",
+  result: "None",
+  note: "These points have expired, so they have no value left to lose.",
+};
+
+const estimateRow = (rate) =>
+  assumption({
+    id: "rateEstimate",
+    label: "Estimated earning rate",
+    value: rate,
+    result: formatPoints(rate),
+    unit: "points a month",
+    inputUnit: "a month",
+    note: "It is used until your updates show a rate.",
+    source: "typed",
+    edit: "rateEstimate",
+  });
+
 /** A currency's earning rate, monthly loss and expiry. Undefined when there is no such currency. */
 export const describeCurrency = ({
   records,
@@ -41,15 +62,15 @@ export const describeCurrency = ({
 }) => {
   const currency = findById(records.currencies, currencyId);
   if (!currency) return undefined;
-  const facts = readBalanceFacts({ records, currency, today });
+  const { facts, deadlines } = readHolding({ records, currency, today });
   const { balance, earning } = facts;
   const loss = findMonthlyLoss(currency, balance, dollarSign);
-  const batches = batchesOf({ records, currencyId, facts });
-  const deadlines = findDeadlines({ currency, facts, batches, today });
-  const expiry = explainExpiry(deadlines, {
-    currency,
-    facts,
-    dollarSign,
+  const expiry = explainExpiry(deadlines, { currency, facts, dollarSign });
+  const estimate =
+    earning.rate === null ? (currency.rateEstimate ?? null) : null;
+  const origin = (name) => ({
+    source: currency.estimated?.includes(name) ? "estimate" : "typed",
+    edit: name,
   });
   return {
     answer: {
@@ -59,22 +80,22 @@ export const describeCurrency = ({
     },
     workings: [
       balanceRow(facts, { source: "typed" }),
-      cppRow(currency, { source: "typed", edit: "cppCents" }),
-      driftRow(currency, {
-        source: driftSource(currency),
-        edit: "annualDriftPct",
-      }),
-      loss.row,
+      cppRow(currency, origin("cppCents")),
+      driftRow(currency, origin("annualDriftPct")),
+      ...(estimate === null ? [] : [estimateRow(estimate)]),
+      deadlines.isExpired ? EXPIRED_LOSS_ROW : loss.row,
       ...earning.rows,
       ...expiry.rows,
     ],
     ...facts,
     currency,
     today,
+    estimate,
     deadlines,
-    daysLeft: deadlines.next?.daysLeft ?? null,
-    daysToReset: deadlines.next?.daysToAct ?? null,
-    worthHolding: keepsItsValue(currency),
+    changes: ofCurrency(records.expectedChanges, currencyId),
+    movements: movementsOf({ records, currencyId, today }),
+    worthHolding:
+      keepsItsValue(currency) && balance > 0 && !deadlines.isExpired,
     dollarSign,
   };
 };

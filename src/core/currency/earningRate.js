@@ -7,9 +7,13 @@ import {
   signedTerm,
 } from "../numbers/format";
 import { roundNearest } from "../numbers/rounding";
+import { oneOffPart } from "./oddChanges";
 
 const SECTION = "Earning rate";
 const LEAST_DAYS = 28;
+
+/** Earlier updates play no part in the rate. */
+export const rateStartsOn = (today) => shiftMonths(today, -12);
 
 const hasAmount = ({ oneOffPoints }) => typeof oneOffPoints === "number";
 
@@ -85,7 +89,7 @@ const measureRate = (first, last, entries) => {
 
 /** The monthly rate that updates in order show, or why it is unknown, with the part each update played. */
 export const deriveEarningRate = (ordered, today) => {
-  const since = shiftMonths(today, -12);
+  const since = rateStartsOn(today);
   const plain = ordered.filter(
     (update) =>
       update.date >= since && (!update.isRedemption || hasAmount(update)),
@@ -98,7 +102,7 @@ export const deriveEarningRate = (ordered, today) => {
   const lastAt = ordered.indexOf(last);
   const partPlayed = (update, at) => {
     if (update.date < since) return "old";
-    if (at < firstAt || at > lastAt) return "outside";
+    if (!first || at < firstAt || at > lastAt) return "outside";
     if (unknownBecause) return "waiting";
     if (at === firstAt) return "first";
     if (at === lastAt) return "last";
@@ -110,8 +114,7 @@ export const deriveEarningRate = (ordered, today) => {
       return {
         update,
         use: partPlayed(update, at),
-        change,
-        oneOff: update.isRedemption ? (update.oneOffPoints ?? change) : 0,
+        oneOff: oneOffPart(update, change),
       };
     })
     .reverse();

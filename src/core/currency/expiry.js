@@ -33,7 +33,19 @@ const badgeFor = (daysLeft) => {
   return daysLeft < 90 ? "amber" : "clear";
 };
 
-export const expiryDateRows = (expiryDate, rule, section = SECTION) => [
+/** What the last safe date is called, by the kind of deadline. */
+export const SAFE_DATE_LABELS = {
+  inactivity: "Last safe reset date",
+  fixed: "Use or extend by",
+  batch: "Use by",
+};
+
+export const expiryDateRows = (
+  expiryDate,
+  rule,
+  section = SECTION,
+  kind = "inactivity",
+) => [
   {
     id: "expiryDate",
     section,
@@ -45,8 +57,8 @@ export const expiryDateRows = (expiryDate, rule, section = SECTION) => [
   {
     id: "lastSafeDate",
     section,
-    label: "Last safe reset date",
-    formula: `${SAFETY_DAYS} days before ${formatDay(expiryDate)}, so that activity has time to post`,
+    label: SAFE_DATE_LABELS[kind],
+    formula: `${SAFETY_DAYS} days before ${formatDay(expiryDate)}, so that ${kind === "inactivity" ? "activity has time to post" : "there is time to act"}`,
     result: formatDay(lastSafeDateBefore(expiryDate)),
   },
 ];
@@ -65,30 +77,41 @@ const deadlineOn = (date, points, { currency, today }) => {
   };
 };
 
-const reasonFor = ({ kind }, { currency, facts }) =>
-  ({
-    fixed: () => "The fixed date that you typed",
-    batch: () => "The date of your next batch",
-    inactivity: () =>
-      `${countOf(currency.inactivityMonths, "month")} after your last activity, on ${formatDay(facts.lastActivityDate)}`,
-  })[kind]();
+const costRow = ({ points, costUsd }, { currency, dollarSign }) => ({
+  section: SECTION,
+  arithmetic: `${formatPoints(points)} × ${formatCents(currency.cppCents)} ÷ 100`,
+  result: formatUsd(costUsd, dollarSign),
+});
 
-const deadlineRows = (next, context) => [
-  ...expiryDateRows(next.date, reasonFor(next, context)),
-  {
-    id: "expiryCost",
-    section: SECTION,
-    label: "Cost at expiry",
-    formula: `${next.kind === "batch" ? "the batch's points" : "balance"} × cents per point ÷ 100`,
-    arithmetic: `${formatPoints(next.points)} × ${formatCents(context.currency.cppCents)} ÷ 100`,
-    result: formatUsd(next.costUsd, context.dollarSign),
-  },
-];
+const ruleRows = (rule, context) => {
+  const reason =
+    rule.kind === "fixed"
+      ? "The fixed date that you typed"
+      : `${countOf(context.currency.inactivityMonths, "month")} after your last activity, on ${formatDay(context.facts.lastActivityDate)}`;
+  return [
+    ...expiryDateRows(rule.date, reason, SECTION, rule.kind),
+    {
+      id: "expiryCost",
+      label: "Cost at expiry",
+      formula: "balance × cents per point ÷ 100",
+      ...costRow(rule, context),
+    },
+  ];
+};
+
+const batchRow = (batch, context) => ({
+  id: `batch-${batch.id}`,
+  label: `Batch expiring ${formatDay(batch.date)}`,
+  formula: "its points × cents per point ÷ 100",
+  ...costRow(batch, context),
+  note: `Use it by ${formatDay(batch.lastSafeDate)}, ${SAFETY_DAYS} days before.`,
+});
 
 /**
  * A currency's deadlines, each with a `kind` of "fixed", "inactivity" or
  * "batch": its `rule`'s, its `batches` still to come, those `passed`, and the
- * `next` of them. `isUnset` when the rule may take points on an unknown day.
+ * `next` of them. `isUnset` when the rule may take points on an unknown day,
+ * and `isExpired` when its day has passed.
  */
 export const findDeadlines = ({ currency, facts, batches, today }) => {
   const { balance, lastActivityDate } = facts;
@@ -113,11 +136,12 @@ export const findDeadlines = ({ currency, facts, batches, today }) => {
     batches: coming,
     passed: dated.filter(({ date }) => date < today),
     next: rule && !(batch?.date < rule.date) ? rule : batch,
+    isExpired: rule?.daysLeft < 0,
     isUnset: balance > 0 && !ruleDate && currency.expiryType !== "none",
   };
 };
 
-export const explainExpiry = ({ next, isUnset }, context) => {
+export const explainExpiry = ({ rule, batches, next, isUnset }, context) => {
   const looksSafe = !next || next.badge === "clear";
   return {
     answer: {
@@ -127,6 +151,9 @@ export const explainExpiry = ({ next, isUnset }, context) => {
       badge: isUnset && looksSafe ? "unset" : (next?.badge ?? "none"),
       expiryCostUsd: next?.costUsd ?? null,
     },
-    rows: next ? deadlineRows(next, context) : [],
+    rows: [
+      ...(rule ? ruleRows(rule, context) : []),
+      ...batches.map((batch) => batchRow(batch, context)),
+    ],
   };
 };

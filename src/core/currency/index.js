@@ -1,21 +1,29 @@
 export {
-  entryDay,
-  latestUpdate,
-  unexplainedDrop,
-  updateForTypedBalance,
-} from "./balances";
-export { burnOrder, burnReason } from "./burnOrder";
+  openQuestions,
+  tellBatchCheck,
+  tellExpired,
+  tellMatch,
+  tellOddChange,
+  tellOverdueChange,
+  tellSetAside,
+} from "./balanceQuestions";
+export { draftForTypedBalance, entryDay, withDraft } from "./balances";
+export { apartReason, burnOrder, burnReason } from "./burnOrder";
+export { tellComing } from "./comingWords";
 export {
   dropCurrency,
-  dropUpdate,
   markActivity,
   putCurrency,
-  putUpdate,
+  writeOffExpired,
 } from "./currencyEdits";
-export { currencyForm, startingDriftText, updateForm } from "./currencyForms";
+export { currencyForm, currencyInput, driftForKind } from "./currencyForm";
 export { tellCurrency, tellStaleness } from "./currencyWords";
 export { describeCurrency } from "./describeCurrency";
 export { describeUse } from "./earningRate";
 export { dropExpectedChange, putExpectedChange } from "./expectedChangeEdits";
+export { matchingChange } from "./expectedChanges";
 export { monthlyHistory } from "./history";
+export { answerTo, newOddChange, newOneOff, withAnswer } from "./oddChanges";
 export { planReminders, REMINDER_HOUR } from "./reminders";
+export { dropUpdate, putUpdate } from "./updateEdits";
+export { updateForm } from "./updateForm";

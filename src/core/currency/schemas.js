@@ -20,6 +20,8 @@ export const currencySchema = record({
   estimated: optional(
     field.listOf(field.oneOf(["cppCents", "annualDriftPct", "expiryType"]), 3),
   ),
+  // A spend was recorded since its batches were last checked.
+  batchesUnchecked: optional(field.flag),
   createdAt: field.moment,
 });
 
@@ -30,6 +32,13 @@ export const updateSchema = record({
   balance: field.points,
   isRedemption: field.flag,
   oneOffPoints: optional(field.signedPoints),
+  // An odd change that the user said was no one-off.
+  confirmedChange: optional(
+    v.pipe(
+      v.number("Must be a number."),
+      v.safeInteger("Must be a whole number."),
+    ),
+  ),
   countsAsActivity: optional(field.flag),
   enteredAt: optional(field.moment),
 });

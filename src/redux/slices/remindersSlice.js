@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { planReminders } from "@core";
-import { selectDollarSign, selectUpdatesByCurrency } from "../selectors";
+import { selectDollarSign } from "../selectors";
 
 // Reminders are an extra: a refusal or a failure shows in Settings and stops nothing.
 const noting = (task) => () => async (dispatch, getState, services) => {
@@ -28,14 +28,16 @@ export const turnOnReminders = noting(async ({ reminders }) => {
 
 export const scheduleReminders = noting(
   async ({ reminders, readClock }, state) => {
-    const { currencies, troubles } = state.records;
+    const { records } = state;
+    const hasGaps = ["currencies", "balanceUpdates", "expectedChanges"].some(
+      (name) => records.troubles[name],
+    );
     const isSupported = state.reminders.permission !== "unavailable";
-    // Reminders for currencies that failed to load are the only trace of them, so they stay.
-    if (troubles.currencies || !isSupported) return {};
+    // Reminders for records that failed to load are the only trace of them, so they stay.
+    if (hasGaps || !isSupported) return {};
     const wanted = planReminders({
       ...readClock(),
-      currencies,
-      updatesByCurrency: selectUpdatesByCurrency(state),
+      records,
       dollarSign: selectDollarSign(state),
     });
     await reminders.replaceAll(wanted);

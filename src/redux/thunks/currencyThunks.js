@@ -6,12 +6,14 @@ import {
   putCurrency,
   putExpectedChange,
   putUpdate,
+  writeOffExpired,
 } from "@core";
 import { saving } from "../slices/recordsSlice";
 
 export const saveCurrency = saving(putCurrency);
 export const removeCurrency = saving(dropCurrency);
 export const logActivity = saving(markActivity);
+export const confirmExpired = saving(writeOffExpired);
 export const saveUpdate = saving(putUpdate);
 export const removeUpdate = saving(dropUpdate);
 export const saveExpectedChange = saving(putExpectedChange);

@@ -3,16 +3,33 @@ import Notice from "@components/cards/Notice";
 import { tellStaleness } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
+import BalanceQuestions from "./BalanceQuestions";
 
 /** What is doubtful about a balance that a result depends on. `onOpenSheet` is `open` of `useBalanceSheet`. */
 const BalanceNotices = ({ currencyId, onOpenSheet }) => {
   const description = useFocusedSelector(selectDescription, currencyId);
-  const staleness = description && tellStaleness(description);
-  if (!staleness) return null;
+  if (!description) return null;
+  const staleness = tellStaleness(description);
   return (
-    <Notice tone="warning" text={staleness}>
-      <Button look="small" label="Update balance" onPress={onOpenSheet} />
-    </Notice>
+    <>
+      <BalanceQuestions
+        description={description}
+        forResult
+        onOpenSheet={onOpenSheet}
+      />
+      {staleness && (
+        <Notice
+          tone="warning"
+          text={`${description.currency.name}: ${staleness}`}
+        >
+          <Button
+            look="small"
+            label="Update balance"
+            onPress={() => onOpenSheet({ currencyId })}
+          />
+        </Notice>
+      )}
+    </>
   );
 };
 

@@ -1,59 +1,100 @@
 import { usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
 import Button from "@components/Button";
-import FormField from "@components/fields/FormField";
 import DayField from "@components/fields/DayField";
+import FormField from "@components/fields/FormField";
 import SheetInput from "@components/fields/SheetInput";
 import Toggle from "@components/fields/Toggle";
 import Sheet from "@components/frames/Sheet";
 import {
-  entryDay,
   formatDay,
   formatPoints,
-  latestUpdate,
   updateForm,
+  withAnswer,
+  withDraft,
 } from "@core";
 import { useDialog } from "@hooks/useDialog";
-import { useDropQuestion } from "@hooks/useDropQuestion";
-import { DISCARD_QUESTION } from "@hooks/useLeaveGuard";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
+import { DISCARD_QUESTION } from "@hooks/useLeaveGuard";
 import { useSave } from "@hooks/useSave";
 import { useTypedForm } from "@hooks/useTypedForm";
-import { selectCurrency, selectToday, selectUpdates } from "@redux/selectors";
+import { selectDescription } from "@redux/selectors";
 import { removeUpdate, saveUpdate } from "@redux/thunks/currencyThunks";
+import OneOffFields from "./OneOffFields";
+import { useUpdateQuestions } from "./useUpdateQuestions";
 
-const BalanceSheet = ({ currencyId, update, onClosed }) => {
-  const currency = useFocusedSelector(selectCurrency, currencyId);
-  const updates = useFocusedSelector(selectUpdates, currencyId);
-  const day = entryDay(updates, useFocusedSelector(selectToday));
-  const latest = latestUpdate(updates);
+const BalanceSheet = ({ currencyId, update, change, onOpen, onClosed }) => {
+  const current = useFocusedSelector(selectDescription, currencyId);
+  const [opened] = useState(current);
+  // Another window may delete the currency. A save then says so.
+  const description = current ?? opened;
+  const { currency, updates, setAside } = description;
+  const definition = updateForm({ description, update, change });
   const save = useSave();
   const { confirm } = useDialog();
-  const askAboutDrop = useDropQuestion(updates);
+  const { askAboutOddChange, askAboutMatch } = useUpdateQuestions(description);
+  const allUpdates = [...updates, ...setAside];
 
-  const form = useTypedForm(updateForm({ update, day }), async (values) => {
-    const draft = { ...values, id: update?.id, currencyId };
-    const isRedemption = await askAboutDrop(draft);
-    if (isRedemption === undefined) return;
-    if (await save(saveUpdate, { ...draft, isRedemption }, "Balance saved"))
-      onClosed();
-  });
+  const closeOrAskAmount = ({ choice, odd, answer }) =>
+    choice === "amount"
+      ? onOpen({ currencyId, update: { ...odd.update, ...answer } })
+      : onClosed();
+
+  const handleValid = async (values, changes) => {
+    const draft = {
+      ...(update ? changes : values),
+      id: update?.id,
+      currencyId,
+    };
+    const reply = await askAboutOddChange(withDraft(allUpdates, draft), {
+      draftId: draft.id,
+      takesAmount: true,
+    });
+    if (!reply) return;
+    const { answer, choice } = reply;
+    if (choice === "amount" && answer.id === draft.id) {
+      form.fill({ isRedemption: true });
+      return;
+    }
+    const closing = change
+      ? { closesChangeId: change.id }
+      : await askAboutMatch(withAnswer(draft, answer));
+    if (
+      closing &&
+      (await save(
+        saveUpdate,
+        { ...draft, answer, ...closing },
+        "Balance saved",
+      ))
+    )
+      closeOrAskAmount(reply);
+  };
+
+  const form = useTypedForm(definition, handleValid);
   const { isDirty } = form.formState;
 
   const handleLeave = async () => {
+    if (form.isSaving()) return;
     if (!isDirty || (await confirm(DISCARD_QUESTION))) onClosed();
   };
 
   const handleRemove = async () => {
+    const { id } = update;
     const agreed = await confirm({
       title: "Delete this update?",
       message: `The balance of ${formatPoints(update.balance)} on ${formatDay(update.date)} will no longer count.`,
       action: "Delete",
     });
-    if (
-      agreed &&
-      (await save(removeUpdate, { id: update.id }, "Update deleted"))
-    )
-      onClosed();
+    if (!agreed || !(await save(removeUpdate, { id }, "Update deleted")))
+      return;
+    const reply = await askAboutOddChange(
+      updates.filter((other) => other.id !== id),
+      { takesAmount: true, dismiss: "Decide later" },
+    );
+    const isAnswered =
+      reply?.answer &&
+      (await save(saveUpdate, { ...reply.answer, currencyId }));
+    closeOrAskAmount(isAnswered ? reply : {});
   };
 
   // The back button and the back swipe close the sheet, not the screen under it.
@@ -71,11 +112,8 @@ const BalanceSheet = ({ currencyId, update, onClosed }) => {
         name="balance"
         label="New balance"
         unit="points"
-        hint={
-          !update &&
-          latest &&
-          `It was ${formatPoints(latest.balance)} on ${formatDay(latest.date)}.`
-        }
+        hint={definition.hint}
+        changeFrom={definition.changeFrom}
         Input={SheetInput}
       />
       <FormField
@@ -83,17 +121,12 @@ const BalanceSheet = ({ currencyId, update, onClosed }) => {
         form={form}
         name="date"
         label="Date"
-        today={day}
-        latest={day}
+        today={definition.day}
+        latest={definition.day}
         Input={SheetInput}
       />
-      <FormField
-        as={Toggle}
-        form={form}
-        name="isRedemption"
-        label="Redemption, transfer or one-off bonus"
-      />
-      {currency?.expiryType === "inactivity" && (
+      <OneOffFields form={form} directionOf={definition.directionOf} />
+      {currency.expiryType === "inactivity" && (
         <FormField
           as={Toggle}
           form={form}
@@ -102,7 +135,7 @@ const BalanceSheet = ({ currencyId, update, onClosed }) => {
         />
       )}
       <Button label="Save" onPress={form.submit} />
-      {update && updates.length > 1 && (
+      {update && allUpdates.length > 1 && (
         <Button look="danger" label="Delete update" onPress={handleRemove} />
       )}
     </Sheet>

@@ -3,14 +3,20 @@ import { loadLate } from "@utils/loadLate";
 
 const BalanceSheet = loadLate(() => import("./BalanceSheet"));
 
-/** The "Update balance" sheet for a Page. `open(update)` corrects that update; `open()` adds one. */
+/**
+ * The "Update balance" sheet for a Page. `open()` adds an update. It may be given
+ * an `update` to correct, an expected `change` to record, or another `currencyId`.
+ */
 export const useBalanceSheet = (currencyId) => {
   const [request, setRequest] = useState(null);
-  const open = useCallback((update) => setRequest({ update }), []);
+  const open = useCallback((subject = {}) => setRequest(subject), []);
   const sheet = request && (
     <BalanceSheet
-      currencyId={currencyId}
+      key={request.update?.id}
+      currencyId={request.currencyId ?? currencyId}
       update={request.update}
+      change={request.change}
+      onOpen={open}
       onClosed={() => setRequest(null)}
     />
   );

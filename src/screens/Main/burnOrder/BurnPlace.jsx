@@ -2,23 +2,29 @@ import { useNavigation } from "@react-navigation/native";
 import Card from "@components/cards/Card";
 import StyledText from "@components/StyledText";
 import routes from "@config/routes";
-import { burnReason } from "@core";
+import { apartReason, burnReason } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
 
-const BurnPlace = ({ ranked, place }) => {
+/** A currency's card. One whose `place` is past the `ranked` ones stands apart, with no number. */
+const BurnPlace = ({ currencyId, ranked, place }) => {
   const navigation = useNavigation();
-  const { id: currencyId, name } = ranked[place].currency;
   const description = useFocusedSelector(selectDescription, currencyId);
   if (!description) return null;
+  const { name } = description.currency;
+  const isRanked = place < ranked.length;
 
   return (
     <Card
       onPress={() => navigation.navigate(routes.currencyDetail, { currencyId })}
     >
-      <StyledText look="title">{`${place + 1}. ${name}`}</StyledText>
+      <StyledText look="title">
+        {isRanked ? `${place + 1}. ${name}` : name}
+      </StyledText>
       <StyledText look="muted">
-        {burnReason(ranked, place, description)}
+        {isRanked
+          ? burnReason(ranked, place, description)
+          : apartReason(description)}
       </StyledText>
     </Card>
   );

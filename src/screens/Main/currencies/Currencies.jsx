@@ -1,6 +1,5 @@
 import { PointsIcon } from "@assets/icons";
 import Button from "@components/Button";
-import EmptyState from "@components/EmptyState";
 import FloatingAddButton from "@components/FloatingAddButton";
 import Page from "@components/frames/Page";
 import PageList from "@components/frames/PageList";
@@ -8,6 +7,8 @@ import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectCurrencies } from "@redux/selectors";
+import BackupSuggestion from "../storage/BackupSuggestion";
+import StoredEmptyState from "../storage/StoredEmptyState";
 import TroubleNotice from "../storage/TroubleNotice";
 import { useProLink } from "../subscription/useProLink";
 import CurrencyRow from "./CurrencyRow";
@@ -21,6 +22,7 @@ const Currencies = ({ navigation }) => {
   const header = (
     <>
       <TroubleNotice />
+      <BackupSuggestion />
       {currencies.length > 0 && (
         <WrappingRow>
           <Button
@@ -47,7 +49,8 @@ const Currencies = ({ navigation }) => {
         renderItem={renderRow}
         header={header}
         empty={
-          <EmptyState
+          <StoredEmptyState
+            from={["currencies"]}
             Icon={PointsIcon}
             title="Add the points you hold."
             text="Tap + and type a balance. Airline, hotel and bank points all work."

@@ -23,6 +23,9 @@ import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
 import MissingRecordPage from "../storage/MissingRecordPage";
 import { useBalanceSheet } from "../balances/useBalanceSheet";
+import BalanceQuestions from "../balances/BalanceQuestions";
+import TroubleNotice from "../storage/TroubleNotice";
+import ComingList from "./ComingList";
 import ExpiryPanel from "./ExpiryPanel";
 
 const CurrencyDetail = ({ navigation, route }) => {
@@ -31,7 +34,7 @@ const CurrencyDetail = ({ navigation, route }) => {
   const { sheet, open } = useBalanceSheet(currencyId);
   if (!description) return <MissingRecordPage noun="currency" />;
 
-  const { currency, earning } = description;
+  const { currency, earning, estimate, updates } = description;
   const words = tellCurrency(description);
   const openRow = (rowId) =>
     navigation.navigate(routes.currencyWorkings, { currencyId, rowId });
@@ -44,7 +47,7 @@ const CurrencyDetail = ({ navigation, route }) => {
       label={`${formatPoints(entry.update.balance)} on ${formatDay(entry.update.date)}`}
       detail={describeUse(entry)}
       Icon={EditIcon}
-      onPress={() => open(entry.update)}
+      onPress={() => open({ update: entry.update })}
     />
   );
 
@@ -58,6 +61,8 @@ const CurrencyDetail = ({ navigation, route }) => {
       sheet={sheet}
     >
       <PageScroll>
+        <TroubleNotice />
+        <BalanceQuestions description={description} onOpenSheet={open} />
         <SideBySide>
           <StatTile
             label="Balance"
@@ -80,8 +85,10 @@ const CurrencyDetail = ({ navigation, route }) => {
           <StatTile
             label="Earning rate"
             value={words.rate}
-            caption="points a month"
-            onPress={() => openRow("derivedRate")}
+            caption={words.rateCaption}
+            onPress={() =>
+              openRow(estimate === null ? "derivedRate" : "rateEstimate")
+            }
           />
           <StatTile
             label="Value"
@@ -90,10 +97,16 @@ const CurrencyDetail = ({ navigation, route }) => {
             onPress={() => openRow("cppCents")}
           />
         </SideBySide>
-        {earning.unknownBecause && (
-          <Notice
-            text={`${earning.unknownBecause} Add an earlier balance from a statement, or type a rate on a trip's result.`}
-          />
+        {words.rateNote && (
+          <Notice text={words.rateNote}>
+            <Button
+              look="small"
+              label={
+                estimate === null ? "Add an estimate" : "Change the estimate"
+              }
+              onPress={openEdit}
+            />
+          </Notice>
         )}
         {words.holding && (
           <HoldingNote
@@ -107,9 +120,10 @@ const CurrencyDetail = ({ navigation, route }) => {
           onOpenRow={openRow}
           onEdit={openEdit}
         />
+        <ComingList description={description} />
         <Section title="Balance history">
-          {earning.entries.length > 0 && (
-            <BalanceChart entries={earning.entries} />
+          {updates[0]?.date < description.balanceDate && (
+            <BalanceChart updates={updates} />
           )}
           <ShowMoreList
             items={earning.entries}

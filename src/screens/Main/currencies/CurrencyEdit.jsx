@@ -1,19 +1,26 @@
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import FormField from "@components/fields/FormField";
 import DayField from "@components/fields/DayField";
 import Segments from "@components/fields/Segments";
 import TextField from "@components/fields/TextField";
 import routes from "@config/routes";
-import { currencyForm, startingDriftText, updateForTypedBalance } from "@core";
-import { useDropQuestion } from "@hooks/useDropQuestion";
+import {
+  currencyForm,
+  currencyInput,
+  draftForTypedBalance,
+  driftForKind,
+  formatDay,
+} from "@core";
 import { useEditor } from "@hooks/useEditor";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import {
+  selectCurrencies,
   selectDescription,
   selectToday,
-  selectUpdates,
 } from "@redux/selectors";
 import { removeCurrency, saveCurrency } from "@redux/thunks/currencyThunks";
+import { useUpdateQuestions } from "../balances/useUpdateQuestions";
 import FormPage from "../forms/FormPage";
 
 const KINDS = [
@@ -23,6 +30,7 @@ const KINDS = [
 ];
 
 const EXPIRY_RULES = [
+  { value: "unknown", label: "Not sure" },
   { value: "none", label: "None" },
   { value: "fixed", label: "Fixed date" },
   { value: "inactivity", label: "Inactivity" },
@@ -30,46 +38,43 @@ const EXPIRY_RULES = [
 
 const CurrencyEdit = ({ navigation, route }) => {
   const id = route.params?.currencyId;
-  const { currency, balance } = useFocusedSelector(selectDescription, id) ?? {};
-  const updates = useFocusedSelector(selectUpdates, id);
+  const description = useFocusedSelector(selectDescription, id);
+  const { currency, balance, earning, lastActivityDate } = description ?? {};
+  const [shownBalance] = useState(balance);
+  const others = useFocusedSelector(selectCurrencies).filter(
+    (other) => other.id !== id,
+  );
   const today = useFocusedSelector(selectToday);
-  const askAboutDrop = useDropQuestion(updates);
+  const { askAboutDraft } = useUpdateQuestions(description);
 
   const { form, saveAndLeave } = useEditor(
-    currencyForm({ currency, balance, today }),
+    currencyForm({ currency, balance: shownBalance, others, today }),
     async (values, changes) => {
-      const fields = id ? changes : values;
-      // A balance that was only respelled is no new update.
-      if (fields.balance === undefined || fields.balance === balance) {
-        return saveAndLeave(saveCurrency, {
-          ...fields,
-          id,
-          balance: undefined,
-        });
-      }
-      const isRedemption = await askAboutDrop(
-        updateForTypedBalance(updates, fields.balance, today),
-      );
-      if (isRedemption !== undefined)
-        await saveAndLeave(saveCurrency, { ...fields, id, isRedemption });
+      const input = currencyInput({ id, shownBalance, values, changes });
+      const replies =
+        description && "balance" in input
+          ? await askAboutDraft(
+              draftForTypedBalance(description.updates, input.balance, today),
+            )
+          : {};
+      if (replies) await saveAndLeave(saveCurrency, { ...input, ...replies });
     },
   );
   const expiryType = useWatch({ control: form.control, name: "expiryType" });
+  const updateIsLastActivity =
+    lastActivityDate && lastActivityDate !== currency.lastActivityDate;
 
-  const handleKind = (kind, previous) => {
-    if (
-      !id &&
-      form.getValues("annualDriftPct") === startingDriftText(previous)
-    ) {
-      form.setValue("annualDriftPct", startingDriftText(kind));
-    }
+  const handleKind = (kind) => form.fill(driftForKind(form.getValues(), kind));
+
+  const handleDrift = (text, previous) => {
+    if (text !== previous) form.setValue("driftIsEstimate", false);
   };
 
   const removal = currency && {
     label: "Delete currency",
     title: `Delete ${currency.name}?`,
     message:
-      "Its balance updates and transfer links go with it. Trips that use it stay, and will ask for another currency.",
+      "Its balance updates, expected changes and transfer links go with it. Trips that use it stay, and will ask for another currency.",
     onConfirm: () =>
       saveAndLeave(removeCurrency, { id }, () => navigation.popTo(routes.tabs)),
   };
@@ -101,7 +106,17 @@ const CurrencyEdit = ({ navigation, route }) => {
         name="balance"
         label="Current balance"
         unit="points"
+        changeFrom={shownBalance}
       />
+      {earning?.rate === null && (
+        <FormField
+          form={form}
+          name="rateEstimate"
+          label="Estimated earning rate"
+          unit="a month"
+          hint="Used until your updates show a rate. Leave it empty for no estimate."
+        />
+      )}
       <FormField
         form={form}
         name="cppCents"
@@ -115,6 +130,7 @@ const CurrencyEdit = ({ navigation, route }) => {
         label="Annual drift"
         unit="% a year"
         hint="The value that a point loses. It starts as a rough estimate; negative means that it gains."
+        onChange={handleDrift}
       />
       <FormField
         as={Segments}
@@ -145,7 +161,11 @@ const CurrencyEdit = ({ navigation, route }) => {
             form={form}
             name="lastActivityDate"
             label="Last activity date"
-            hint="The last day you earned or spent. Leave it empty if you do not know."
+            hint={
+              updateIsLastActivity
+                ? `Your update of ${formatDay(lastActivityDate)} counts as activity too. The later date is used.`
+                : "The last day you earned or spent. Leave it empty if you do not know."
+            }
             today={today}
             latest={today}
           />

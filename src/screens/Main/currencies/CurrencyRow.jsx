@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { badgeTones } from "@assets/theme";
 import Card from "@components/cards/Card";
 import Pill from "@components/cards/Pill";
 import StyledText from "@components/StyledText";
@@ -10,12 +9,13 @@ import routes from "@config/routes";
 import { tellCurrency } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
+import ExpiryBadges from "./ExpiryBadges";
 
 const CurrencyRow = ({ currencyId }) => {
   const navigation = useNavigation();
   const description = useFocusedSelector(selectDescription, currencyId);
   if (!description) return null;
-  const { balance, loss, badge, holding } = tellCurrency(description);
+  const { balance, loss, badges, holding } = tellCurrency(description);
 
   return (
     <Card
@@ -25,11 +25,13 @@ const CurrencyRow = ({ currencyId }) => {
         <StyledText look="title" style={styles.name}>
           {description.currency.name}
         </StyledText>
-        <StyledText look="section">{balance}</StyledText>
+        <StyledText look={description.deadlines.isExpired ? "lead" : "section"}>
+          {balance}
+        </StyledText>
       </WrappingRow>
       <StyledText look="muted">{loss.line}</StyledText>
       <WrappingRow>
-        <Pill text={badge} tone={badgeTones[description.answer.badge]} />
+        <ExpiryBadges badges={badges} />
         {holding && <Pill text="Worth holding" tone="good" />}
       </WrappingRow>
     </Card>

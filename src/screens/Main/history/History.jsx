@@ -1,5 +1,4 @@
 import { HistoryIcon } from "@assets/icons";
-import EmptyState from "@components/EmptyState";
 import StyledText from "@components/StyledText";
 import Foldout from "@components/Foldout";
 import Page from "@components/frames/Page";
@@ -13,6 +12,7 @@ import {
   selectHistory,
 } from "@redux/selectors";
 import HiddenCount from "../subscription/HiddenCount";
+import StoredEmptyState from "../storage/StoredEmptyState";
 import TroubleNotice from "../storage/TroubleNotice";
 
 const COLUMNS = [
@@ -22,7 +22,7 @@ const COLUMNS = [
 ];
 
 const History = () => {
-  const { shown, hidden } = useFocusedSelector(selectHistory);
+  const { shown, hidden, leftOut } = useFocusedSelector(selectHistory);
   const currencies = useFocusedSelector(selectCurrencies);
   const dollarSign = useFocusedSelector(selectDollarSign);
 
@@ -46,6 +46,7 @@ const History = () => {
             Each month adds up the latest balance of every currency by its end.
             Every month is valued at today's cents per point.
           </StyledText>
+          {leftOut && <StyledText look="muted">{leftOut}</StyledText>}
           <Foldout title="Cents per point used">
             <StyledText>
               {currencies
@@ -71,7 +72,8 @@ const History = () => {
         header={header}
         footer={<HiddenCount count={hidden} noun="earlier month" />}
         empty={
-          <EmptyState
+          <StoredEmptyState
+            from={["currencies", "balanceUpdates"]}
             Icon={HistoryIcon}
             title="No history yet."
             text="Add a currency, and its balance shows here month by month."

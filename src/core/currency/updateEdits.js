@@ -1,0 +1,78 @@
+import { amend, mustFind, without } from "../records/lists";
+import { ofCurrency } from "../records/lookup";
+import { refusal } from "../refusal";
+import { inOrder, latestUpdate } from "./balances";
+import { dropExpectedChange } from "./expectedChangeEdits";
+import { newOneOff, withAnswer } from "./oddChanges";
+
+/** Stores new updates, and keeps the currency's own balance equal to its latest one. */
+const withUpdates = (data, currencyId, balanceUpdates, today, change) => {
+  const own = ofCurrency(balanceUpdates, currencyId);
+  const { balance } = latestUpdate(own, today) ?? inOrder(own).pop();
+  return {
+    currencies: amend(data.currencies, currencyId, "currency", {
+      balance,
+      ...change,
+    }),
+    balanceUpdates,
+  };
+};
+
+// A correction keeps `enteredAt`, by which grading tells what came after a verdict.
+const storeDraft = (updates, { id, ...fields }, { newId, now }) =>
+  id
+    ? amend(updates, id, "update", fields)
+    : [...updates, { id: newId(), ...fields, enteredAt: now }];
+
+const mayHaveSpentBatch = (data, currencyId, drafts, today) => {
+  const hasBatch = ofCurrency(data.expectedChanges, currencyId).some(
+    ({ kind, date }) => kind === "expire" && date >= today,
+  );
+  const updates = ofCurrency(data.balanceUpdates, currencyId);
+  return hasBatch && newOneOff({ updates, drafts, today })?.points < 0;
+};
+
+/**
+ * Adds an update, or changes the given fields of the one with this `id`. An
+ * `answer` to an odd change, and the end of the expected change that it
+ * records, are saved with it.
+ */
+export const putUpdate = (
+  data,
+  { answer, closesChangeId, ...draft },
+  context,
+) => {
+  const { currencyId } = draft;
+  const drafts = withAnswer(draft, answer);
+  const updates = drafts.reduce(
+    (list, each) => storeDraft(list, each, context),
+    data.balanceUpdates,
+  );
+  return {
+    ...withUpdates(
+      data,
+      currencyId,
+      updates,
+      context.today,
+      mayHaveSpentBatch(data, currencyId, drafts, context.today) && {
+        batchesUnchecked: true,
+      },
+    ),
+    ...(closesChangeId && dropExpectedChange(data, { id: closesChangeId })),
+  };
+};
+
+export const dropUpdate = (data, { id }, { today }) => {
+  const { currencyId } = mustFind(data.balanceUpdates, id, "update");
+  if (ofCurrency(data.balanceUpdates, currencyId).length === 1) {
+    throw refusal(
+      "A currency's only update can be corrected, but not deleted.",
+    );
+  }
+  return withUpdates(
+    data,
+    currencyId,
+    without(data.balanceUpdates, (update) => update.id === id),
+    today,
+  );
+};

@@ -1,0 +1,104 @@
+import { useNavigation } from "@react-navigation/native";
+import routes from "@config/routes";
+import {
+  openQuestions,
+  tellBatchCheck,
+  tellExpired,
+  tellOverdueChange,
+  tellSetAside,
+} from "@core";
+import { useSave } from "@hooks/useSave";
+import {
+  confirmExpired,
+  removeExpectedChange,
+  saveCurrency,
+} from "@redux/thunks/currencyThunks";
+import OddChangeNotice from "./OddChangeNotice";
+import QuestionNotice from "./QuestionNotice";
+
+/** What only the user can settle about a described currency. `onOpenSheet` is `open` of `useBalanceSheet`. */
+const BalanceQuestions = ({ description, forResult = false, onOpenSheet }) => {
+  const navigation = useNavigation();
+  const save = useSave();
+  const { currency, dollarSign } = description;
+  const { id: currencyId, name } = currency;
+  const { setAside, odd, expired, overdue, checksBatches } = openQuestions(
+    description,
+    { forResult },
+  );
+
+  const openChange = (changeId) =>
+    navigation.navigate(routes.changeEdit, { currencyId, changeId });
+
+  const handleGone = () =>
+    save(
+      confirmExpired,
+      { id: currencyId, batchId: expired.id },
+      "Taken off your balance",
+    );
+
+  const handleKept = () =>
+    expired.kind === "batch"
+      ? save(removeExpectedChange, { id: expired.id }, "Kept in your balance")
+      : navigation.navigate(routes.currencyEdit, { currencyId });
+
+  return (
+    <>
+      {setAside && (
+        <QuestionNotice
+          {...tellSetAside(setAside, name)}
+          answers={{
+            "Check this update": () =>
+              onOpenSheet({ currencyId, update: setAside }),
+          }}
+        />
+      )}
+      {expired && (
+        <QuestionNotice
+          {...tellExpired(expired, name, dollarSign)}
+          tone="danger"
+          answers={{
+            "They are gone": handleGone,
+            [expired.kind === "batch"
+              ? "They were kept"
+              : "They were kept: set the new date"]: handleKept,
+          }}
+        />
+      )}
+      {odd && (
+        <OddChangeNotice
+          description={description}
+          odd={odd}
+          onOpenSheet={onOpenSheet}
+        />
+      )}
+      {overdue && (
+        <QuestionNotice
+          {...tellOverdueChange(overdue, name)}
+          answers={{
+            "Record it": () => onOpenSheet({ currencyId, change: overdue }),
+            "Move it": () => openChange(overdue.id),
+            "Remove it": () =>
+              save(removeExpectedChange, { id: overdue.id }, "Removed"),
+          }}
+        />
+      )}
+      {checksBatches && (
+        <QuestionNotice
+          {...tellBatchCheck(name)}
+          answers={{
+            "Check the next batch": () =>
+              openChange(description.deadlines.batches[0].id),
+            "They are still right": () =>
+              save(saveCurrency, {
+                id: currencyId,
+                batchesUnchecked: undefined,
+              }),
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+export default BalanceQuestions;

@@ -1,0 +1,16 @@
+import Button from "@components/Button";
+import Notice from "@components/cards/Notice";
+import WrappingRow from "@components/WrappingRow";
+
+/** A question that stays on its screen until it is answered. `answers` are handlers by label. */
+const QuestionNotice = ({ title, text, tone = "warning", answers }) => (
+  <Notice tone={tone} title={title} text={text}>
+    <WrappingRow>
+      {Object.entries(answers).map(([label, onPress]) => (
+        <Button key={label} look="small" label={label} onPress={onPress} />
+      ))}
+    </WrappingRow>
+  </Notice>
+);
+
+export default QuestionNotice;
