@@ -92,6 +92,8 @@ export const driveApp = (page) => {
     seeNo: (text) => expect(withText(text)).toHaveCount(0),
     stored: async (key) =>
       JSON.parse((await readStored(page, key)) ?? "{}").data,
+    seeStored: (key, part) =>
+      expect.poll(() => app.stored(key)).toMatchObject(part),
     download: async (name) => {
       const [download] = await Promise.all([
         page.waitForEvent("download"),

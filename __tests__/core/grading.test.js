@@ -1,5 +1,28 @@
-import { putOutcome, regradeVerdicts, tellLoggedVerdict } from "@core";
-import { anUpdate, aVerdict, NOW } from "../support/records";
+import fc from "fast-check";
+import {
+  addVerdict,
+  dropUpdate,
+  dropVerdict,
+  gradePending,
+  putBooking,
+  putOutcome,
+  putUpdate,
+  regradeRecorded,
+  tellLoggedVerdict,
+  tellOverdue,
+  withRegrading,
+} from "@core";
+import { planOf } from "../support/plans";
+import {
+  anUpdate,
+  aVerdict,
+  example,
+  MONTHLY_UPDATES,
+  NOW,
+  TODAY,
+} from "../support/records";
+
+const CONTEXT = { now: NOW, today: TODAY, newId: () => "new" };
 
 const NO_MONTH = {
   predictedMonth: null,
@@ -7,19 +30,32 @@ const NO_MONTH = {
   recommendation: "wait",
 };
 
+const WAIT = { recommendation: "wait" };
+const CASH = { recommendation: "pay_cash" };
+// As an older release saved a hold on points that could book already.
+const HOLD_NOW = { recommendation: "hold", predictedMonth: "2027-01" };
+
 test.each([
-  [{}, "2027-02", false, "right"],
+  [WAIT, "2027-02", false, "right"],
+  [WAIT, "2027-04", false, "right"],
+  [WAIT, "2027-01", false, "wrong"],
+  [WAIT, "2027-05", false, "wrong"],
+  [WAIT, "2027-03", true, "wrong"],
+  [{ ...HOLD_NOW, recommendation: "book_points" }, "2027-01", true, "wrong"],
+  [{ ...HOLD_NOW, recommendation: "book_points" }, "2027-03", false, "wrong"],
   [{}, "2027-04", false, "right"],
-  [{}, "2027-01", false, "wrong"],
   [{}, "2027-05", false, "wrong"],
-  [{}, "2027-03", true, "wrong"],
-  [{ recommendation: "pay_cash" }, "2027-03", true, "right"],
-  [{ recommendation: "pay_cash" }, "2027-03", false, "wrong"],
-  [{ recommendation: "pay_cash" }, "2027-06", true, "wrong"],
+  [{}, "2027-09", true, "right"],
+  [HOLD_NOW, "2028-06", false, "right"],
+  [HOLD_NOW, "2028-06", true, "right"],
+  [CASH, "2027-03", true, "right"],
+  [CASH, "2027-03", false, "wrong"],
+  [CASH, "2027-06", true, "right"],
   [NO_MONTH, "2032-01", false, "wrong"],
   [NO_MONTH, "2032-02", false, "right"],
-  [NO_MONTH, "2027-03", true, "wrong"],
-  [{ ...NO_MONTH, recommendation: "pay_cash" }, "2027-03", true, "right"],
+  [NO_MONTH, "2027-03", true, "right"],
+  [{ ...NO_MONTH, ...CASH }, "2027-03", true, "right"],
+  [{ ...NO_MONTH, ...CASH }, "2032-02", false, "wrong"],
 ])(
   "a verdict of %j, booked in %s with cash %s, is %s",
   (fields, actualMonth, paidCash, status) => {
@@ -32,12 +68,151 @@ test.each([
   },
 );
 
+describe("saving a verdict", () => {
+  const saveFor = (records, verdicts = [], today = TODAY) =>
+    addVerdict(
+      { verdicts },
+      { plan: planOf(records, "t1", today), tripId: "t1" },
+      CONTEXT,
+    ).verdicts;
+  const hold = (awardPoints) =>
+    example({ trip: { awardInflationPct: 0, awardPoints, cashPrice: 90000 } });
+
+  test.each([
+    ["wait", example(), "2028-01", "wrong"],
+    ["pay_cash", example({ trip: { cashPrice: 300 } }), null, "wrong"],
+    ["hold", hold(30000), null, "right"],
+    ["hold", hold(44000), "2027-03", "wrong"],
+    ["hold", hold(900000), null, "wrong"],
+  ])(
+    "%s, case %#: its month, and its grade after points are spent in September",
+    (recommendation, records, predictedMonth, status) => {
+      const verdicts = saveFor(records);
+      expect(verdicts).toMatchObject([{ recommendation, predictedMonth }]);
+      const outcome = { id: "new", actualMonth: "2027-09", paidCash: false };
+      expect(
+        putOutcome({ verdicts }, outcome, CONTEXT).verdicts[0].status,
+      ).toBe(status);
+    },
+  );
+
+  test("adds nothing for the same plan on the same day", () => {
+    const stored = JSON.parse(JSON.stringify(saveFor(example())));
+    expect(saveFor(example(), stored)).toBe(stored);
+    expect(
+      saveFor(example({ trip: { cashPrice: 1500 } }), stored),
+    ).toHaveLength(2);
+    expect(saveFor(example(), stored, "2027-01-07")).toHaveLength(2);
+  });
+
+  test.each([
+    ["needs_rate", "earning rate"],
+    ["waits_on_trip", "earlier trip"],
+  ])("is refused under %s", (reach, cause) => {
+    expect(() =>
+      addVerdict({ verdicts: [] }, { plan: { answer: { reach } } }, CONTEXT),
+    ).toThrow(cause);
+  });
+});
+
+test("a graded verdict cannot be deleted, and no outcome comes before its verdict", () => {
+  const data = { verdicts: [aVerdict({ status: "wrong" })] };
+  expect(() => dropVerdict(data, { id: "v1" })).toThrow("stays in the log");
+  expect(() =>
+    putOutcome(
+      data,
+      { id: "v1", actualMonth: "2026-12", paidCash: false },
+      CONTEXT,
+    ),
+  ).toThrow("saved in Jan 2027");
+});
+
+test("a booking grades only that trip's open verdicts", () => {
+  const recorded = aVerdict({
+    id: "v3",
+    status: "wrong",
+    actualMonth: "2027-09",
+    paidCash: false,
+  });
+  const other = aVerdict({ id: "v4", tripId: "t2" });
+  const automatic = aVerdict({
+    id: "v2",
+    status: "wrong",
+    gradedAutomatically: true,
+  });
+  const { verdicts, trips } = putBooking(
+    example({ verdicts: [aVerdict(), automatic, recorded, other] }),
+    {
+      tripId: "t1",
+      actualMonth: "2027-03",
+      paidCash: false,
+      updates: [],
+      removesTrip: true,
+    },
+    CONTEXT,
+  );
+  const graded = {
+    status: "right",
+    actualMonth: "2027-03",
+    paidCash: false,
+    gradedAt: NOW,
+  };
+  expect(verdicts).toEqual([
+    aVerdict(graded),
+    aVerdict({ id: "v2", ...graded }),
+    recorded,
+    other,
+  ]);
+  expect(trips).toEqual([]);
+});
+
+describe("an older grade", () => {
+  const wrong = { status: "wrong", actualMonth: "2027-09", gradedAt: NOW };
+
+  test("is put right for someone who followed the verdict", () => {
+    const paid = aVerdict({ ...CASH, ...wrong, paidCash: true });
+    expect(regradeRecorded(paid)).toEqual({ ...paid, status: "right" });
+    const held = aVerdict({ ...HOLD_NOW, ...wrong, gradedAutomatically: true });
+    expect(regradeRecorded(held)).toEqual(aVerdict(HOLD_NOW));
+  });
+
+  test("never grows, keeps its figures, and settles at once", () => {
+    const fields = fc.record(
+      {
+        recommendation: fc.constantFrom(
+          "wait",
+          "hold",
+          "pay_cash",
+          "book_points",
+        ),
+        predictedMonth: fc.constantFrom(null, "2027-01", "2027-03"),
+        status: fc.constantFrom("pending", "right", "wrong"),
+        actualMonth: fc.constantFrom(null, "2026-01", "2027-03", "2033-01"),
+        paidCash: fc.constantFrom(null, true, false),
+        gradedAutomatically: fc.boolean(),
+      },
+      { requiredKeys: [] },
+    );
+    fc.assert(
+      fc.property(fields, (each) => {
+        const old = aVerdict(each);
+        const regraded = regradeRecorded(old);
+        expect(JSON.stringify(regraded).length).toBeLessThanOrEqual(
+          JSON.stringify(old).length,
+        );
+        expect(regraded.predictedMonth).toBe(old.predictedMonth);
+        expect(regradeRecorded(regraded)).toEqual(regraded);
+      }),
+    );
+  });
+});
+
 const entered = (date, balance, fields) =>
   anUpdate(date, balance, { enteredAt: `${date}T18:00:00.000Z`, ...fields });
 const [SHORT, ENOUGH] = [43999, 44000];
 
 const regrade = (balanceUpdates, verdict = aVerdict(), today = "2027-08-01") =>
-  regradeVerdicts({ verdicts: [verdict], balanceUpdates }, null, {
+  gradePending({ verdicts: [verdict], balanceUpdates }, null, {
     today,
     now: NOW,
   }).verdicts?.[0] ?? verdict;
@@ -99,6 +274,7 @@ describe("a verdict for March, graded from later updates", () => {
       "pending",
       undefined,
     ],
+    ["dated years ahead", [entered("2032-01-01", SHORT)], "pending", undefined],
     [
       "another currency's updates",
       [entered("2027-03-01", ENOUGH, { currencyId: "c2" })],
@@ -119,6 +295,7 @@ describe("a verdict for March, graded from later updates", () => {
       regrade(covered, aVerdict({ recommendation: "pay_cash" })).status,
     ).toBe("pending");
     expect(regrade(covered, aVerdict(NO_MONTH)).status).toBe("pending");
+    expect(regrade(covered, aVerdict(HOLD_NOW)).status).toBe("pending");
     expect(regrade(covered, aVerdict({ status: "wrong" })).status).toBe(
       "wrong",
     );
@@ -135,12 +312,107 @@ describe("a verdict for March, graded from later updates", () => {
     );
   });
 
-  test("follows a corrected update, and outlives the currency", () => {
+  const LATER = {
+    ...CONTEXT,
+    today: "2027-08-01",
+    now: "2027-08-01T12:00:00.000Z",
+  };
+  const afterEdit = (edit, input, updates) => {
+    const data = example({
+      balanceUpdates: updates,
+      verdicts: [regrade(covered)],
+    });
+    return { ...data, ...withRegrading(edit)(data, input, LATER) }.verdicts[0];
+  };
+
+  test("follows an update that is corrected or deleted", () => {
+    const updates = [...MONTHLY_UPDATES, ...covered];
+    expect(
+      afterEdit(putUpdate, { ...covered[0], balance: SHORT }, updates),
+    ).toEqual(aVerdict());
+    expect(
+      afterEdit(putUpdate, { ...covered[0], date: "2027-01-20" }, updates),
+    ).toMatchObject({ status: "wrong", actualMonth: "2027-01" });
+    expect(afterEdit(dropUpdate, covered[0], updates)).toEqual(aVerdict());
+  });
+
+  test("stays when its updates are lost, whatever is then added or corrected", () => {
     const right = regrade(covered);
-    expect(regrade([entered("2027-03-10", SHORT)], right).status).toBe(
-      "pending",
-    );
+    const replacement = entered("2027-06-01", SHORT);
     expect(regrade([], right)).toBe(right);
+    expect(regrade([replacement], right)).toBe(right);
+    expect(
+      afterEdit(putUpdate, { ...replacement, balance: 100 }, [replacement]),
+    ).toEqual(right);
+  });
+
+  test.each([
+    [[], "no balance update since"],
+    [[entered("2027-04-30", SHORT)], "too early to tell"],
+    [[entered("2027-06-01", ENOUGH)], "when you first had enough"],
+    [[entered("2027-02-01", 9, { isRedemption: true })], "came first"],
+  ])("says why it is overdue, case %#", (balanceUpdates, why) => {
+    expect(
+      tellOverdue(aVerdict(), { balanceUpdates, today: "2027-08-01" }),
+    ).toContain(why);
+    expect(
+      tellOverdue(aVerdict(), { balanceUpdates, today: "2027-03-31" }),
+    ).toBeNull();
+  });
+
+  test("agrees with reading the updates one by one", () => {
+    const oneByOne = (updates) => {
+      let isShortAfter = false;
+      for (const { date, balance, isRedemption } of updates) {
+        if (isRedemption) break;
+        if (balance < ENOUGH) isShortAfter ||= date >= "2027-05";
+        else if (date < "2027-02" || isShortAfter) return "wrong";
+        else return date < "2027-05" ? "right" : "pending";
+      }
+      return isShortAfter ? "wrong" : "pending";
+    };
+    const update = fc
+      .tuple(
+        fc.integer({ min: 1, max: 7 }),
+        fc.integer({ min: 10, max: 28 }),
+        fc.nat(9),
+      )
+      .map(([month, day, roll]) =>
+        entered(`2027-0${month}-${day}`, roll < 3 ? ENOUGH : SHORT, {
+          isRedemption: roll === 9,
+        }),
+      );
+    fc.assert(
+      fc.property(
+        fc.uniqueArray(update, { selector: ({ date }) => date }),
+        (updates) => {
+          const byDate = [...updates].sort((a, b) =>
+            a.date.localeCompare(b.date),
+          );
+          expect(regrade(updates).status).toBe(oneByOne(byDate));
+        },
+      ),
+    );
+  });
+
+  test("reads each update as often for 200 verdicts as for one", () => {
+    const readsFor = (count) => {
+      let reads = 0;
+      const counted = (update) =>
+        new Proxy(update, {
+          get: (target, key) => {
+            reads += 1;
+            return target[key];
+          },
+        });
+      const balanceUpdates = Array.from({ length: 100 }, (_, at) =>
+        counted(entered(`2027-0${1 + (at % 7)}-15`, SHORT)),
+      );
+      const verdicts = Array.from({ length: count }, () => aVerdict());
+      gradePending({ verdicts, balanceUpdates }, null, LATER);
+      return reads;
+    };
+    expect(readsFor(200)).toBe(readsFor(1));
   });
 });
 

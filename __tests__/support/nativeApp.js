@@ -126,6 +126,8 @@ export const app = {
   seeNo: (text) =>
     waitFor(() => expect(screen.queryAllByText(pattern(text))).toHaveLength(0)),
   stored: async (key) => JSON.parse(device.storage.entries[key] ?? "{}").data,
+  seeStored: async (key, part) =>
+    expect(await app.stored(key)).toMatchObject(part),
   download: async (name) => {
     await app.press(name);
     return device.shared.pop();

@@ -32,7 +32,7 @@ export const pushedScreens = {
   [routes.verdictWorkings]: loadLate(
     () => import("./Main/log/VerdictWorkings"),
   ),
-  [routes.bookingEdit]: loadLate(() => import("./Main/log/OutcomeEdit")),
+  [routes.bookingEdit]: loadLate(() => import("./Main/log/BookingEdit")),
   [routes.outcomeEdit]: loadLate(() => import("./Main/log/OutcomeEdit")),
   [routes.paywall]: loadLate(() => import("./Main/subscription/Paywall")),
   [routes.burnOrder]: loadLate(() => import("./Main/burnOrder/BurnOrder")),

@@ -1,102 +1,83 @@
-import { inOrder } from "../currency/balances";
 import { monthOf, monthsApart } from "../dates/calendar";
+import { formatMonth } from "../dates/format";
 import { HORIZON_MONTHS } from "../limits";
-import { snapshotOf, verdictDay } from "./savedVerdict";
+import {
+  isOpen,
+  monthToActIn,
+  takesCashTestAlone,
+  verdictDay,
+} from "./savedVerdict";
 
-const MONTHS_OF_GRACE = 1;
-
-const monthTest = (verdict, { actualMonth, paidCash }) => {
-  if (verdict.predictedMonth) {
-    return (
-      Math.abs(monthsApart(verdict.predictedMonth, actualMonth)) <=
-      MONTHS_OF_GRACE
-    );
-  }
-  return paidCash
-    ? null
-    : monthsApart(verdictDay(verdict), actualMonth) > HORIZON_MONTHS;
-};
+export const MONTHS_OF_GRACE = 1;
 
 /** Whether a recorded outcome passes each test. `month` is null where that test does not apply. */
-export const testOutcome = (verdict, outcome) => ({
-  month: monthTest(verdict, outcome),
-  cash: outcome.paidCash === (verdict.recommendation === "pay_cash"),
-});
+export const testOutcome = (verdict, { actualMonth, paidCash }) => {
+  const { recommendation, predictedMonth } = verdict;
+  if (recommendation === "pay_cash") return { month: null, cash: paidCash };
+  // Paying cash leaves the points held, which is all that these verdicts ask.
+  const allowsCash = recommendation === "hold" || !predictedMonth;
+  if ((paidCash && allowsCash) || takesCashTestAlone(verdict))
+    return { month: null, cash: true };
+  return {
+    month: predictedMonth
+      ? Math.abs(monthsApart(predictedMonth, actualMonth)) <= MONTHS_OF_GRACE
+      : monthsApart(verdictDay(verdict), actualMonth) > HORIZON_MONTHS,
+    cash: !paidCash,
+  };
+};
+
+const statusAfter = (verdict, outcome) => {
+  const { month, cash } = testOutcome(verdict, outcome);
+  return cash && month !== false ? "right" : "wrong";
+};
+
+const GRADE_FIELDS = [
+  "actualMonth",
+  "actualAwardPoints",
+  "paidCash",
+  "gradedAt",
+  "gradedAutomatically",
+];
+
+export const withoutGrade = (verdict) => {
+  const pending = { ...verdict, status: "pending" };
+  for (const name of GRADE_FIELDS) delete pending[name];
+  return pending;
+};
 
 export const withOutcome = (
   verdict,
   { actualMonth, actualAwardPoints, paidCash },
   gradedAt,
-) => {
-  const { month, cash } = testOutcome(verdict, { actualMonth, paidCash });
-  return {
-    ...verdict,
-    status: cash && month !== false ? "right" : "wrong",
-    actualMonth,
-    actualAwardPoints,
-    paidCash,
-    gradedAt,
-    gradedAutomatically: undefined,
-  };
+) => ({
+  ...withoutGrade(verdict),
+  status: statusAfter(verdict, { actualMonth, paidCash }),
+  actualMonth,
+  actualAwardPoints,
+  paidCash,
+  gradedAt,
+});
+
+/** Why `month` cannot be the outcome of these verdicts, if it cannot. */
+export const outcomeMonthProblem = (verdicts, month) => {
+  const saved = verdicts
+    .map((verdict) => monthOf(verdictDay(verdict)))
+    .reduce((latest, each) => (each > latest ? each : latest), month);
+  return saved > month
+    ? `The verdict was saved in ${formatMonth(saved)}, so its outcome cannot be earlier.`
+    : undefined;
 };
-
-// An imported update may not say when it was entered; then only a later date proves it.
-const cameAfter = ({ date, enteredAt }, verdict, day) =>
-  enteredAt
-    ? date >= day && Date.parse(enteredAt) > Date.parse(verdict.createdAt)
-    : date > day;
-
-const PENDING = { status: "pending" };
-
-/** What later updates prove about a verdict. Without proof it stays pending. */
-const gradeFromUpdates = (verdict, inputs, updates) => {
-  let proven = PENDING;
-  for (const update of inOrder(
-    updates.filter((each) => cameAfter(each, verdict, inputs.today)),
-  )) {
-    if (update.isRedemption) break;
-    const late = monthsApart(verdict.predictedMonth, update.date);
-    if (update.balance >= inputs.priceIn(update.date)) {
-      if (late > MONTHS_OF_GRACE && proven === PENDING) break;
-      return {
-        status: Math.abs(late) <= MONTHS_OF_GRACE ? "right" : "wrong",
-        actualMonth: monthOf(update.date),
-      };
-    }
-    if (late > MONTHS_OF_GRACE) proven = { status: "wrong" };
-  }
-  return proven;
-};
-
-const isOpenToGrading = (verdict, today) =>
-  (verdict.status === "pending" || verdict.gradedAutomatically) &&
-  verdict.recommendation !== "pay_cash" &&
-  verdict.predictedMonth !== null &&
-  verdict.predictedMonth < monthOf(today);
 
 /**
- * The verdict with its automatic grade up to date, or the same object when nothing changes.
- * A grade follows a corrected update, and stays once its currency's updates are deleted.
+ * A verdict that an older release graded, by today's rules. Its figures stay, and
+ * the record never grows, so a collection that was at its limit still fits.
  */
-export const withAutomaticGrade = (
-  verdict,
-  { updatesByCurrency, today, now },
-) => {
-  const inputs = isOpenToGrading(verdict, today) && snapshotOf(verdict);
-  const updates = inputs && updatesByCurrency.get(inputs.currencyId);
-  if (!updates) return verdict;
-  const { status, actualMonth } = gradeFromUpdates(verdict, inputs, updates);
-  if (
-    status === verdict.status &&
-    actualMonth === (verdict.actualMonth ?? undefined)
-  )
+export const regradeRecorded = (verdict) => {
+  if (verdict.gradedAutomatically)
+    return monthToActIn(verdict) ? verdict : withoutGrade(verdict);
+  const { actualMonth, paidCash } = verdict;
+  if (isOpen(verdict) || !actualMonth || typeof paidCash !== "boolean")
     return verdict;
-  const isGraded = status !== "pending";
-  return {
-    ...verdict,
-    status,
-    actualMonth,
-    gradedAt: isGraded ? now : undefined,
-    gradedAutomatically: isGraded || undefined,
-  };
+  const status = statusAfter(verdict, verdict);
+  return status === verdict.status ? verdict : { ...verdict, status };
 };

@@ -1,3 +1,20 @@
+export { gradePending, withRegrading } from "./automaticGrades";
+export { putBooking } from "./bookingEdits";
+export {
+  bookingForm,
+  bookingFromForm,
+  describeBooking,
+  suggestBalances,
+} from "./bookingForm";
+export { tellBalanceBefore, tellBooked, tellBooking } from "./bookingWords";
+export { regradeRecorded } from "./grading";
 export { outcomeForm } from "./outcomeForm";
-export { addVerdict, putOutcome, regradeVerdicts } from "./verdictEdits";
-export { tellLoggedVerdict } from "./verdictWords";
+export {
+  addVerdict,
+  canSaveVerdict,
+  dropOutcome,
+  dropVerdict,
+  isVerdictSaved,
+  putOutcome,
+} from "./verdictEdits";
+export { tellLoggedVerdict, tellOverdue } from "./verdictWords";

@@ -1,44 +1,95 @@
 import { formatDay, formatMonth } from "../dates/format";
+import { HORIZON_MONTHS } from "../limits";
 import { countOf, formatUsd } from "../numbers/format";
 import { addDollars } from "../numbers/rounding";
-import { NOT_REACHABLE } from "../plan/reach";
-import { verdictLabel } from "../plan/recommendation";
+import { summarisePlan } from "../wording/index";
+import { evidenceIn, isOverdue } from "./evidence";
 import { testOutcome } from "./grading";
-import { snapshotOf, verdictDay } from "./savedVerdict";
+import {
+  bookableMonth,
+  isOpen,
+  snapshotOf,
+  takesCashTestAlone,
+  verdictDay,
+} from "./savedVerdict";
 
 const STATUS_LABELS = { pending: "Pending", right: "Right", wrong: "Wrong" };
 
-const outcomeWord = (passed) =>
-  passed === null ? "not applied" : passed ? "passed" : "failed";
+// For an imported verdict whose plan cannot be worked out again.
+const PLAIN_LABELS = {
+  pay_cash: "Pay cash",
+  hold: "Hold",
+  book_points: "Book with points",
+  wait: "Wait",
+};
+
+const UNDECIDED = {
+  no_update: "there has been no balance update since this verdict",
+  still_short: "your last balance update was short, and too early to tell",
+  seen_late: "your balance updates do not show when you first had enough",
+  flagged:
+    "a redemption, transfer or bonus came first, so your balance cannot grade it",
+  counts_on_others:
+    "this plan counted transfers or an earlier trip, so your balance cannot grade it",
+  no_snapshot: "this verdict lacks the figures that would grade it",
+};
+
+const outcomeWord = (passed) => (passed ? "passed" : "failed");
 
 const prediction = (verdict, dollarSign) => {
   const {
-    predictedMonth,
+    recommendation,
     predictedAwardPoints,
     inflationCostUsd,
     devaluationCostUsd,
   } = verdict;
-  if (!predictedMonth) return `${NOT_REACHABLE}.`;
+  const month = bookableMonth(verdict);
+  if (!month) return `Not reachable within ${HORIZON_MONTHS} months.`;
   const price =
     predictedAwardPoints === null
       ? ""
       : ` at ${countOf(predictedAwardPoints, "point")}`;
+  if (recommendation === "hold" && takesCashTestAlone(verdict))
+    return `You had enough to book${price}.`;
   const hasCost = inflationCostUsd !== null && devaluationCostUsd !== null;
   const cost = hasCost
     ? ` Cost of waiting: ${formatUsd(addDollars(inflationCostUsd, devaluationCostUsd), dollarSign)}.`
     : "";
-  return `Predicted ${formatMonth(predictedMonth)}${price}.${cost}`;
+  const lead =
+    recommendation === "pay_cash" ? "Points could book it in" : "Predicted";
+  return `${lead} ${formatMonth(month)}${price}.${cost}`;
+};
+
+const monthLine = (verdict, passed, actual) => {
+  if (passed === null) {
+    const why = takesCashTestAlone(verdict)
+      ? "this verdict named no month"
+      : "your points stayed held";
+    return `No month test, since ${why}. Booked in ${formatMonth(verdict.actualMonth)}.`;
+  }
+  const predicted = verdict.predictedMonth
+    ? formatMonth(verdict.predictedMonth)
+    : "out of reach";
+  return `Month test ${outcomeWord(passed)}: predicted ${predicted}, ${actual}.`;
+};
+
+const cashAdvice = ({ recommendation, predictedMonth }) => {
+  if (recommendation === "pay_cash") return "said to pay cash";
+  if (recommendation === "hold") return "said to hold";
+  return predictedMonth ? "said to use points" : "found the trip out of reach";
 };
 
 const testLines = (verdict) => {
-  const { status, predictedMonth, actualMonth, actualAwardPoints, paidCash } =
-    verdict;
+  const { status, actualMonth, actualAwardPoints, paidCash } = verdict;
   if (status === "pending") return [];
-  const predicted = `predicted ${predictedMonth ? formatMonth(predictedMonth) : "no month"}`;
   const actual = actualMonth && `actual ${formatMonth(actualMonth)}`;
   if (verdict.gradedAutomatically) {
     return [
-      `Month test ${outcomeWord(status === "right")}: ${predicted}, ${actual ?? "still short over a month later"}.`,
+      monthLine(
+        verdict,
+        status === "right",
+        actual ?? "still short over a month later",
+      ),
       "Graded automatically from your balance updates.",
     ];
   }
@@ -47,13 +98,11 @@ const testLines = (verdict) => {
     actualMonth,
     paidCash: Boolean(paidCash),
   });
-  const said =
-    verdict.recommendation === "pay_cash"
-      ? "said to pay cash"
-      : "did not say to pay cash";
+  const advice =
+    tests.cash && !paidCash ? "did not say to pay cash" : cashAdvice(verdict);
   return [
-    `Month test ${outcomeWord(tests.month)}: ${predicted}, ${actual}.`,
-    `Cash test ${outcomeWord(tests.cash)}: it ${said}, and you ${paidCash ? "paid cash" : "used points"}.`,
+    monthLine(verdict, tests.month, actual),
+    `Cash test ${outcomeWord(tests.cash)}: it ${advice}, and you ${paidCash ? "paid cash" : "used points"}.`,
     ...(actualAwardPoints
       ? [`Actual award price: ${countOf(actualAwardPoints, "point")}.`]
       : []),
@@ -62,13 +111,29 @@ const testLines = (verdict) => {
 
 export const tellLoggedVerdict = (verdict, dollarSign) => {
   const inputs = snapshotOf(verdict);
+  const summary = inputs && summarisePlan(inputs.replan(dollarSign));
+  const agrees = summary?.recommendation === verdict.recommendation;
   const saved = `Saved ${formatDay(verdictDay(verdict))}`;
   return {
     inputs,
     title: inputs?.tripName ?? "A trip",
     saved: inputs ? `${saved} · ${inputs.currencyName}` : saved,
     status: STATUS_LABELS[verdict.status],
-    prediction: `${verdictLabel(verdict.recommendation, inputs?.replan().inputs ?? {})}. ${prediction(verdict, dollarSign)}`,
+    prediction: `${agrees ? summary.verdict : PLAIN_LABELS[verdict.recommendation]}. ${prediction(verdict, dollarSign)}`,
+    conditions: summary?.conditions ?? [],
     tests: testLines(verdict),
+    hasOutcome: !isOpen(verdict),
   };
+};
+
+/** Why a verdict is still pending after its month, and the question that would grade it. Otherwise null. */
+export const tellOverdue = (
+  verdict,
+  { balanceUpdates, today, updatesAreMissing },
+) => {
+  if (verdict.status !== "pending" || !isOverdue(verdict, today)) return null;
+  const why = updatesAreMissing
+    ? "your balance updates could not be loaded"
+    : UNDECIDED[evidenceIn(balanceUpdates, today)(verdict).because];
+  return `${formatMonth(verdict.predictedMonth)} has passed${why ? `, but ${why}` : ""}. Did you book? Record the outcome to grade it.`;
 };

@@ -1,10 +1,10 @@
 import { LogIcon } from "@assets/icons";
-import EmptyState from "@components/EmptyState";
 import Page from "@components/frames/Page";
 import PageList from "@components/frames/PageList";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectVisibleVerdicts } from "@redux/selectors";
 import HiddenCount from "../subscription/HiddenCount";
+import StoredEmptyState from "../storage/StoredEmptyState";
 import TroubleNotice from "../storage/TroubleNotice";
 import LoggedVerdict from "./LoggedVerdict";
 
@@ -21,7 +21,8 @@ const DecisionLog = () => {
         header={<TroubleNotice />}
         footer={<HiddenCount count={hidden} noun="earlier verdict" />}
         empty={
-          <EmptyState
+          <StoredEmptyState
+            from={["verdicts"]}
             Icon={LogIcon}
             title="No verdicts yet."
             text="Tap “Save verdict” on a trip. It is graded later against what happened, right or wrong."

@@ -1,24 +1,53 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
+import colors from "@assets/colors";
 import Button from "@components/Button";
 import Card from "@components/cards/Card";
+import Notice from "@components/cards/Notice";
 import Pill from "@components/cards/Pill";
 import StyledText from "@components/StyledText";
 import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
 import { tellLoggedVerdict } from "@core";
+import { useDialog } from "@hooks/useDialog";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
-import { selectDollarSign } from "@redux/selectors";
+import { useSave } from "@hooks/useSave";
+import { selectDollarSign, selectOverdueText } from "@redux/selectors";
+import { removeVerdict } from "@redux/thunks/verdictThunks";
 
 const TONES = { pending: "plain", right: "good", wrong: "danger" };
 
+const DELETE_QUESTION = {
+  title: "Delete this verdict?",
+  message: "It leaves the Decision Log and is never graded. Your trip stays.",
+  action: "Delete",
+};
+
 const LoggedVerdict = ({ verdict }) => {
   const navigation = useNavigation();
-  const { inputs, title, saved, status, prediction, tests } = tellLoggedVerdict(
-    verdict,
-    useFocusedSelector(selectDollarSign),
+  const save = useSave();
+  const { confirm } = useDialog();
+  const dollarSign = useFocusedSelector(selectDollarSign);
+  const overdueText = useFocusedSelector(selectOverdueText, verdict);
+  const {
+    inputs,
+    title,
+    saved,
+    status,
+    prediction,
+    conditions,
+    tests,
+    hasOutcome,
+  } = useMemo(
+    () => tellLoggedVerdict(verdict, dollarSign),
+    [verdict, dollarSign],
   );
+
+  const handleDelete = async () => {
+    if (await confirm(DELETE_QUESTION))
+      await save(removeVerdict, { id: verdict.id });
+  };
 
   const openWorkings = () =>
     navigation.navigate(routes.verdictWorkings, { verdictId: verdict.id });
@@ -33,6 +62,12 @@ const LoggedVerdict = ({ verdict }) => {
       </WrappingRow>
       <StyledText look="caption">{saved}</StyledText>
       <StyledText>{prediction}</StyledText>
+      {conditions.map((line) => (
+        <StyledText key={line} look="muted">
+          {line}
+        </StyledText>
+      ))}
+      {overdueText && <Notice tone="warning" text={overdueText} />}
       {tests.map((line) => (
         <StyledText key={line} look="label">
           {line}
@@ -42,7 +77,7 @@ const LoggedVerdict = ({ verdict }) => {
         <Button
           look="small"
           style={styles.action}
-          label="Record outcome"
+          label={hasOutcome ? "Change outcome" : "Record outcome"}
           onPress={() =>
             navigation.navigate(routes.outcomeEdit, { verdictId: verdict.id })
           }
@@ -55,6 +90,15 @@ const LoggedVerdict = ({ verdict }) => {
             style={styles.action}
           />
         )}
+        {verdict.status === "pending" && (
+          <Button
+            look="small"
+            label="Delete"
+            name="Delete verdict"
+            onPress={handleDelete}
+            style={[styles.action, styles.quiet]}
+          />
+        )}
       </WrappingRow>
     </Card>
   );
@@ -65,4 +109,5 @@ export default memo(LoggedVerdict);
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   action: { flexGrow: 1, paddingHorizontal: 8 },
+  quiet: { backgroundColor: colors.grey },
 });
