@@ -40,6 +40,7 @@ test("a form left open in one tab does not undo another tab's edit", async ({
   const other = await openSecondTab(context);
   await pressAll(other, "Trips", "Tokyo", "How this was worked out");
   await other.type("Award inflation", "0");
+  await other.leave("Award inflation");
   await other.see("$75.65");
   await app.press("Save");
   await seeAll(app, "Kyoto", "$75.65");

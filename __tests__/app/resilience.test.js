@@ -47,8 +47,24 @@ test("an edit in Workings that cannot be saved says so, and the figures do not m
   await app.press("How this was worked out");
   fillDisk();
   await app.type("Award inflation", "0");
-  await seeAll(app, "Not saved", /^\$130\.50$/);
+  await app.leave("Award inflation");
+  await app.see("disk is full");
+  await app.press("OK");
+  await seeAll(app, "Not saved. Still using 5%.", /^\$130\.50$/);
   await app.seeValue("Award inflation", "0");
+  device.storage.failWhen = () => false;
+  await app.press("Try saving Award inflation again");
+  await app.see(/^\$75\.65$/);
+  await app.seeStored("trips", [{ awardInflationPct: 0 }]);
+});
+
+test("an edit in Workings that fails after Back is told all the same", async () => {
+  await openTrip(app, { data: example() });
+  await app.press("How this was worked out");
+  fillDisk();
+  await app.type("Award inflation", "0");
+  await app.press("Back");
+  await seeAll(app, "Not saved", "disk is full");
 });
 
 test("saving over what cannot be read asks first", async () => {

@@ -1,4 +1,4 @@
-import { aCurrency, aTrip, example } from "../support/records";
+import { aCurrency, aTrip, example, NOW } from "../support/records";
 import { openTrip, pressAll, seeAll } from "./steps";
 
 const openWorkings = async (app, data = example()) => {
@@ -7,22 +7,107 @@ const openWorkings = async (app, data = example()) => {
 };
 
 export const journeys = {
-  "invalid text in Workings keeps the last good figures and is never stored":
+  "the figures follow each key, and the value is stored on leaving the field":
     async (app) => {
       await openWorkings(app);
-      await app.type("Award inflation", "-");
-      await seeAll(
-        app,
-        "The number has no digits yet. Still using 5%.",
-        /^\$130\.50$/,
-      );
-      await app.type("Award price", "6");
-      await app.see(/^Jan 2027$/);
-      await app.type("Award price", "");
-      await app.press("Put back 60,000");
-      await app.see(/^\$130\.50$/);
+      await app.type("Award inflation", "0");
+      await seeAll(app, /^Nov 2027$/, /^\$75\.65$/);
       app.expect(await app.stored("trips")).toEqual([aTrip()]);
+      await app.leave("Award inflation");
+      await app.seeStored("trips", [{ awardInflationPct: 0 }]);
+      await app.see(/^\$75\.65$/);
     },
+
+  "an award price that is backspaced away gives the earlier one back": async (
+    app,
+  ) => {
+    await openWorkings(app);
+    await app.backspace("Award price");
+    await seeAll(app, "Still using 60,000.", /^\$130\.50$/);
+    await app.press("Back");
+    await seeAll(app, /^Jan 2028$/, /^\$130\.50$/);
+    await app.seeNo("Book with points");
+    app.expect(await app.stored("trips")).toEqual([aTrip()]);
+  },
+
+  "15 cents a point is refused, and the 1 on the way is not kept": async (
+    app,
+  ) => {
+    await openWorkings(app);
+    await app.type("Cents per point", "15");
+    await app.see("Still using 1.5¢.");
+    await app.leave("Cents per point");
+    await app.seeValue("Cents per point", "1.5");
+    await app.see("Kept 1.5¢.");
+    await app.type("Cents per point", "15");
+    await app.press("Back");
+    await app.see(/^\$130\.50$/);
+    app.expect(await app.stored("trips")).toEqual([aTrip()]);
+  },
+
+  "a half-typed exchange rate is never remembered, and a finished one is":
+    async (app) => {
+      const settings = {
+        disclaimerAccepted: true,
+        fxCache: [{ base: "EUR", date: "2027-01-05", rate: 1.085 }],
+      };
+      await openWorkings(
+        app,
+        example({ trip: { cashCurrency: "EUR", fxToUsd: 1.085 }, settings }),
+      );
+      await app.backspace("US dollars per 1 EUR");
+      await app.press("Back");
+      await app.press("How this was worked out");
+      await app.seeValue("US dollars per 1 EUR", "1.085");
+      app.expect(await app.stored("settings")).toEqual(settings);
+      await app.type("US dollars per 1 EUR", "1.12");
+      await app.press("Back");
+      await app.seeStored("settings", { fxCache: [{ rate: 1.12 }] });
+    },
+
+  "entering a field, or typing its own value, stores nothing": async (app) => {
+    await openWorkings(app);
+    await app.type("Earning rate", "2000");
+    await app.type("Award inflation", "5");
+    await app.leave("Award inflation");
+    await app.seeValue("Earning rate", "2,000");
+    await app.seeNo(/^Override$/);
+    app.expect(await app.stored("trips")).toEqual([aTrip()]);
+  },
+
+  "leaving the app stores a valid value, and no other": async (app) => {
+    await openWorkings(app);
+    await app.type("Award price", "50000");
+    await app.leaveApp();
+    await app.seeStored("trips", [{ awardPoints: 50000 }]);
+    await app.returnToForeground(NOW);
+    await app.backspace("Award price");
+    await app.restart();
+    await pressAll(app, "Trips", "Tokyo", "How this was worked out");
+    await app.seeValue("Award price", "50,000");
+  },
+
+  "a doubtful value is asked about before it is stored": async (app) => {
+    await openWorkings(app);
+    await app.type("Cents per point", "0.018");
+    await app.leave("Cents per point");
+    await app.press("Go back");
+    await app.seeValue("Cents per point", "1.5");
+    app.expect(await app.stored("trips")).toEqual([aTrip()]);
+    await app.type("Cents per point", "0.018");
+    await app.leave("Cents per point");
+    await app.press("Use 1.8¢");
+    await app.seeValue("Cents per point", "1.8");
+    await app.seeStored("trips", [{ cppOverride: 1.8 }]);
+  },
+
+  "the sign key stores its change without the field being entered": async (
+    app,
+  ) => {
+    await openWorkings(app);
+    await app.press("Change the sign of Award inflation");
+    await app.seeStored("trips", [{ awardInflationPct: -5 }]);
+  },
 
   "an override is labelled, survives leaving at once, and can be reset": async (
     app,
@@ -52,8 +137,8 @@ export const journeys = {
     await app.see("40,000 × 1.5¢ × (1 − (1 − 10%) ^ (1 ÷ 12)) ÷ 100");
     await app.type("Annual drift", "−3");
     await app.see("= −$1.48");
-    app
-      .expect(await app.stored("currencies"))
-      .toEqual([aCurrency({ annualDriftPct: -3 })]);
+    app.expect(await app.stored("currencies")).toEqual([aCurrency()]);
+    await app.press("Back");
+    await app.seeStored("currencies", [{ annualDriftPct: -3 }]);
   },
 };

@@ -9,6 +9,7 @@ import {
 } from "./slices/remindersSlice";
 import { gradingEnded } from "./slices/storageSlice";
 import { restorePurchase } from "./thunks/billingThunks";
+import { finishUnsavedEdits } from "./thunks/draftThunks";
 import { gradeVerdicts } from "./thunks/verdictThunks";
 
 // Work that the user did not ask for. It never writes over a collection that
@@ -24,6 +25,7 @@ export const wakeUp = () => async (dispatch) => {
   dispatch(checkClock());
   await dispatch(catchUp());
   await Promise.all([
+    dispatch(finishUnsavedEdits(IN_BACKGROUND)).catch(tryLater),
     dispatch(checkPermission()),
     dispatch(restorePurchase(IN_BACKGROUND)).catch(tryLater),
   ]);

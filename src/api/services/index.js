@@ -7,6 +7,7 @@ import { askToKeepStorage } from "./persistence";
 import { openReminders } from "./reminders";
 import { openRepository } from "./repository";
 import { DATABASE_NAME } from "./storedKeys";
+import { unsavedEdits } from "./unsavedEdits";
 import { openWindows } from "./windows";
 
 // The library's default export is its legacy store, whose batches are not atomic on iOS.
@@ -17,6 +18,7 @@ export const connectServices = (
   billing: openBilling({ storage, readClock }),
   reminders: openReminders(),
   files,
+  unsavedEdits,
   askToKeepStorage,
   readClock,
   newId,

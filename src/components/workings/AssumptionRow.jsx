@@ -1,62 +1,41 @@
-import { useRef, useState } from "react";
+import { useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { numberField, readField, SOURCES, writeNumber } from "@core";
+import { numberField, SOURCES, writeNumber } from "@core";
 import Button from "../Button";
 import Pill from "../cards/Pill";
 import NumberField from "../fields/NumberField";
+import { useTyping } from "./useTyping";
 
-/**
- * An assumption, edited in place. Each valid keystroke is saved at once, so leaving loses
- * nothing. Other text stays here with its message, and the figures keep the last good value.
- */
-const AssumptionRow = ({
-  label,
-  value,
-  result,
-  inputUnit,
-  note,
-  source,
-  edit,
-  resetTo,
-  cashCurrency,
-  onEdit,
-}) => {
-  const [draft, setDraft] = useState(null);
-  const before = useRef(null);
-  const stored = writeNumber(value, numberField(edit, cashCurrency).kind);
-
-  const save = (text, next) =>
-    onEdit(edit, next).catch((error) =>
-      setDraft({ text, problem: `Not saved: ${error.message}` }),
-    );
+/** An assumption, edited in place. An override has `resetTo`, the figure that it replaces. */
+const AssumptionRow = (row) => {
+  const {
+    label,
+    value,
+    result,
+    inputUnit,
+    note,
+    source,
+    edit,
+    resetTo,
+    cashCurrency,
+  } = row;
+  const typing = useTyping(row);
+  const isFocused = useRef(false);
+  const tag = useMemo(
+    () => <Pill text={SOURCES[source]} tone={resetTo ? "warning" : "plain"} />,
+    [source, resetTo],
+  );
 
   const handleChange = (text) => {
-    const { value: typed, problem } = readField(edit, text, cashCurrency);
-    setDraft({ text, problem });
-    if (!problem) save(text, typed);
+    typing.change(text);
+    // The ± key works without the field being entered, so it will never be left.
+    if (!isFocused.current) typing.finish();
   };
 
-  const handleFocus = () => {
-    if (!draft?.problem)
-      before.current = {
-        text: stored,
-        value:
-          source === "override" || !edit.endsWith("Override")
-            ? value
-            : undefined,
-      };
+  const handleBlur = () => {
+    isFocused.current = false;
+    typing.finish();
   };
-
-  const restore = (next) => {
-    setDraft(null);
-    save(stored, next);
-  };
-
-  // Backspacing through "60,000" saves 60 and then 6 on the way, so there is a way back.
-  const undo =
-    draft?.problem && before.current?.text && before.current.text !== stored
-      ? before.current
-      : null;
 
   return (
     <View style={styles.row}>
@@ -64,35 +43,27 @@ const AssumptionRow = ({
         name={edit}
         cashCurrency={cashCurrency}
         label={label}
-        tag={
-          <Pill
-            text={SOURCES[source]}
-            tone={source === "override" ? "warning" : "plain"}
-          />
-        }
+        tag={tag}
         unit={inputUnit}
         placeholder={value === null ? result : undefined}
-        value={draft?.text ?? stored}
-        error={
-          draft?.problem &&
-          (value === null
-            ? draft.problem
-            : `${draft.problem} Still using ${result}.`)
+        value={
+          typing.text ??
+          writeNumber(value, numberField(edit, cashCurrency).kind)
         }
+        error={typing.error}
         hint={note}
         tidy={undefined}
         selectTextOnFocus
         onChange={handleChange}
-        onFocus={handleFocus}
-        onBlur={() =>
-          setDraft((current) => (current?.problem ? current : null))
-        }
+        onFocus={() => (isFocused.current = true)}
+        onBlur={handleBlur}
       />
-      {undo && (
+      {typing.unsaved && (
         <Button
           look="small"
-          label={`Put back ${undo.text}`}
-          onPress={() => restore(undo.value)}
+          label="Try again"
+          name={`Try saving ${label} again`}
+          onPress={typing.retry}
           style={styles.action}
         />
       )}
@@ -101,7 +72,7 @@ const AssumptionRow = ({
           look="small"
           label={`Reset to ${resetTo}`}
           name={`Reset ${label} to ${resetTo}`}
-          onPress={() => restore(undefined)}
+          onPress={typing.reset}
           style={styles.action}
         />
       )}

@@ -9,7 +9,7 @@ import WorkingsRows from "./WorkingsRows";
 const ROOM_ABOVE_ROW = 56;
 
 /** The core's workings under their section titles, opened at the row `rowId`. */
-const WorkingsList = ({ rows, rowId, intro, onEdit, onUpdateBalance }) => {
+const WorkingsList = ({ rows, rowId, intro, editor, onUpdateBalance }) => {
   const scroll = useRef(null);
   const hasScrolled = useRef(false);
 
@@ -22,16 +22,16 @@ const WorkingsList = ({ rows, rowId, intro, onEdit, onUpdateBalance }) => {
     });
   }, []);
 
-  const [assumptions, sums] = useMemo(() => {
-    const firstSum = rows.findIndex(
+  const [opening, rest] = useMemo(() => {
+    const secondSection = rows.findIndex(
       ({ section }) => section !== rows[0].section,
     );
-    return firstSum < 0
+    return secondSection < 0
       ? [rows, []]
-      : [rows.slice(0, firstSum), rows.slice(firstSum)];
+      : [rows.slice(0, secondSection), rows.slice(secondSection)];
   }, [rows]);
-  const { drawn, onSumsLayout, onScroll } = useRowsInView(sums);
-  const finding = { rowId, onFound: handleFound };
+  const { drawn, onRowsLayout, onScroll } = useRowsInView(rest);
+  const shared = { rowId, onFound: handleFound, editor, onUpdateBalance };
 
   return (
     <PageScroll
@@ -41,14 +41,8 @@ const WorkingsList = ({ rows, rowId, intro, onEdit, onUpdateBalance }) => {
       contentContainerStyle={styles.content}
     >
       {intro && <View style={styles.intro}>{intro}</View>}
-
-      <WorkingsRows
-        rows={assumptions}
-        onEdit={onEdit}
-        onUpdateBalance={onUpdateBalance}
-        {...finding}
-      />
-      <WorkingsRows rows={drawn} onTopLayout={onSumsLayout} {...finding} />
+      <WorkingsRows rows={opening} {...shared} />
+      <WorkingsRows rows={drawn} onTopLayout={onRowsLayout} {...shared} />
     </PageScroll>
   );
 };

@@ -1,19 +1,15 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
-
 import AssumptionRow from "./AssumptionRow";
 import BalanceRow from "./BalanceRow";
 import SumRow from "./SumRow";
 
-const kindOf = ({ edit, source }) => {
-  if (edit) return AssumptionRow;
-  return source ? BalanceRow : SumRow;
-};
+const KINDS = { input: AssumptionRow, balance: BalanceRow };
 
 /** `onFound` is given only to the row that the user came for, which is marked and reports its place. */
-const WorkingsRow = ({ id, onFound, ...row }) => {
-  const Kind = kindOf(row);
+const WorkingsRow = ({ id, kind, onFound, ...row }) => {
+  const Kind = KINDS[kind] ?? SumRow;
   return (
     <View
       testID={onFound ? `found-${id}` : undefined}
@@ -37,7 +33,6 @@ const styles = StyleSheet.create({
   found: {
     marginHorizontal: -8,
     paddingHorizontal: 8,
-
     borderRadius: 10,
     backgroundColor: colors.paleAmber,
   },

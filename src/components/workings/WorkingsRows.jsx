@@ -7,7 +7,7 @@ const WorkingsRows = ({ rows, rowId, onFound, onTopLayout, ...handlers }) =>
   rows.flatMap((row, at) => [
     row.section !== rows[at - 1]?.section && (
       <Section
-        key={row.section}
+        key={`above-${row.id}`}
         title={row.section}
         onLayout={at ? undefined : onTopLayout}
       />

@@ -4,25 +4,25 @@ import { useWindowDimensions } from "react-native";
 const PAUSE_MS = 400;
 
 /**
- * The sums to draw. While they are all below the screen they wait for a pause
+ * The rows to draw. While they are all below the screen they wait for a pause
  * in typing, so that a keystroke redraws only what can be seen.
  */
-export const useRowsInView = (sums) => {
+export const useRowsInView = (rows) => {
   const { height } = useWindowDimensions();
   const [isInView, setIsInView] = useState(true);
   const [, redraw] = useState(null);
-  const drawn = useRef(sums);
+  const drawn = useRef(rows);
   const position = useRef({ top: 0, scrolled: 0 });
-  if (isInView) drawn.current = sums;
+  if (isInView) drawn.current = rows;
 
   useEffect(() => {
-    if (drawn.current === sums) return undefined;
+    if (drawn.current === rows) return undefined;
     const timer = setTimeout(() => {
-      drawn.current = sums;
-      redraw(sums);
+      drawn.current = rows;
+      redraw(rows);
     }, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [sums]);
+  }, [rows]);
 
   const move = useCallback(
     (change) => {
@@ -34,7 +34,7 @@ export const useRowsInView = (sums) => {
 
   const handlers = useMemo(
     () => ({
-      onSumsLayout: ({ nativeEvent }) => move({ top: nativeEvent.layout.y }),
+      onRowsLayout: ({ nativeEvent }) => move({ top: nativeEvent.layout.y }),
       onScroll: ({ nativeEvent }) =>
         move({ scrolled: nativeEvent.contentOffset.y }),
     }),

@@ -1,13 +1,16 @@
 import { tellCurrency } from "@core";
-import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
-import { saveCurrency } from "@redux/thunks/currencyThunks";
 import MissingRecordPage from "../storage/MissingRecordPage";
+import { useDraft } from "./useDraft";
 import WorkingsPage from "./WorkingsPage";
 
 const CurrencyWorkings = ({ route }) => {
   const { currencyId, rowId } = route.params;
-  const description = useFocusedSelector(selectDescription, currencyId);
+  const { drafted: description, editor } = useDraft(
+    "currencies",
+    currencyId,
+    selectDescription,
+  );
   if (!description) return <MissingRecordPage noun="currency" />;
 
   const { loss, rate } = tellCurrency(description);
@@ -17,9 +20,8 @@ const CurrencyWorkings = ({ route }) => {
   ];
   return (
     <WorkingsPage
-      id={currencyId}
       currencyId={currencyId}
-      saveThunk={saveCurrency}
+      editor={editor}
       rows={description.workings}
       rowId={rowId}
       totals={totals}

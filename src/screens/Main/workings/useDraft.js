@@ -1,0 +1,55 @@
+import { startTransition, useCallback, useMemo, useState } from "react";
+import { doubtField, readField } from "@core";
+import { useDialog } from "@hooks/useDialog";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
+import { useSave } from "@hooks/useSave";
+import { selectWithDraft } from "@redux/selectors/drafts";
+import { storeEdit } from "@redux/thunks/draftThunks";
+
+/**
+ * Edits a trip or a currency in memory. `drafted` is what `selector` gives for it with the
+ * draft applied, and `editor` is what an assumption's row needs to change and store it.
+ */
+export const useDraft = (collection, id, selector) => {
+  const save = useSave();
+  const { ask } = useDialog();
+  const [draft, setDraft] = useState({ collection, id, fields: {} });
+  const drafted = useFocusedSelector((state) =>
+    selector(selectWithDraft(state, draft), id),
+  );
+
+  // As a transition, so that a key shows in its field without waiting for the figures.
+  const tryOut = useCallback(
+    (field, value) =>
+      startTransition(() =>
+        setDraft((old) => {
+          if (old.fields[field] === value) return old;
+          const fields = { ...old.fields, [field]: value };
+          if (value === undefined) delete fields[field];
+          return { ...old, fields };
+        }),
+      ),
+    [],
+  );
+
+  const editor = useMemo(() => {
+    const store = (field, value) =>
+      save(storeEdit, { collection, id, field, value });
+    return {
+      tryOut,
+      reset: (field) => store(field, undefined),
+      /** Resolves to "stored", "failed", or "declined" when the user takes a doubtful value back. */
+      store: async (field, typed) => {
+        const doubt = doubtField(field, typed);
+        const answer = doubt ? await ask(doubt) : {};
+        if (!answer) return "declined";
+        const value = answer[field]
+          ? readField(field, answer[field]).value
+          : typed;
+        return (await store(field, value)) ? "stored" : "failed";
+      },
+    };
+  }, [ask, save, tryOut, collection, id]);
+
+  return { drafted, editor };
+};
