@@ -63,6 +63,23 @@ test("a shared sign is settled in the dialog that Save opens", async ({
   await app.see("Enter the rate by hand");
 });
 
+test("a sign key turns typed digits into a change, and keeps the field", async ({
+  app,
+  page,
+}) => {
+  await app.start({ data: example() });
+  await pressAll(app, "Sky Miles Club", "Update balance");
+  await app.type("New balance", "750");
+  await app.press("Plus sign for New balance");
+  await app.see("40,000 + 750 = 40,750");
+  await app.press("Minus sign for New balance");
+  await expect(
+    page.getByRole("textbox", { name: "New balance" }),
+  ).toBeFocused();
+  await app.leave("New balance");
+  await app.seeValue("New balance", "39,250");
+});
+
 const TERMS = {
   bonusPct: 25,
   bonusUntil: "2027-03-31",

@@ -5,12 +5,18 @@ import { isChange, readChange } from "../numbers/readChange";
 import { readNumber, writeNumber } from "../numbers/readNumber";
 import * as field from "../records/fields";
 import { doubtCents, doubtFeeCents } from "./doubts";
-import { readCents, readMonths, readPercent, readRate } from "./readUnits";
+import {
+  readCents,
+  readMonths,
+  readPercent,
+  readPointValue,
+  readRate,
+} from "./readUnits";
 
 const CENTS = {
   kind: "decimal",
   rule: field.cppCents,
-  read: readCents,
+  read: readPointValue,
   doubt: doubtCents,
 };
 const PERCENT = { kind: "decimal", read: readPercent };
@@ -49,7 +55,12 @@ const NUMBER_FIELDS = {
   blockPoints: AWARD,
   extraPoints: AWARD,
   extraEvery: AWARD,
-  feeCents: { ...CENTS, rule: field.feeCents, doubt: doubtFeeCents },
+  feeCents: {
+    kind: "decimal",
+    rule: field.feeCents,
+    read: readCents,
+    doubt: doubtFeeCents,
+  },
   feeCapUsd: { ...PRICE, rule: field.taxesCash },
 };
 

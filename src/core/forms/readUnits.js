@@ -20,6 +20,13 @@ export const readCents = (text) => {
     : readNumber(text, "decimal");
 };
 
+export const readPointValue = (text) => {
+  const result = readCents(text);
+  return result.value > 0 && result.value < 0.01
+    ? { problem: "That looks like dollars. Type this in cents: $0.005 is 0.5." }
+    : result;
+};
+
 export const readPercent = (text) => {
   const sign = moneySign(text);
   return sign

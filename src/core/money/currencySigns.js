@@ -91,8 +91,12 @@ const AROUND_DIGITS =
  */
 export const splitCurrency = (text) => {
   const typed = plainText(text);
-  const dotted = typed.replace(/^([a-z]{1,3})\.(?= ?\d)/i, "$1");
-  const [, plus, before, digits, after = ""] = AROUND_DIGITS.exec(dotted) ?? [];
+  // "Rs. 500", "US $500" and the French "500 $ US" each have one sign.
+  const joined = typed
+    .replace(/^([a-z]{1,3})\.(?= ?\d)/i, "$1")
+    .replace(/^([a-z]{2}) \$/i, "$1$$")
+    .replace(/\$ ?([a-z]{2})$/i, "$1$$");
+  const [, plus, before, digits, after = ""] = AROUND_DIGITS.exec(joined) ?? [];
   if (!digits) return { amount: typed };
   const signs = `${before} ${after}`.split(" ").filter(Boolean);
   const meanings = signs.map((sign) => ({ sign, ...meaningOf(sign) }));

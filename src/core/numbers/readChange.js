@@ -3,7 +3,8 @@ import { readNumber } from "./readNumber";
 import { roundUp } from "./rounding";
 import { plainText } from "./typedText";
 
-const SIGN_FIRST = /^([^\d+-]*)([+-])(.*)$/;
+// After a label the sign must touch its number: the dash of "Miles - 5,000" is no minus.
+const SIGN_FIRST = /^(|[^\d+-]*[ :](?=[+-]\d))([+-])(.*)$/;
 
 export const isChange = (text) => SIGN_FIRST.test(plainText(text));
 

@@ -15,13 +15,21 @@ const withoutCurrency = (text) => splitCurrency(text).amount;
 export const withoutUnit = (text) =>
   plainText(text).replace(PER_UNIT, "").replace(DECIMAL_UNIT, "");
 
+const STRAY = /[^\d,.' ].*/;
+
+// In "$1,400 total" it is the word that is wrong, not the sign.
+const refuseFirstStray = (text) => {
+  const [, start, rest] = /^(\D*\d)(.*)$/.exec(text);
+  const [stray] = STRAY.exec(withoutCurrency(start) + rest) ?? STRAY.exec(text);
+  return refuseStray(stray);
+};
+
 /** Makes a reader of text from a reader of digits. */
 const fromDigits = (read, isSigned) => (text) => {
   const [, sign, digits] = /^([+-]?) ?(.*)$/.exec(withoutCurrency(text));
   if (!/\d/.test(digits)) return NO_DIGITS;
   if (sign === "-" && !isSigned) return NEGATIVE;
-  const strayAt = digits.search(/[^\d,.' ]/);
-  if (strayAt >= 0) return refuseStray(digits.slice(strayAt));
+  if (STRAY.test(digits)) return refuseFirstStray(digits);
   const result = read(digits);
   return sign === "-" && result.value ? { value: -result.value } : result;
 };

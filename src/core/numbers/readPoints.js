@@ -33,7 +33,10 @@ const checkWords = (before, after) => {
   const touching = [/[a-z]+$/i.exec(before), /^[a-z]+/i.exec(after)]
     .map((match) => match?.[0])
     .find((letters) => letters && LIKE_DIGITS.test(letters));
-  const marks = around.replace(WORD, "").replace(/[ :.,&'!®™℠]/g, "");
+  const marks = around
+    .replace(/[a-z][+-](?=[a-z])|\([^()]*\)$/gi, "")
+    .replace(WORD, "")
+    .replace(/[ :.,&'!*†®™℠]/g, "");
   return touching || marks ? refuseStray(touching ?? marks) : null;
 };
 
