@@ -14,7 +14,13 @@ import {
   saveSettings,
 } from "@redux/thunks/settingsThunks";
 import { removeTrip, saveTrip } from "@redux/thunks/tripThunks";
-import { recordOutcome, saveVerdict } from "@redux/thunks/verdictThunks";
+import {
+  clearOutcome,
+  recordBooking,
+  recordOutcome,
+  removeVerdict,
+  saveVerdict,
+} from "@redux/thunks/verdictThunks";
 import formatOne from "../fixtures/stored-format-1.json";
 import { resetDevice } from "../support/device";
 import { planOf } from "../support/plans";
@@ -87,6 +93,35 @@ const JOURNEY = Object.entries({
       actualMonth: "2028-01",
       paidCash: false,
     }),
+  "clear the outcome": ({ verdicts }) => clearOutcome({ id: verdicts[0].id }),
+  "delete the verdict": ({ verdicts }) => removeVerdict({ id: verdicts[0].id }),
+  "save it again": () => saveVerdict({ plan, tripId: "t1" }),
+  "book the trip, spending points and removing it": ({ currencies }) =>
+    recordBooking({
+      tripId: "t1",
+      actualMonth: "2027-01",
+      paidCash: false,
+      actualAwardPoints: 30000,
+      updates: [
+        { currencyId: currencies[0].id, balance: 11000, oneOffPoints: -30000 },
+      ],
+      removesTrip: true,
+    }),
+  "close the batch with a new balance": ({ currencies, expectedChanges }) =>
+    saveUpdate({
+      currencyId: currencies[0].id,
+      date: TODAY,
+      balance: 10200,
+      isRedemption: true,
+      closesChangeId: expectedChanges[0].id,
+    }),
+  "plan a spend": ({ currencies }) =>
+    saveExpectedChange({
+      currencyId: currencies[0].id,
+      kind: "spend",
+      points: 100,
+      month: "2027-05",
+    }),
   "add a link": ({ currencies }) =>
     saveLink({
       fromCurrencyId: currencies[1].id,
@@ -96,8 +131,9 @@ const JOURNEY = Object.entries({
     }),
   "delete an update": ({ balanceUpdates }) =>
     removeUpdate({ id: balanceUpdates[2].id }),
-  "delete a currency, with its updates, batch and link": ({ currencies }) =>
-    removeCurrency({ id: currencies[0].id }),
+  "delete a currency, with its updates, planned spend and link": ({
+    currencies,
+  }) => removeCurrency({ id: currencies[0].id }),
   "import a backup": () => replaceEverything(fullExample()),
   "delete a link": () => removeLink({ id: "l1" }),
   "delete a trip": () => removeTrip({ id: "t2" }),

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { withOutcome } from "../verdicts/grading";
+import { regradeRecorded } from "../verdicts/grading";
 import { COLLECTIONS } from "./collections";
 
 // Facts about format 1, which stay as they are when today's schemas and defaults move on.
@@ -28,13 +28,9 @@ const STARTING_INFLATION_PCT = 5;
 const markEstimate = (record, key, starting) =>
   record[key] === starting ? { ...record, estimated: [key] } : record;
 
-// Only the status changes, so a document that is at the size limit cannot grow past it.
 const regrade = (verdict) =>
-  verdict.status !== "pending" &&
-  verdict.actualMonth &&
-  typeof verdict.paidCash === "boolean" &&
-  v.is(COLLECTIONS.verdicts.schema, verdict)
-    ? { ...verdict, status: withOutcome(verdict, verdict).status }
+  verdict.status !== "pending" && v.is(COLLECTIONS.verdicts.schema, verdict)
+    ? regradeRecorded(verdict)
     : verdict;
 
 const UPGRADES = {
