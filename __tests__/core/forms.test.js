@@ -60,6 +60,11 @@ test("a price is saved with its currency when another window changed that", () =
   });
 });
 
+test("a new link can start with the currency that it leads to", () =>
+  expect(
+    linkForm({ toCurrencyId: "c1", links: [], today: TODAY }).defaults,
+  ).toMatchObject({ fromCurrencyId: "", toCurrencyId: "c1" }));
+
 test("inflation that was typed is no estimate", () => {
   const { values, changes } = fillIn(editTrip(), { awardInflationPct: "7" });
   expect(newTripFields(values, changes).estimated).toBeUndefined();

@@ -14,6 +14,7 @@ const CurrencyField = ({
   currencies,
   value,
   onChange,
+  placeholder = "Choose a currency",
   onAdd,
   error,
   hint,
@@ -47,7 +48,7 @@ const CurrencyField = ({
         style={[fieldStyles.box, styles.row, error && fieldStyles.invalid]}
       >
         <StyledText look="lead" style={[styles.name, chosen && styles.chosen]}>
-          {chosen?.name ?? "Choose a currency"}
+          {chosen?.name ?? placeholder}
         </StyledText>
         <Chevron size={20} color={colors.ink} aria-hidden />
       </TouchTarget>

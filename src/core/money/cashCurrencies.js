@@ -24,14 +24,16 @@ const SIGNS = { EUR: "€", GBP: "£", INR: "₹", JPY: "¥", KRW: "₩" };
 
 export const isCashCurrency = (code) => DECIMALS.has(code);
 
+export const decimalsOf = (code) => DECIMALS.get(code);
+
 // A price of three decimals would read as thousands under the rules for money.
 const KIND_BY_DECIMALS = { 0: "wholeMoney", 3: "decimal" };
 
 export const priceKind = (code) =>
-  KIND_BY_DECIMALS[DECIMALS.get(code)] ?? "money";
+  KIND_BY_DECIMALS[decimalsOf(code)] ?? "money";
 
 export const formatForeign = (amount, code) => {
   // A fraction that was typed is never hidden, even in yen.
-  const decimals = DECIMALS.get(code) || (Number.isInteger(amount) ? 0 : 2);
+  const decimals = decimalsOf(code) || (Number.isInteger(amount) ? 0 : 2);
   return formatFixed(amount, decimals, SIGNS[code] ?? `${code}\u00a0`);
 };

@@ -100,7 +100,12 @@ const doubtSameLink =
       [["Save anyway"]],
     );
 
-export const linkForm = ({ link = { ratio: 1 }, links, today }) => {
+export const linkForm = ({
+  toCurrencyId,
+  link = { ratio: 1, toCurrencyId },
+  links,
+  today,
+}) => {
   const doubtPair = doubtSameLink(links.filter(({ id }) => id !== link.id));
   return {
     defaults: linkTexts(link),

@@ -16,13 +16,13 @@ import FormPage from "../forms/FormPage";
 import LinkTerms from "./LinkTerms";
 
 const LinkEdit = ({ route }) => {
-  const id = route.params?.linkId;
+  const { linkId: id, toCurrencyId } = route.params ?? {};
   const link = useFocusedSelector(selectLink, id);
   const currencies = useFocusedSelector(selectCurrencies);
   const links = useFocusedSelector(selectLinks);
   const today = useFocusedSelector(selectToday);
   const { form, saveAndLeave } = useEditor(
-    linkForm({ link, links, today }),
+    linkForm({ link, toCurrencyId, links, today }),
     (values, changes) =>
       saveAndLeave(
         saveLink,
