@@ -1,5 +1,5 @@
 import { entryDay } from "../currency/balances";
-import { putUpdate } from "../currency/currencyEdits";
+import { putUpdate } from "../currency/updateEdits";
 import { ofCurrency } from "../records/lookup";
 import { dropTrip } from "../trips/tripEdits";
 import { isOpen } from "./savedVerdict";
