@@ -129,7 +129,7 @@ export const journeys = {
     await addUpdate(app, "61000");
     await pressAll(app, "Yes, a bonus or transfer", "Yes, this is it");
     await app.see(/^61,000$/);
-    await app.seeNo("What is coming");
+    await app.seeNo("points arriving");
   },
 
   "a recorded spend asks for the batches to be checked": async (app) => {
