@@ -250,7 +250,7 @@ describe("batches", () => {
     const { badges, safeDate } = tellCurrency(descriptionOf(records));
     expect(badges).toEqual([
       { badge: "red", text: "A batch of 2,000 expires in 25 days" },
-      { badge: "amber", text: "Expires in 73 days" },
+      { badge: "amber", text: "Everything expires in 73 days" },
     ]);
     expect(safeDate).toMatchObject({
       label: "Use or extend by",
@@ -279,7 +279,7 @@ describe("batches", () => {
     const { ranked } = burnOrder({ records: withRival, today: TODAY });
     expect(ranked[0].currency.id).toBe("c1");
     expect(burnReason(ranked, 0, descriptionOf(records))).toBe(
-      "Expires in 73 days. A batch of 2,000 expires in 25 days. Ahead of Rival, which expires later.",
+      "A batch of 2,000 expires in 25 days, and the rest on 20 Mar 2027. Ahead of Rival, which expires later.",
     );
   });
 

@@ -36,12 +36,14 @@ const ODD_WORDS = {
 export const tellOddChange = ({ update, before, oneOff, points }, name) => {
   const direction = points < 0 ? "drop" : "rise";
   const words = ODD_WORDS[oneOff ? "remainder" : direction];
+  const since =
+    before.date === update.date ? "before" : `on ${formatDay(before.date)}`;
   const apart = oneOff
     ? `, apart from the ${formatPoints(Math.abs(oneOff))} ${oneOff < 0 ? "spent" : "received"}`
     : "";
   return {
     title: words.title,
-    message: `${name} was ${countOf(Math.abs(points), "point")} ${points < 0 ? "lower" : "higher"} on ${formatDay(update.date)} than on ${formatDay(before.date)}${apart}. ${words.effect}`,
+    message: `${name} was ${countOf(Math.abs(points), "point")} ${points < 0 ? "lower" : "higher"} on ${formatDay(update.date)} than ${since}${apart}. ${words.effect}`,
     choices: ["oneOff", "amount", "ordinary"].map((value) => ({
       value,
       label: words[value],
@@ -63,7 +65,7 @@ export const tellMatch = (change) => ({
 
 export const tellOverdueChange = (change, name) => ({
   title: "Did this happen?",
-  text: `You expected ${nameChange(change)}, in ${name}. That month has passed, so no plan counts it. If your balance already includes it, remove it.`,
+  text: `${name}: you expected ${nameChange(change)}. That month has passed, so no plan counts it. If your balance already includes it, remove it.`,
 });
 
 export const tellSetAside = ({ balance, date }, name) => ({

@@ -68,13 +68,12 @@ export const burnOrder = ({ records, today }) => {
   };
 };
 
-const expiryFacts = ({ rule, batches: [batch] }) =>
-  [
-    isSoon(rule) && `${expiresIn(rule.daysLeft)}.`,
-    isSoon(batch) && `${batchFact(batch)}.`,
-  ]
-    .filter(Boolean)
-    .join(" ");
+const expiryFacts = ({ rule, batches: [batch] }) => {
+  const ruleFact = isSoon(rule) ? `${expiresIn(rule.daysLeft)}.` : "";
+  if (!isSoon(batch) || rule?.date <= batch.date) return ruleFact;
+  const rest = ruleFact && `, and the rest on ${formatDay(rule.date)}`;
+  return `${batchFact(batch)}${rest}.`;
+};
 
 /** The reason for a place: the described currency's own fact, and the rule that parts it from its neighbour. */
 export const burnReason = (ranked, place, item) => {

@@ -28,25 +28,28 @@ export const tellStaleness = ({ balanceDate, today }) => {
     : null;
 };
 
-export const expiresIn = (daysLeft) => {
-  if (daysLeft < 0) return `Expired ${countOf(-daysLeft, "day")} ago`;
-  return daysLeft === 0
-    ? "Expires today"
-    : `Expires in ${countOf(daysLeft, "day")}`;
-};
+const daysAway = (daysLeft) =>
+  daysLeft === 0 ? "today" : `in ${countOf(daysLeft, "day")}`;
 
-const expiresWhen = ({ badge, date, daysLeft }) =>
-  badge === "clear" ? `Expires ${formatDay(date)}` : expiresIn(daysLeft);
+export const expiresIn = (daysLeft) =>
+  daysLeft < 0
+    ? `Expired ${countOf(-daysLeft, "day")} ago`
+    : `Expires ${daysAway(daysLeft)}`;
+
+const whenDue = ({ badge, date, daysLeft }) =>
+  badge === "clear" ? formatDay(date) : daysAway(daysLeft);
 
 export const batchFact = (batch) =>
-  expiresWhen(batch).replace(
-    "Expires",
-    `A batch of ${formatPoints(batch.points)} expires`,
-  );
+  `A batch of ${formatPoints(batch.points)} expires ${whenDue(batch)}`;
+
+const ruleFact = ({ rule, batches, isExpired }) =>
+  isExpired
+    ? expiresIn(rule.daysLeft)
+    : `${batches.length ? "Everything expires" : "Expires"} ${whenDue(rule)}`;
 
 const ruleBadge = ({ currency, balance, lastActivityDate, deadlines }) => {
   const { rule, isUnset, batches } = deadlines;
-  if (rule) return { badge: rule.badge, text: expiresWhen(rule) };
+  if (rule) return { badge: rule.badge, text: ruleFact(deadlines) };
   if (isUnset) {
     const lacksActivity =
       currency.expiryType === "inactivity" && !lastActivityDate;

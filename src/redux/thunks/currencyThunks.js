@@ -6,15 +6,16 @@ import {
   putCurrency,
   putExpectedChange,
   putUpdate,
+  withRegrading,
   writeOffExpired,
 } from "@core";
 import { saving } from "../slices/recordsSlice";
 
-export const saveCurrency = saving(putCurrency);
+export const saveCurrency = saving(withRegrading(putCurrency));
 export const removeCurrency = saving(dropCurrency);
 export const logActivity = saving(markActivity);
 export const confirmExpired = saving(writeOffExpired);
-export const saveUpdate = saving(putUpdate);
-export const removeUpdate = saving(dropUpdate);
+export const saveUpdate = saving(withRegrading(putUpdate));
+export const removeUpdate = saving(withRegrading(dropUpdate));
 export const saveExpectedChange = saving(putExpectedChange);
 export const removeExpectedChange = saving(dropExpectedChange);

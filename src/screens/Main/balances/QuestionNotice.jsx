@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import Button from "@components/Button";
 import Notice from "@components/cards/Notice";
 import WrappingRow from "@components/WrappingRow";
@@ -5,12 +6,23 @@ import WrappingRow from "@components/WrappingRow";
 /** A question that stays on its screen until it is answered. `answers` are handlers by label. */
 const QuestionNotice = ({ title, text, tone = "warning", answers }) => (
   <Notice tone={tone} title={title} text={text}>
-    <WrappingRow>
+    <WrappingRow style={styles.answers}>
       {Object.entries(answers).map(([label, onPress]) => (
-        <Button key={label} look="small" label={label} onPress={onPress} />
+        <Button
+          key={label}
+          look="small"
+          label={label}
+          onPress={onPress}
+          style={styles.answer}
+        />
       ))}
     </WrappingRow>
   </Notice>
 );
 
 export default QuestionNotice;
+
+const styles = StyleSheet.create({
+  answers: { rowGap: 8, marginTop: 4 },
+  answer: { flexGrow: 1 },
+});
