@@ -1,4 +1,5 @@
 import {
+  aChange,
   aCurrency,
   aLink,
   anUpdate,
@@ -194,6 +195,37 @@ export const journeys = {
       await app.press("Log");
       await seeAll(app, "Tokyo", /^Right$/);
     },
+
+  "a booking offers to close the planned spend that it matches": async (
+    app,
+  ) => {
+    await openTrip(app, {
+      data: example({
+        trip: { awardPoints: 30000 },
+        expectedChanges: [aChange("spend", 30000, "2027-02")],
+      }),
+    });
+    await pressAll(app, "I booked this", "Save", "Yes, this is it");
+    await app.seeStored("currencies", [{ balance: 10000 }]);
+    app.expect(await app.stored("expectedChanges")).toEqual([]);
+  },
+
+  "deleting the update that graded a verdict takes the grade back": async (
+    app,
+  ) => {
+    const balanceUpdates = [...MONTHLY_UPDATES, entered("2027-04-02", 45000)];
+    await openLog(app, { balanceUpdates }, MAY);
+    await app.see(/^Right$/);
+    await pressAll(
+      app,
+      "Currencies",
+      "Sky Miles Club",
+      "45,000 on 2 Apr 2027",
+      "Delete update",
+      "Delete",
+    );
+    await app.seeStored("verdicts", [{ status: "pending" }]);
+  },
 
   "a booking paid in cash leaves the balance alone": async (app) => {
     await openBooking(app, { cashPrice: 200 });

@@ -10,7 +10,7 @@ export const openVerdictsOf = (verdicts, tripId) =>
 
 /**
  * "I booked this", as one batch: the outcome on the trip's open verdicts, each of `updates`
- * (`{ currencyId, balance, oneOffPoints }`) as a one-off of known size, and the trip's removal.
+ * (`{ currencyId, balance, oneOffPoints, … }`) as a one-off of known size, and the trip's removal.
  */
 export const putBooking = (
   data,

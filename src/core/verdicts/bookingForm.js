@@ -1,18 +1,19 @@
 import * as v from "valibot";
 import { readBalanceFacts } from "../currency/balanceFacts";
+import { matchingChange } from "../currency/expectedChanges";
 import { monthOf } from "../dates/calendar";
 import { monthText, orBlank, typedNumber, unused } from "../forms/typedFields";
 import { readField } from "../forms/numberFields";
 import { writeNumber } from "../numbers/readNumber";
 import { readSnapshot, takeSnapshot } from "../plan/snapshot";
-import { findById } from "../records/lookup";
+import { findById, ofCurrency } from "../records/lookup";
 import { openVerdictsOf } from "./bookingEdits";
 import { doubtFutureMonth, typedOutcomeMonth } from "./outcomeForm";
 
 const pointsText = (points) => writeNumber(points, "points");
 
 /**
- * What a booking draws on. `own` and each of `sources` is `{ currencyId, name, balance, balanceField, hasClock }`.
+ * What a booking draws on. `own` and each of `sources` is `{ currencyId, name, balance, balanceField, hasClock, expected }`.
  * A source adds what the plan `sent`, and its `sentField`; `received` is what they all bring.
  */
 export const describeBooking = ({ records, plan, tripId }) => {
@@ -29,6 +30,7 @@ export const describeBooking = ({ records, plan, tripId }) => {
       balance,
       balanceField,
       hasClock,
+      expected: ofCurrency(records.expectedChanges, id),
     };
   };
   const transfers = plan.answer.transfers ?? [];
@@ -151,3 +153,14 @@ export const bookingFromForm = (booking, values) => {
     removesTrip,
   };
 };
+
+/** The expected change that one of a booking's updates may be, which would then count twice. */
+export const expectedAs = (
+  { own, sources, today },
+  { currencyId, oneOffPoints },
+) =>
+  matchingChange(
+    [own, ...sources].find((account) => account.currencyId === currencyId)
+      .expected,
+    { date: today, points: oneOffPoints },
+  );

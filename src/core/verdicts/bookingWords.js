@@ -3,7 +3,7 @@ import { countOf, formatPoints } from "../numbers/format";
 export const tellBooking = ({ tripName, verdicts: { length } }) =>
   length
     ? `This grades your ${length === 1 ? "saved verdict" : countOf(length, "saved verdict")} on ${tripName} in the Decision Log.`
-    : `${tripName} has no saved verdict waiting to be graded.`;
+    : `Record what ${tripName} took, so that your balance stays right.`;
 
 /** The toast after a booking, or nothing when there was nothing to record. */
 export const tellBooked = ({ verdicts }, { updates, removesTrip }) => {

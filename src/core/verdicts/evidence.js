@@ -1,5 +1,5 @@
-import { inOrder } from "../currency/balances";
-import { monthOf, monthsApart, shiftDays } from "../dates/calendar";
+import { inOrder, latestTrueDay } from "../currency/balances";
+import { monthOf, monthsApart } from "../dates/calendar";
 import { HORIZON_MONTHS } from "../limits";
 import { keptWhileFrozen, ofCurrency } from "../records/lookup";
 import { MONTHS_OF_GRACE } from "./grading";
@@ -85,8 +85,7 @@ export const evidenceIn = (balanceUpdates, today) => {
   const updates = Object.isFrozen(balanceUpdates)
     ? balanceUpdates
     : Object.freeze([...balanceUpdates]);
-  // An update dated more than a day ahead is set aside.
-  const lastDay = shiftDays(today, 1);
+  const lastDay = latestTrueDay(today);
   return (verdict) => {
     const snapshot = snapshotOf(verdict);
     if (!snapshot) return undecided("no_snapshot");

@@ -4,6 +4,7 @@ export {
   bookingForm,
   bookingFromForm,
   describeBooking,
+  expectedAs,
   suggestBalances,
 } from "./bookingForm";
 export { tellBalanceBefore, tellBooked, tellBooking } from "./bookingWords";

@@ -5,7 +5,15 @@ import MonthField from "@components/fields/MonthField";
 import Segments from "@components/fields/Segments";
 import Toggle from "@components/fields/Toggle";
 import StyledText from "@components/StyledText";
-import { bookingForm, bookingFromForm, tellBooked, tellBooking } from "@core";
+import {
+  bookingForm,
+  bookingFromForm,
+  expectedAs,
+  tellMatch,
+  tellBooked,
+  tellBooking,
+} from "@core";
+import { useDialog } from "@hooks/useDialog";
 import { useEditor } from "@hooks/useEditor";
 import { recordBooking } from "@redux/thunks/verdictThunks";
 import FormPage from "../forms/FormPage";
@@ -18,15 +26,25 @@ const PAYMENTS = [
 
 const BookingForm = ({ booking }) => {
   const navigation = useNavigation();
-  const { form, saveAndLeave } = useEditor(bookingForm(booking), (values) => {
-    const input = bookingFromForm(booking, values);
-    return saveAndLeave(
-      recordBooking,
-      input,
-      input.removesTrip ? navigation.popToTop : navigation.goBack,
-      tellBooked(booking, input),
-    );
-  });
+  const { ask } = useDialog();
+  const { form, saveAndLeave } = useEditor(
+    bookingForm(booking),
+    async (values) => {
+      const input = bookingFromForm(booking, values);
+      for (const update of input.updates) {
+        const expected = expectedAs(booking, update);
+        const isIt = expected ? await ask(tellMatch(expected)) : false;
+        if (isIt === undefined) return;
+        if (isIt) update.closesChangeId = expected.id;
+      }
+      await saveAndLeave(
+        recordBooking,
+        input,
+        input.removesTrip ? navigation.popToTop : navigation.goBack,
+        tellBooked(booking, input),
+      );
+    },
+  );
   const paidCash = useWatch({ control: form.control, name: "paidCash" });
 
   return (

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
+import { CloseIcon } from "@assets/icons";
 import Button from "@components/Button";
 import Card from "@components/cards/Card";
 import Notice from "@components/cards/Notice";
 import Pill from "@components/cards/Pill";
+import IconButton from "@components/IconButton";
 import StyledText from "@components/StyledText";
 import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
@@ -58,7 +60,19 @@ const LoggedVerdict = ({ verdict }) => {
         <StyledText look="title" style={styles.title}>
           {title}
         </StyledText>
-        <Pill text={status} tone={TONES[verdict.status]} />
+        <View style={styles.status}>
+          <Pill text={status} tone={TONES[verdict.status]} />
+          {verdict.status === "pending" && (
+            <View style={styles.delete}>
+              <IconButton
+                name="Delete verdict"
+                Icon={CloseIcon}
+                fill={colors.white}
+                onPress={handleDelete}
+              />
+            </View>
+          )}
+        </View>
       </WrappingRow>
       <StyledText look="caption">{saved}</StyledText>
       <StyledText>{prediction}</StyledText>
@@ -90,15 +104,6 @@ const LoggedVerdict = ({ verdict }) => {
             style={styles.action}
           />
         )}
-        {verdict.status === "pending" && (
-          <Button
-            look="small"
-            label="Delete"
-            name="Delete verdict"
-            onPress={handleDelete}
-            style={[styles.action, styles.quiet]}
-          />
-        )}
       </WrappingRow>
     </Card>
   );
@@ -109,5 +114,7 @@ export default memo(LoggedVerdict);
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   action: { flexGrow: 1, paddingHorizontal: 8 },
-  quiet: { backgroundColor: colors.grey },
+  status: { flexDirection: "row", alignItems: "center" },
+  // Its touch target reaches into the card's padding, so that the heading is no taller for it.
+  delete: { marginVertical: -11, marginRight: -11 },
 });
