@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { doubtField, readField } from "@core";
 import { useDialog } from "@hooks/useDialog";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
@@ -18,17 +18,14 @@ export const useDraft = (collection, id, selector) => {
     selector(selectWithDraft(state, draft), id),
   );
 
-  // As a transition, so that a key shows in its field without waiting for the figures.
   const tryOut = useCallback(
     (field, value) =>
-      startTransition(() =>
-        setDraft((old) => {
-          if (old.fields[field] === value) return old;
-          const fields = { ...old.fields, [field]: value };
-          if (value === undefined) delete fields[field];
-          return { ...old, fields };
-        }),
-      ),
+      setDraft((old) => {
+        if (old.fields[field] === value) return old;
+        const fields = { ...old.fields, [field]: value };
+        if (value === undefined) delete fields[field];
+        return { ...old, fields };
+      }),
     [],
   );
 
