@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     borderRadius: 8,
   },
   active: { backgroundColor: colors.sky },
