@@ -1,17 +1,14 @@
 import { execFileSync } from "node:child_process";
-import { describeCurrency, planTrip } from "@core";
 import { bundleForNode } from "../../scripts/bundleForNode";
-import cases from "../fixtures/plans.json";
 import { rowsThatMiss } from "../support/calculator";
+import { answersTo, CASES } from "../support/workedCases";
 
-test.each(cases)("$name", ({ input, trip, currency }) => {
-  const plan = planTrip(input);
-  const description = describeCurrency({ ...input, currencyId: "c1" });
-  expect({
-    ...trip,
-    redemptionCents: expect.closeTo(trip.redemptionCents, 6),
-  }).toMatchObject(plan.answer);
-  expect(description.answer).toEqual(currency);
+test.each(CASES)("$name", (workedCase) => {
+  const { trip, currency, plan, description } = answersTo(workedCase);
+  expect({ trip, currency }).toEqual({
+    trip: workedCase.trip,
+    currency: workedCase.currency,
+  });
   expect(rowsThatMiss([...plan.workings, ...description.workings])).toEqual([]);
 });
 
@@ -32,7 +29,7 @@ describe("bundled for plain Node", () => {
     const printed = execFileSync(process.execPath, [probe], { env: { TZ } });
     expect(JSON.parse(printed)).toEqual({
       offset,
-      cases: 37,
+      cases: CASES.length,
       misses: [],
       dates: ["1 Mar 2027", "15 Feb 2027"],
     });

@@ -1,4 +1,10 @@
-import { tellCash, tellHolding, tellNotes, whatMovesTheMonth } from "@core";
+import {
+  planWhatIf,
+  tellCash,
+  tellHolding,
+  tellResult,
+  whatIfsOf,
+} from "@core";
 import { monthSpan } from "@core/dates/calendar";
 import { roundToCents } from "@core/numbers/rounding";
 import { planOf } from "../support/plans";
@@ -47,9 +53,9 @@ test("the workings show the last month that falls short and the first that does 
 test("each what-if changes one input", () => {
   // Months found by hand, as the first t with 40,000 + r·t at or over the price.
   expect(
-    whatMovesTheMonth(plan()).map((each) => [
+    whatIfsOf(plan()).map((each) => [
       each.detail,
-      each.plan.answer.monthsToWait,
+      planWhatIf(plan(), each).answer.monthsToWait,
     ]),
   ).toEqual([
     ["1,500 a month", 17],
@@ -74,12 +80,15 @@ test.each([
     "2027-01",
     "You would be 20,000 points short. No month is left to earn them in.",
   ],
-  ["2028-02", "You would hold enough points then."],
+  [
+    "2028-01",
+    "You would hold enough points then. Waiting until then costs $130.50.",
+  ],
   ["2032-02", "It is over 60 months away, so there is no shortfall to show."],
 ])("a target of %s leaves the month alone", (targetMonth, text) => {
   const targeted = plan({ targetMonth });
   expect(targeted.answer.earliestMonth).toBe("2028-01");
-  expect(tellNotes(targeted)[0].text).toBe(text);
+  expect(tellResult(targeted).notes[0].text).toBe(text);
 });
 
 test("the holding note gives its reason and everything that pulls the other way", () => {

@@ -1,6 +1,6 @@
 import { describeCurrency, formatDay } from "../../src/core/index";
 import { aCurrency, TODAY } from "./records";
-import { CASE_COUNT, caseMisses } from "./workedCases";
+import { caseMisses, CASES } from "./workedCases";
 
 // Prints how the core behaves wherever this is run: in another time zone, or on another engine.
 
@@ -14,7 +14,7 @@ const { answer } = describeCurrency({
 console.log(
   JSON.stringify({
     offset: new Date("2027-01-06T12:00:00Z").getTimezoneOffset(),
-    cases: CASE_COUNT,
+    cases: CASES.length,
     misses: caseMisses(),
     dates: [answer.expiryDate, answer.lastSafeDate].map(formatDay),
   }),

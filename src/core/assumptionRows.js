@@ -1,5 +1,4 @@
 import { formatDay } from "./dates/format";
-import { STARTING_DRIFT_PCT } from "./limits";
 import { formatCents, formatPercent, formatPoints } from "./numbers/format";
 
 // The assumptions that a currency's workings and a trip's have in common.
@@ -9,6 +8,8 @@ export const SOURCES = {
   typed: "Typed",
   derived: "Derived",
   estimate: "Starting estimate",
+  guess: "Your estimate",
+  unknown: "Unknown",
   override: "Override",
 };
 
@@ -18,8 +19,11 @@ export const assumption = (row) => ({
   ...row,
 });
 
-export const driftSource = ({ annualDriftPct, kind }) =>
-  annualDriftPct === STARTING_DRIFT_PCT[kind] ? "estimate" : "typed";
+/** Whether a record's field still holds a starting estimate, or was typed. */
+export const sourceOf = ({ estimated }, field) =>
+  estimated?.includes(field) ? "estimate" : "typed";
+
+export const driftSource = (currency) => sourceOf(currency, "annualDriftPct");
 
 export const balanceRow = ({ balance, balanceDate }, origin) =>
   assumption({
@@ -29,7 +33,7 @@ export const balanceRow = ({ balance, balanceDate }, origin) =>
     result: formatPoints(balance),
     unit: "points",
     note: balanceDate
-      ? `As of ${formatDay(balanceDate)}. It is never extrapolated.`
+      ? `As of ${formatDay(balanceDate)}. Points earned since then count once you update it.`
       : undefined,
     ...origin,
   });

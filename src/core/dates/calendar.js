@@ -36,6 +36,9 @@ export const shiftMonths = (day, months) =>
 export const daysBetween = (from, to) =>
   differenceInCalendarDays(localTimeOn(to), localTimeOn(from));
 
+export const byDate = (a, b) =>
+  a.date < b.date ? -1 : Number(a.date > b.date);
+
 export const monthOf = (day) => day.slice(0, 7);
 
 /** Counts months from year 0, for a day or a month. */

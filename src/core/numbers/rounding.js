@@ -16,6 +16,8 @@ export const roundNearest = (value) =>
 
 export const roundUp = (value) => Math.ceil(cutNoise(value)) + 0;
 
+export const roundDown = (value) => Math.floor(cutNoise(value));
+
 export const roundToCents = (dollars) => roundNearest(dollars * 100) / 100;
 
 /** Adds or subtracts amounts that are already in cents, without picking up noise. */

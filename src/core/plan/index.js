@@ -1,5 +1,7 @@
+export { cautiousPlan } from "./cautiousPlan";
+export { monthWorkings } from "./explain/explainPlan";
+export { lapseEffect } from "./lapseEffect";
 export { planTrip } from "./planTrip";
-export { monthWorkings } from "./projection";
 export { rateForm } from "./rateForm";
-export { solvePlan } from "./solvePlan";
-export { whatMovesTheMonth, withBonus } from "./whatIf";
+export { tracePlan } from "./trace";
+export { planWhatIf, whatIfsOf } from "./whatIf";

@@ -1,77 +1,67 @@
+import { decimalsOf } from "../money/cashCurrencies";
 import { inDollars } from "../money/exchange";
 import {
-  formatCents,
-  formatCentsBeside,
-  formatDecimal,
-  formatPoints,
-  formatUsd,
-} from "../numbers/format";
-import { addDollars, cutNoise, worthInDollars } from "../numbers/rounding";
+  addDollars,
+  cutNoise,
+  roundNearest,
+  worthInDollars,
+} from "../numbers/rounding";
+import { priceStepAt } from "./price";
 
-const section = "Points against cash";
+export const totalOf = (transfers, key) =>
+  transfers.reduce((sum, transfer) => sum + transfer[key], 0);
 
-export const compareWithCash = (inputs, dollarSign) => {
-  const { awardPoints, cppCents, cashPrice, taxesCash, cashCurrency, fxToUsd } =
-    inputs;
-  const usd = (dollars) => formatUsd(dollars, dollarSign);
-  const cashUsd = inDollars(cashPrice, inputs);
-  const taxesUsd = inDollars(taxesCash, inputs);
-  const redemptionCents = cutNoise(
-    (addDollars(cashUsd, -taxesUsd) * 100) / awardPoints,
+/** What each point of the price costs the user, in cents, once some are transferred in. */
+const costOfAPoint = (trip, { price, transfers, feesUsd }) =>
+  transfers.reduce(
+    (cents, { sent, account }) => cents + sent * account.cppCents,
+    (price - totalOf(transfers, "received")) * trip.cppCents + feesUsd * 100,
+  ) / price;
+
+/** Points against cash, at the last announced price in force in the booking month. */
+export const compareWithCash = (trip, steps, booking) => {
+  const { awardPoints } = priceStepAt(steps, booking?.t ?? 0);
+  const points = awardPoints + (trip.pointsForgone ?? 0);
+  const cashUsd = inDollars(trip.cashPrice, trip);
+  const taxesUsd = inDollars(trip.taxesCash, trip);
+  const pointCents = cutNoise(
+    booking?.transfers.length ? costOfAPoint(trip, booking) : trip.cppCents,
   );
-  const ownCents = cutNoise(cppCents);
+  const redemptionCents = cutNoise(
+    (addDollars(cashUsd, -taxesUsd) * 100) / points,
+  );
   const breakEvenCashUsd = addDollars(
-    worthInDollars(awardPoints, cppCents),
+    worthInDollars(points, pointCents),
     taxesUsd,
   );
-  const redemptionText = formatCentsBeside(redemptionCents, ownCents);
-
-  const exchangeRow = (id, label, amount, dollars) => ({
-    id,
-    section,
-    label,
-    formula: `amount in ${cashCurrency} × dollars per ${cashCurrency}`,
-    arithmetic: `${formatDecimal(amount)} × ${formatDecimal(fxToUsd)}`,
-    result: usd(dollars),
-  });
-  const exchangeRows =
-    cashCurrency === "USD"
-      ? []
-      : [
-          exchangeRow("cashUsd", "Cash price in dollars", cashPrice, cashUsd),
-          exchangeRow(
-            "taxesUsd",
-            "Taxes and fees in dollars",
-            taxesCash,
-            taxesUsd,
-          ),
-        ];
-
   return {
+    awardPoints,
+    points,
     cashUsd,
+    taxesUsd,
+    pointCents,
     redemptionCents,
-    redemptionText,
     breakEvenCashUsd,
-    cashIsCheaper: redemptionCents < ownCents,
-    isTie: redemptionCents === ownCents,
-    rows: [
-      ...exchangeRows,
-      {
-        id: "redemption",
-        section,
-        label: "What a point buys on this trip",
-        formula: "(cash price − taxes) × 100 ÷ award price",
-        arithmetic: `(${usd(cashUsd)} − ${usd(taxesUsd)}) × 100 ÷ ${formatPoints(awardPoints)}`,
-        result: redemptionText,
-      },
-      {
-        id: "breakEven",
-        section,
-        label: "Break-even cash price",
-        formula: "award price × cents per point ÷ 100 + taxes",
-        arithmetic: `${formatPoints(awardPoints)} × ${formatCents(cppCents)} ÷ 100 + ${usd(taxesUsd)}`,
-        result: usd(breakEvenCashUsd),
-      },
-    ],
+    cashSavesUsd: addDollars(breakEvenCashUsd, -cashUsd),
+    cashIsCheaper: redemptionCents < pointCents,
+    isTie: redemptionCents === pointCents,
+  };
+};
+
+/** For a foreign trip: what a point buys, to three figures or more, and the break-even price, in its own money. */
+export const inOwnMoney = (
+  { cashPrice, taxesCash, cashCurrency, fxToUsd },
+  cash,
+) => {
+  const perPoint = (cashPrice - taxesCash) / cash.points;
+  const smallestUnits = 10 ** decimalsOf(cashCurrency);
+  return {
+    perPoint:
+      Math.abs(perPoint) > 100
+        ? roundNearest(perPoint)
+        : Number(perPoint.toPrecision(3)),
+    breakEven:
+      roundNearest((cash.breakEvenCashUsd / fxToUsd) * smallestUnits) /
+      smallestUnits,
   };
 };

@@ -1,47 +1,53 @@
 import * as v from "valibot";
 import { monthsApart } from "../dates/calendar";
-import * as field from "../records/fields";
-import { optional, record } from "../records/recordShape";
-import { pricing, pricingRules } from "../trips/schemas";
-import { awardPriceAt } from "./projection";
+import { priceAt, priceSteps } from "./price";
+import { scenarioSchema } from "./scenarioSchema";
 import { solvePlan } from "./solvePlan";
 
-/** Everything that a plan is worked out from. A verdict stores one. */
-const snapshotSchema = v.pipe(
-  record({
-    today: field.day,
-    tripName: field.nameUpTo(60),
-    currencyId: field.id,
-    currencyName: field.nameUpTo(40),
-    balance: field.points,
-    balanceDate: optional(field.day, null),
-    earningRate: v.nullable(field.workedPoints),
-    cppCents: field.cppCents,
-    annualDriftPct: field.driftPct,
-    expiryDate: optional(field.day, null),
-    ...pricing,
-  }),
-  ...pricingRules,
-);
-
 /** What a verdict stores, so that its plan can be shown again. */
-export const takeSnapshot = ({ inputs }) => JSON.parse(JSON.stringify(inputs));
+export const takeSnapshot = ({ scenario }) =>
+  JSON.parse(JSON.stringify(scenario));
+
+/**
+ * Format 1 stored one currency's figures flat, and those are never rewritten. Its lapse
+ * took today's balance and left later earning, which is what a fixed date does.
+ */
+const fromFlatSnapshot = (flat) => ({
+  today: flat.today,
+  accounts: [
+    {
+      id: flat.currencyId,
+      name: flat.currencyName,
+      balance: flat.balance,
+      balanceDate: flat.balanceDate,
+      rate: flat.earningRate,
+      cppCents: flat.cppCents,
+      expiryDate: flat.expiryDate ?? undefined,
+    },
+  ],
+  trip: { ...flat, name: flat.tripName },
+});
 
 /**
  * What the log needs of a snapshot, or null when an imported one is incomplete.
  * `priceIn(month)` is the award price then, and `replan(dollarSign)` the whole plan.
  */
 export const readSnapshot = (snapshot) => {
-  const { success, output: inputs } = v.safeParse(snapshotSchema, snapshot);
+  const { success, output: scenario } = v.safeParse(
+    scenarioSchema,
+    snapshot.accounts ? snapshot : fromFlatSnapshot(snapshot),
+  );
   if (!success) return null;
-  const { today, tripName, currencyId, currencyName } = inputs;
+  const { today, trip, accounts, earlierTrips } = scenario;
+  const steps = priceSteps(trip, today);
   return {
     today,
-    tripName,
-    currencyId,
-    currencyName,
-    countsOnOthers: false,
-    priceIn: (month) => awardPriceAt(inputs, monthsApart(today, month)),
-    replan: (dollarSign) => solvePlan(inputs, { dollarSign }),
+    tripName: trip.name,
+    currencyId: trip.currencyId,
+    currencyName: accounts[0].name,
+    countsOnOthers: Boolean(trip.links || earlierTrips),
+    priceIn: (month) =>
+      priceAt(steps, trip.awardInflationPct, monthsApart(today, month)),
+    replan: (dollarSign) => solvePlan(scenario, { dollarSign }),
   };
 };

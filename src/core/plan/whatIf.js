@@ -1,65 +1,78 @@
-import { formatPercent, formatPoints } from "../numbers/format";
+import { formatMonth } from "../dates/format";
+import { countOf, formatPercent, formatPoints } from "../numbers/format";
 import { roundNearest, roundUp } from "../numbers/rounding";
 import { solvePlan } from "./solvePlan";
 
-const rerun = ({ inputs, dollarSign }, change) =>
-  solvePlan({ ...inputs, ...change }, { dollarSign });
+const rerun = ({ scenario, dollarSign }, { trip, ...change }) =>
+  solvePlan(
+    { ...scenario, ...change, trip: { ...scenario.trip, ...trip } },
+    { dollarSign },
+  );
 
-const earningAt =
-  (label, factor) =>
-  ({ earningRate }) => {
-    if (earningRate === null) return null;
-    const rate = roundNearest(earningRate * factor);
-    return {
-      label,
-      detail: `${formatPoints(rate)} a month`,
-      change: { earningRate: rate },
-    };
-  };
-
-const inflationAt =
-  (label, factor) =>
-  ({ awardInflationPct }) => {
-    const percent = awardInflationPct * factor + 0;
-    return {
-      label,
-      detail: `${formatPercent(percent)} a year`,
-      change: { awardInflationPct: percent },
-    };
-  };
-
-const overnightRise = ({ awardPoints }) => {
-  const price = roundUp(awardPoints * 1.2);
+const earningAt = ({ rate }, label, factor) => {
+  if (!rate) return [];
+  const rateOverride = roundNearest(rate * factor);
   return {
+    id: `earning-${factor * 100}`,
+    label,
+    detail: `${formatPoints(rateOverride)} a month`,
+    change: { trip: { rateOverride } },
+  };
+};
+
+const inflationAt = ({ trip }, label, factor) => {
+  if (!trip.awardInflationPct) return [];
+  const awardInflationPct = trip.awardInflationPct * factor + 0;
+  return {
+    id: `inflation-${factor * 100}`,
+    label,
+    detail: `${formatPercent(awardInflationPct)} a year`,
+    change: { trip: { awardInflationPct } },
+  };
+};
+
+const overnightRise = ({ steps: [now, ...priceChanges] }) => {
+  const awardPoints = roundUp(now.awardPoints * 1.2);
+  return {
+    id: "overnight",
     label: "Price up 20% overnight",
-    detail: `${formatPoints(price)} points`,
-    change: { awardPoints: price },
+    detail: countOf(awardPoints, "point"),
+    change: { trip: { awardPoints, priceChanges } },
   };
 };
 
-const SCENARIOS = [
-  earningAt("Earning 25% lower", 0.75),
-  earningAt("Earning 25% higher", 1.25),
-  inflationAt("No award inflation", 0),
-  inflationAt("Inflation doubled", 2),
-  overnightRise,
-];
+const missedArrivals = ({ scenario: { accounts } }) =>
+  accounts.flatMap((account) =>
+    (account.changes ?? [])
+      .filter(({ kind }) => kind === "arrive")
+      .map((arrival) => {
+        const changes = account.changes.filter((other) => other !== arrival);
+        return {
+          id: arrival.id,
+          arrival,
+          label: `${arrival.label ?? "An arrival"} does not come`,
+          detail: `${countOf(arrival.points, "point")} in ${formatMonth(arrival.month)}`,
+          change: {
+            accounts: accounts.map((each) =>
+              each === account ? { ...account, changes } : each,
+            ),
+          },
+        };
+      }),
+  );
 
-/** The same plan, rerun with one estimate changed at a time. */
-export const whatMovesTheMonth = (plan) =>
-  SCENARIOS.map((scenario) => scenario(plan.inputs))
-    .filter(Boolean)
-    .map(({ label, detail, change }) => ({
-      label,
-      detail,
-      plan: rerun(plan, change),
-    }));
+/** A what-if is `{ id, label, detail, change }`: one estimate changed, or one expected arrival not coming. */
+export const whatIfsOf = (plan) =>
+  [
+    missedArrivals(plan),
+    earningAt(plan, "Earning 25% lower", 0.75),
+    earningAt(plan, "Earning 25% higher", 1.25),
+    inflationAt(plan, "No award inflation", 0),
+    inflationAt(plan, "Inflation doubled", 2),
+    overnightRise(plan),
+  ].flat();
 
-export const withBonus = (plan, bonus) => {
-  const balance = plan.inputs.balance + bonus;
-  return {
-    label: `With ${formatPoints(bonus)} more`,
-    detail: `${formatPoints(balance)} points today`,
-    plan: rerun(plan, { balance, balanceDate: null }),
-  };
-};
+export const planWhatIf = (plan, { change }) => rerun(plan, change);
+
+export const onOwnPoints = (plan) =>
+  rerun(plan, { trip: { links: undefined } });

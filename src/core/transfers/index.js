@@ -1,8 +1,6 @@
 export { dropLink, putLink } from "./linkEdits";
 export { linkForm } from "./linkForm";
-export {
-  pointsToTransfer,
-  priceTransfer,
-  tellLink,
-  transferPaths,
-} from "./transfers";
+export { pointsToTransfer } from "./linkTerms";
+export { tellPaths, transferPaths } from "./paths";
+export { tellLink } from "./ratio";
+export { linksInto, suggestLinks } from "./suggestion";

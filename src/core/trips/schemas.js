@@ -29,6 +29,13 @@ export const pricingRules = [
   ),
 ];
 
+export const priceChanges = optional(
+  field.listOf(
+    record({ date: field.day, awardPoints: field.awardPoints }),
+    LIMITS.priceChangesOnTrip,
+  ),
+);
+
 export const tripSchema = v.pipe(
   record({
     id: field.id,
@@ -38,12 +45,7 @@ export const tripSchema = v.pipe(
     earnRateOverride: optional(field.points),
     cppOverride: optional(field.cppCents),
     driftOverride: optional(field.driftPct),
-    priceChanges: optional(
-      field.listOf(
-        record({ date: field.day, awardPoints: field.awardPoints }),
-        LIMITS.priceChangesOnTrip,
-      ),
-    ),
+    priceChanges,
     pointsForgone: optional(field.points),
     linkIds: optional(field.listOf(field.id, LIMITS.linksOnTrip)),
     afterTripId: optional(field.id),

@@ -1,5 +1,13 @@
+export { tellCash } from "./cashWords";
 export { CONFIRM_WITH_PROGRAMME, DISCLAIMER } from "./disclaimer";
-export { tellCash, tellHalves, tellMonth } from "./planDetail";
-export { headlineFigures, summarisePlan, tellVerdict } from "./planHeadline";
-export { tellHolding, tellNotes } from "./planNotes";
+export { tellHalves } from "./halves";
+export { cashFigures, pointsFigures } from "./headline";
+export { tellHolding } from "./holding";
+export { monthTeller } from "./monthWords";
+export { monthName } from "./phrases";
+export { tellOverrides, tellRateSource } from "./rateWords";
+export { tellResult } from "./resultFacts";
 export { secondOpinion } from "./secondOpinion";
+export { planTotals, summarisePlan } from "./summary";
+export { CANNOT_UNDO, tellTransfers } from "./transferWords";
+export { labelVerdict } from "./verdictLabel";

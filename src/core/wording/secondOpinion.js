@@ -1,130 +1,218 @@
 import { tellStaleness } from "../currency/currencyWords";
-import { formatDay, formatMonth } from "../dates/format";
 import { HORIZON_MONTHS } from "../limits";
 import {
   countOf,
-  formatCents,
+  formatPercent,
   formatPoints,
   formatUsd,
 } from "../numbers/format";
-import { whatMovesTheMonth } from "../plan/whatIf";
+import { pricedWait } from "../plan/horizons";
+import { jumpsOf } from "../plan/jumps";
+import { lapseEffect } from "../plan/lapseEffect";
+import { planWhatIf, whatIfsOf } from "../plan/whatIf";
+import { formatDay } from "../dates/format";
+import { tellCash } from "./cashWords";
 import { CONFIRM_WITH_PROGRAMME } from "./disclaimer";
-import { tellHalves } from "./planDetail";
-import { tellVerdict } from "./planHeadline";
-import { tellHolding, tellNotes } from "./planNotes";
+import { tellHalves } from "./halves";
+import { tellHolding } from "./holding";
+import { listed, monthName, pointsOf, sentences } from "./phrases";
+import { tellResult } from "./resultFacts";
+import { CANNOT_UNDO, tellTransfers } from "./transferWords";
 
-const sentences = (...parts) => parts.filter(Boolean).join(" ");
+const NOT_WITHIN = `not within ${HORIZON_MONTHS} months`;
 
-const timing = ({
-  answer,
-  booking,
-  easiest,
-  lapse,
-  inputs,
-  rateUnknownBecause,
-}) => {
-  if (answer.reach === "needs_rate") {
-    return sentences(
-      "There is no booking month yet, because your earning rate is unknown.",
-      rateUnknownBecause,
+const whenText = (outcome) => {
+  if (!outcome.booking) return NOT_WITHIN;
+  return outcome.booking.t
+    ? `in ${monthName(outcome, outcome.booking.t)}`
+    : "today";
+};
+
+const effectText = ({ dollarSign }, cost) =>
+  `${cost < 0 ? "gains" : "costs"} ${formatUsd(Math.abs(cost), dollarSign)}`;
+
+const monthAnswer = (plan) => {
+  const { trip, booking, reach, schedule, answer, lapsed } = plan;
+  if (reach === "waits_on_trip")
+    return `There is no month for ${trip.name} yet, because ${schedule.blockedBy} comes first and has none.`;
+  if (reach === "needs_rate")
+    return `There is no month for ${trip.name} yet, because the app does not know how many points you earn.`;
+  const { hasExpired } = lapseEffect(plan);
+  if (!booking)
+    return `${trip.name} is out of reach on points for the next ${HORIZON_MONTHS} months${hasExpired ? ", even if your expired points are restored" : ""}.`;
+  const can = `You can book ${trip.name} with points ${whenText(plan)}`;
+  if (!answer.lapsesFirst) return `${can}.`;
+  const without = lapsed.booking
+    ? `it is ${monthName(plan, lapsed.booking.t)}, and the wait ${effectText(plan, lapsed.booking.waitingCostUsd)}`
+    : lapsed.reach === "needs_rate"
+      ? "the month depends on how many you earn"
+      : `it is ${NOT_WITHIN}`;
+  return `${can}, but only if the points are ${hasExpired ? "restored" : "kept alive"}. ${hasExpired ? "If they are gone" : "If they lapse"}, ${without}.`;
+};
+
+const theAnswer = (plan) =>
+  sentences(
+    plan.cash.cashIsCheaper &&
+      `Cash is the cheaper way to pay for ${plan.trip.name}, by ${formatUsd(plan.cash.cashSavesUsd, plan.dollarSign)}.`,
+    monthAnswer(plan),
+    plan.recommendation === "hold" && "Your points are worth holding.",
+  );
+
+const CHANGES = {
+  arrive: (points, when) => `${points} arriving in ${when}`,
+  spend: (points, when) => `${points} spent in ${when}`,
+  expire: (points, when, { date }) =>
+    `${points} expiring on ${formatDay(date)}`,
+  book: (points, when, { label }) => `${points} going to ${label} in ${when}`,
+};
+
+const changesText = (plan) => {
+  const changes = jumpsOf(plan)
+    .filter(
+      ({ kind, t, points }) =>
+        CHANGES[kind] && points && t <= (plan.booking?.t ?? HORIZON_MONTHS),
+    )
+    .map((jump) =>
+      CHANGES[jump.kind](
+        pointsOf(plan, jump.account, Math.abs(jump.points)),
+        monthName(plan, jump.t),
+        jump,
+      ),
     );
-  }
-  const earning = `At ${countOf(inputs.earningRate ?? 0, "point")} a month`;
-  if (!booking) {
-    return `${earning}, it is not reachable within ${HORIZON_MONTHS} months. The lowest rate that gets there is ${formatPoints(answer.rateToReach)} a month, in ${formatMonth(easiest.month)}.`;
-  }
-  const condition = lapse
-    ? `, but only if the points are ${lapse.hasExpired ? "restored" : "kept alive"}`
-    : "";
-  return booking.t
-    ? `${earning}, the earliest month is ${formatMonth(booking.month)}, ${countOf(booking.t, "month")} from now${condition}.`
-    : `That is enough today, with no cost of waiting${condition}.`;
+  return changes.length > 0 && `That allows for ${listed(changes)}.`;
 };
 
-const ifLapsed = ({ lapse, inputs }) => {
-  const without = lapse.booking
-    ? `the earliest month is ${lapse.monthText}`
-    : inputs.earningRate === null
-      ? "the month depends on an earning rate, which is unknown"
-      : `the trip is not reachable within ${HORIZON_MONTHS} months`;
-  return `They ${lapse.hasExpired ? "expired" : "expire"} on ${formatDay(inputs.expiryDate)}, and the last safe date ${lapse.lastSafeDate < inputs.today ? "was" : "is"} ${formatDay(lapse.lastSafeDate)}. Without them, ${without}.`;
-};
-
-const waiting = (plan) => {
-  const halves = tellHalves(plan);
-  if (!halves.length) return null;
-  const usd = (dollars) => formatUsd(Math.abs(dollars), plan.dollarSign);
-  const effect = (cost) =>
-    cost < 0 ? `is a gain of ${usd(cost)}` : `costs ${usd(cost)}`;
-  const { waitingCostUsd, inflationCostUsd, devaluationCostUsd } = plan.booking;
+const transfersText = (plan) => {
+  const transfers = tellTransfers(plan);
+  if (!transfers) return null;
+  const { feesUsd } = plan.booking;
   return sentences(
-    `Waiting until ${formatMonth(plan.booking.month)} ${effect(waitingCostUsd)}.`,
-    halves[0].text,
-    inflationCostUsd && `That half ${effect(inflationCostUsd)}.`,
-    halves[1].text,
-    devaluationCostUsd && `That half ${effect(devaluationCostUsd)}.`,
+    `To book, you would send ${listed(transfers.sends.map(({ label }) => label))}${feesUsd ? `, with ${formatUsd(feesUsd, plan.dollarSign)} in fees` : ""}.`,
+    ...transfers.remarks.slice(1),
+    CANNOT_UNDO,
   );
 };
 
-const againstCash = ({ cash, inputs, dollarSign }) => {
-  const side = cash.cashIsCheaper
-    ? "less than"
-    : cash.isTie
-      ? "the same as"
-      : "more than";
-  return `Against the cash price of ${formatUsd(cash.cashUsd, dollarSign)}, each point buys ${cash.redemptionText} after taxes and fees. That is ${side} the ${formatCents(inputs.cppCents)} you value it at. Cash is the cheaper way at any price under ${formatUsd(cash.breakEvenCashUsd, dollarSign)}.`;
-};
-
-const firmness = (plan) => {
-  if (!plan.booking) return null;
-  const bookings = whatMovesTheMonth(plan).map(
-    (scenario) => scenario.plan.booking,
-  );
-  const months = [plan.booking, ...bookings]
-    .filter(Boolean)
-    .map(({ month }) => month)
-    .sort();
-  const [soonest, latest] = [months[0], months[months.length - 1]].map(
-    formatMonth,
-  );
-  const lead = "Across the changes under “What moves the month”,";
-  if (bookings.includes(null))
-    return `${lead} the soonest is ${soonest}, and at least one leaves no month in sight.`;
-  return soonest === latest
-    ? `${lead} the month stays the same.`
-    : `${lead} the month runs from ${soonest} to ${latest}.`;
-};
-
-/** Plain paragraphs from the plan's own figures and the same wording as Trip Result. */
-export const secondOpinion = (plan) => {
-  const { inputs, lapse } = plan;
+const theReasons = (plan) => {
+  const { account, months, rate, toReach, today } = plan;
   const holding = tellHolding(plan);
-  const verdict = tellVerdict(plan);
   return [
     sentences(
-      `${inputs.tripName} costs ${countOf(inputs.awardPoints, "point")} today, and your ${inputs.currencyName} balance is ${formatPoints(inputs.balance)}.`,
-      timing(plan),
-      lapse && ifLapsed(plan),
-      tellStaleness(inputs),
+      `It costs ${countOf(months[0].price, "point")} today. You hold ${formatPoints(account.balance)} in ${account.name}${rate === null ? "" : `, and earn ${formatPoints(rate)} a month`}.`,
+      tellStaleness({ ...account, today }),
+      changesText(plan),
+      toReach &&
+        `The least that gets you there is ${formatPoints(toReach.rate)} a month, in ${monthName(plan, toReach.t)}${lapseEffect(plan).movesRate ? ", and that counts points that expire" : ""}.`,
     ),
-    waiting(plan),
-    againstCash(plan),
+    transfersText(plan),
+    sentences(
+      tellCash(plan).text,
+      !plan.cash.cashIsCheaper &&
+        (plan.cash.isTie
+          ? "So the two are level."
+          : "So points are the better value."),
+    ),
     holding &&
       sentences(
-        "These points are worth holding.",
         holding.reason,
-        holding.against && `Something pulls the other way. ${holding.against}`,
+        "That is a reason to hold them.",
+        holding.against &&
+          `Against that: ${holding.against[0].toLowerCase()}${holding.against.slice(1)}`,
       ),
-    sentences(
-      ...tellNotes(plan).map(({ title, text, rowId }) =>
-        rowId ? `${title}. ${text}` : text,
-      ),
-      firmness(plan),
-    ),
-    sentences(
-      verdict.recommendation &&
-        `On these numbers the verdict is “${verdict.label}”.`,
-      CONFIRM_WITH_PROGRAMME,
-    ),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .join("\n\n");
 };
+
+const theCost = (plan) => {
+  const wait = pricedWait(plan);
+  if (!wait) return null;
+  const until =
+    wait.kind === "year" ? "a year" : `until ${monthName(plan, wait.t)}`;
+  const half = ({ name, amount, text }) =>
+    `${name} ${amount ? effectText(plan, amount) : "costs nothing"}. ${text}`;
+  return sentences(
+    wait.kind !== "booking" && "Booking today costs nothing extra.",
+    `Waiting ${until} ${effectText(plan, wait.waitingCostUsd)}, in two parts.`,
+    ...tellHalves(plan).map(half),
+  );
+};
+
+const supposing = (plan, { id, arrival }, changed) => {
+  if (arrival)
+    return [
+      `the ${formatPoints(arrival.points)} points that you expect${arrival.label ? ` (${arrival.label})` : ""}`,
+      "If they do not come",
+    ];
+  if (id === "overnight")
+    return [
+      "the award price",
+      `If it jumped 20%, to ${formatPoints(changed.months[0].price)}`,
+    ];
+  return changed.rate === plan.rate
+    ? [
+        "award inflation",
+        `At ${formatPercent(changed.trip.awardInflationPct)} a year`,
+      ]
+    : ["your earning rate", `At ${formatPoints(changed.rate)} a month`];
+};
+
+/** The what-if that moves the month furthest. */
+const theAssumption = (plan) => {
+  if (plan.reach === "waits_on_trip" || plan.reach === "needs_rate")
+    return null;
+  const monthOf = ({ booking }) => booking?.t ?? HORIZON_MONTHS + 1;
+  const tried = whatIfsOf(plan).map((whatIf) => ({
+    whatIf,
+    changed: planWhatIf(plan, whatIf),
+  }));
+  const shift = ({ changed }) => Math.abs(monthOf(changed) - monthOf(plan));
+  const most = tried.reduce((best, each) =>
+    shift(each) > shift(best) ? each : best,
+  );
+  if (!shift(most))
+    return plan.booking
+      ? "No single estimate moves this: the month holds even if the price jumps 20%."
+      : "No single estimate changes this: a little more earning, or a flat price, would not be enough.";
+  const [subject, condition] = supposing(plan, most.whatIf, most.changed);
+  const { booking, reach } = most.changed;
+  const result = booking
+    ? `you could book ${whenText(most.changed)}`
+    : reach === "unreachable"
+      ? `you could not book within ${HORIZON_MONTHS} months`
+      : "you would not have enough today";
+  return `What matters most is ${subject}. ${condition}, ${result}.`;
+};
+
+const TOLD_ELSEWHERE = ["today", "cash"];
+
+const theNextStep = (plan) => {
+  const { lead, notes } = tellResult(plan);
+  const facts = [...lead, ...notes].filter(
+    ({ id }) => !TOLD_ELSEWHERE.includes(id),
+  );
+  const { booking, reach, cash } = plan;
+  const hasDeadline = facts.some(({ deadline }) => deadline);
+  return sentences(
+    reach === "needs_rate" &&
+      "Type what you earn a month on the trip's result, or add an older balance.",
+    ...facts.map(({ title, text }) => (title ? `${title}. ${text}` : text)),
+    !hasDeadline &&
+      booking &&
+      !cash.cashIsCheaper &&
+      (booking.t
+        ? `Look again in ${monthName(plan, booking.t)}.`
+        : "Nothing that you have entered sets a deadline."),
+    CONFIRM_WITH_PROGRAMME,
+  );
+};
+
+/** The plan as a friend would put it: `{ title, text }` parts that need no other screen. */
+export const secondOpinion = (plan) =>
+  [
+    { title: "The answer", text: theAnswer(plan) },
+    { title: "Why", text: theReasons(plan) },
+    { title: "What waiting costs", text: theCost(plan) },
+    { title: "How sure this is", text: theAssumption(plan) },
+    { title: "What comes next", text: theNextStep(plan) },
+  ].filter(({ text }) => text);

@@ -1,5 +1,11 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { canAddTrip, planTrip, visibleTrips } from "@core";
+import {
+  canAddTrip,
+  planTrip,
+  sharedPoints,
+  suggestLinks,
+  visibleTrips,
+} from "@core";
 import {
   selectDollarSign,
   selectIsPro,
@@ -7,17 +13,30 @@ import {
   selectTrip,
 } from "./basics";
 
+const NO_LINKS = Object.freeze([]);
+
 export const selectCanAddTrip = (state) =>
   canAddTrip(state.records.trips, selectIsPro(state));
 
-/** What `planTrip` is handed, but for the trip's id. It stays the same object until one of these changes. */
+export const selectVisibleTrips = createSelector(
+  [(state) => state.records.trips, selectIsPro],
+  visibleTrips,
+);
+
+/**
+ * What `planTrip` is handed, but for the trip's id. It stays the same object until one of these
+ * changes. The free plan leaves out links and hidden trips, so that neither is counted.
+ */
 export const selectPlanInput = createSelector(
   [
     (state) => state.records.currencies,
     (state) => state.records.balanceUpdates,
     (state) => state.records.expectedChanges,
-    (state) => state.records.trips,
-    (state) => state.records.transferLinks,
+    (state) =>
+      selectIsPro(state)
+        ? state.records.trips
+        : selectVisibleTrips(state).shown,
+    (state) => (selectIsPro(state) ? state.records.transferLinks : NO_LINKS),
     selectToday,
     selectDollarSign,
   ],
@@ -46,13 +65,18 @@ const planOf = weakMapMemoize((input, tripId) =>
   planTrip({ ...input, tripId }),
 );
 
-/** Undefined once the trip or its currency is deleted. */
+/** Undefined once the trip or its currency is deleted, or the trip is hidden. */
 export const selectPlan = (state, tripId) =>
   planOf(selectPlanInput(state), tripId);
 
-export const selectVisibleTrips = createSelector(
-  [(state) => state.records.trips, selectIsPro],
-  visibleTrips,
+export const selectLinkSuggestion = createSelector(
+  [selectPlanInput, selectPlan, (state, tripId) => tripId],
+  (input, plan, tripId) => plan && suggestLinks({ ...input, tripId }, plan),
+);
+
+export const selectSharedPoints = createSelector(
+  [selectPlanInput],
+  sharedPoints,
 );
 
 export const selectIsTripHidden = (state, tripId) =>

@@ -1,0 +1,4 @@
+export { putPriceChange } from "../trips/tripEdits";
+export { putComing, tryComing } from "./comingEdits";
+export { comingForm, priceBefore, validValues } from "./comingForm";
+export { listComing } from "./comingWords";

@@ -1,0 +1,206 @@
+import { expiryDateRows } from "../../currency/expiry";
+import { formatMonth } from "../../dates/format";
+import { HORIZON_MONTHS } from "../../limits";
+import { formatCentsBeside, formatPercent } from "../../numbers/format";
+import {
+  earliestText,
+  monthName,
+  pointsOf,
+  worthText,
+} from "../../wording/phrases";
+import { labelVerdict } from "../../wording/verdictLabel";
+import { pricedWait } from "../horizons";
+import { lapseEffect } from "../lapseEffect";
+import { costOfWaiting } from "../waitingCost";
+import { cautiousPlan } from "../cautiousPlan";
+import { assumptionRows } from "./assumptions";
+import { cashRows } from "./cashRows";
+import { entryRows } from "./ledgerRows";
+import {
+  costRows,
+  heldAndPriceRows,
+  isHeldKnown,
+  neededRateRow,
+  priceRow,
+  worthRow,
+} from "./monthRows";
+import { closingRows, rateToReachRow, reachRows, riseRows } from "./reachRows";
+import { inSection, withPrefix } from "./sections";
+import { transferRows } from "./transferRows";
+
+/** A section for each of the outcome's ledgers that has more than earning in it by month t. */
+const ledgerSections = (outcome, t) =>
+  [
+    outcome,
+    ...outcome.sources.map((source) => ({
+      ...source,
+      rate: source.account.rate,
+    })),
+  ].flatMap((each, at) =>
+    inSection(
+      `${each.account.name}, from today to ${monthName(outcome, t)}`,
+      withPrefix(`ledger${at}`, entryRows(outcome, each, t)),
+    ),
+  );
+
+const waitSections = (plan) => {
+  const { booking, dollarSign } = plan;
+  if (!booking) return [];
+  const wait = pricedWait(plan);
+  return [
+    inSection(
+      "Cost of waiting",
+      withPrefix("waiting", costRows(plan, booking, dollarSign)),
+    ),
+    wait.kind === "year"
+      ? inSection(
+          "If you wait a year",
+          withPrefix("year", [
+            priceRow(plan, wait.t),
+            costRows(plan, wait, dollarSign),
+          ]),
+        )
+      : [],
+  ].flat();
+};
+
+const OUTSIDE = {
+  past: "It has passed.",
+  far: `It is over ${HORIZON_MONTHS} months away.`,
+  early: "It comes before the trip that is booked first.",
+};
+
+const targetFigureRows = (outcome) => {
+  const { target } = outcome;
+  return [
+    heldAndPriceRows(outcome, target.t),
+    target.needed &&
+      neededRateRow(outcome, target.needed, {
+        id: "Rate",
+        label: "Rate that meets the target",
+      }),
+  ];
+};
+
+const targetRows = (plan) => {
+  const { target, trip, dollarSign } = plan;
+  if (!target) return [];
+  return withPrefix("target", [
+    {
+      id: "",
+      label: "Target month",
+      result: formatMonth(trip.targetMonth),
+      note: OUTSIDE[target.outside],
+    },
+    !target.outside && [
+      targetFigureRows(plan),
+      costRows(plan, target, dollarSign),
+    ],
+  ]);
+};
+
+const lapseRows = (plan) => {
+  const { lapsed, dollarSign } = plan;
+  const { lapses, closesWindow, movesTransfers, movesTarget, movesRate } =
+    lapseEffect(plan);
+  if (!lapsed) return [];
+  const { booking } = lapsed;
+  const touchesBooking =
+    lapses[0].t <= plan.booking?.t || plan.answer.lapsesFirst;
+  return withPrefix("lapsed", [
+    lapses.map(({ account, date, points }, at) =>
+      withPrefix(at, [
+        expiryDateRows(
+          date,
+          `From the expiry rule of ${account.name}`,
+          undefined,
+          account.inactivityMonths ? "inactivity" : "fixed",
+        ),
+        worthRow(
+          -points,
+          account.cppCents,
+          worthText(plan, -points, account.cppCents),
+          {
+            id: "Worth",
+            label: `The value of ${pointsOf(plan, account, -points)}`,
+          },
+        ),
+      ]),
+    ),
+    touchesBooking && [
+      booking && heldAndPriceRows(lapsed, booking.t),
+      {
+        id: "Month",
+        label: "Earliest month if they lapse",
+        formula: "the first month that is covered once those points are gone",
+        result: earliestText(lapsed),
+      },
+      booking && costRows(lapsed, booking, dollarSign),
+    ],
+    (movesTransfers || plan.answer.lapsesFirst) &&
+      transferRows(lapsed, dollarSign),
+    closesWindow && closingRows(lapsed),
+    movesRate && lapsed.toReach && rateToReachRow(lapsed),
+    movesTarget &&
+      !lapsed.target.outside &&
+      withPrefix("Target", targetFigureRows(lapsed)),
+  ]);
+};
+
+const verdictRows = (plan) => {
+  const { trip, cash, worthHolding, steps } = plan;
+  const { redemptionCents, pointCents } = cash;
+  return [
+    {
+      id: "worthHolding",
+      label: "Worth holding",
+      formula: `yes when drift or award inflation is 0% or less${steps.length > 1 ? ", unless only inflation is and an announced price is above today's" : ""}`,
+      result: worthHolding ? "Yes" : "No",
+      note: `Drift is ${formatPercent(trip.annualDriftPct)} and award inflation is ${formatPercent(trip.awardInflationPct)}.`,
+    },
+    {
+      id: "verdict",
+      label: "Verdict",
+      formula:
+        "the first that applies: cash is cheaper, the points are worth holding, there are enough today, or there are too few",
+      result: labelVerdict(plan).label,
+      note: `A point buys ${formatCentsBeside(redemptionCents, pointCents)} here, against your ${formatCentsBeside(pointCents, redemptionCents)}.`,
+    },
+  ];
+};
+
+/** A plan's workings, in reading order. */
+export const explainPlan = (plan) => {
+  const { booking, toReach, origins, dollarSign } = plan;
+  const cautious = cautiousPlan(plan);
+  const caveat = cautious.assumesNoEarning ? ", earning nothing" : "";
+  return [
+    ...assumptionRows(plan),
+    ...(origins?.earning.rows ?? []),
+    ...ledgerSections(plan, booking?.t ?? (toReach ? HORIZON_MONTHS : 0)),
+    ...inSection("Earliest month", reachRows(plan)),
+    ...inSection(
+      "Transfers",
+      withPrefix("transfer", transferRows(plan, dollarSign)),
+    ),
+    ...inSection(`Last bookable month${caveat}`, closingRows(cautious)),
+    ...inSection("The announced price", riseRows(cautious)),
+    ...waitSections(plan),
+    ...inSection(`If the points lapse${caveat}`, lapseRows(cautious)),
+    ...inSection("Target month", targetRows(plan)),
+    ...inSection("Points against cash", cashRows(plan, dollarSign)),
+    ...inSection("Verdict", verdictRows(plan)),
+  ];
+};
+
+/** The workings of any month that the chart or the table shows. */
+export const monthWorkings = (plan, t) => [
+  ...(isHeldKnown(plan, t) ? ledgerSections(plan, t) : []),
+  ...inSection(
+    `Waiting until ${monthName(plan, t)}`,
+    withPrefix("month", [
+      heldAndPriceRows(plan, t),
+      costRows(plan, costOfWaiting(plan, t), plan.dollarSign),
+    ]),
+  ),
+];

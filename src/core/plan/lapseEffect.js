@@ -1,0 +1,36 @@
+import { HORIZON_MONTHS } from "../limits";
+
+const sentIn = ({ booking }) =>
+  booking?.transfers.map(({ link, sent }) => [link.id, sent]).join();
+
+/**
+ * What letting expiry rules lapse does to a plan: whether it `movesMonth`, `closesWindow` sooner, or
+ * changes what is sent (`movesTransfers`), the target or the rate needed. `lapses` has the first of
+ * each account, and `cause` the largest that comes in time to matter.
+ */
+export const lapseEffect = (plan) => {
+  const { lapsed, answer, today } = plan;
+  if (!lapsed) return { lapses: [] };
+  const lapses = lapsed.lapses.filter(
+    (lapse) =>
+      lapse === lapsed.lapses.find(({ account }) => account === lapse.account),
+  );
+  const movesMonth = answer.lapsesFirst;
+  const closesWindow = answer.lastBookableMonthIfLapsed !== null;
+  const mattersUntil = closesWindow
+    ? lapsed.lastBookable + 1
+    : (plan.booking?.t ?? HORIZON_MONTHS);
+  const [cause = lapses[0]] = lapses
+    .filter(({ t }) => t <= mattersUntil)
+    .sort((a, b) => a.points - b.points);
+  return {
+    lapses,
+    cause,
+    hasExpired: cause.date < today,
+    movesMonth,
+    closesWindow,
+    movesTransfers: !movesMonth && sentIn(plan) !== sentIn(lapsed),
+    movesTarget: plan.target?.shortfall !== lapsed.target?.shortfall,
+    movesRate: !movesMonth && plan.toReach?.rate !== lapsed.toReach?.rate,
+  };
+};

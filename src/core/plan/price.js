@@ -1,0 +1,30 @@
+import { byDate } from "../dates/calendar";
+import { roundUp } from "../numbers/rounding";
+import { firstMonthFrom } from "./timeline";
+
+/**
+ * A trip's prices in order, each `{ from, awardPoints }` with `from` a month t. The first is
+ * today's. The rest are announced, and have their `date`.
+ */
+export const priceSteps = ({ awardPoints, priceChanges }, today) => {
+  const changes = [...(priceChanges ?? [])]
+    .sort(byDate)
+    .map((change) => ({ ...change, from: firstMonthFrom(today, change.date) }));
+  return [{ from: 0, awardPoints }, ...changes].filter(
+    (step, at, steps) => steps[at + 1]?.from !== step.from,
+  );
+};
+
+export const priceStepAt = (steps, t) =>
+  steps.reduce((inForce, step) => (step.from <= t ? step : inForce));
+
+export const priceAt = (steps, awardInflationPct, t) => {
+  const { from, awardPoints } = priceStepAt(steps, t);
+  return roundUp(
+    awardPoints * (1 + awardInflationPct / 100) ** ((t - from) / 12),
+  );
+};
+
+/** The award price in force today: the typed one, or the latest change that has passed. */
+export const priceToday = (trip, today) =>
+  priceSteps(trip, today)[0].awardPoints;

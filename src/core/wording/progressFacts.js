@@ -1,0 +1,154 @@
+import { formatMonth } from "../dates/format";
+import { HORIZON_MONTHS } from "../limits";
+import {
+  countOf,
+  formatCentsBeside,
+  formatPoints,
+  formatUsd,
+} from "../numbers/format";
+import { rateForAYear } from "../plan/horizons";
+import { jumpsOf } from "../plan/jumps";
+import { lapseEffect } from "../plan/lapseEffect";
+import { listed, monthName, pointsOf } from "./phrases";
+
+export const sourceNames = (sources) =>
+  listed(sources.map(({ account }) => account.name));
+
+const enoughText = (plan) => {
+  const { booking, schedule } = plan;
+  const price = `the ${formatPoints(booking.price)}-point price`;
+  const after = schedule.booked.length
+    ? `, after ${listed(schedule.booked.map(({ name }) => name))}`
+    : "";
+  return booking.transfers.length
+    ? `With a transfer from ${sourceNames(booking.transfers)}, you have enough for ${price} today${after}.`
+    : `You hold enough for ${price} today${after}.`;
+};
+
+const shortText = (plan) => {
+  const { months, rate, booking, sources, schedule } = plan;
+  const earlier = schedule.booked[schedule.booked.length - 1];
+  if (earlier)
+    return `${earlier.name} takes ${countOf(earlier.price, "point")} in ${monthName(plan, earlier.t)}, and this trip counts from then.`;
+
+  const arrivals = jumpsOf(plan).filter(
+    ({ kind, t }) => kind === "arrive" && t <= booking?.t,
+  );
+  const expected = arrivals.reduce((sum, { points }) => sum + points, 0);
+  const parts = [
+    `are ${countOf(-months[0].gap, "point")} short today${sources.length ? " even with transfers" : ""}`,
+    rate !== null && `earn ${formatPoints(rate)} a month`,
+    expected &&
+      `expect ${formatPoints(expected)} more by ${monthName(plan, arrivals[arrivals.length - 1].t)}`,
+  ];
+  const counting = lapseEffect(plan).hasExpired
+    ? "Counting the expired points, you"
+    : "You";
+  return `${counting} ${listed(parts.filter(Boolean))}.`;
+};
+
+/** Where the user stands today. */
+export const todayFact = (plan) => {
+  const { booking, schedule } = plan;
+  const fact = { id: "today", rowId: "todayGap" };
+  if (schedule.blockedBy)
+    return {
+      ...fact,
+      rowId: "earliestMonth",
+      text: `${schedule.blockedBy} is booked first, and has no booking month, so neither has this trip.`,
+    };
+  return {
+    ...fact,
+    text: booking?.t === 0 ? enoughText(plan) : shortText(plan),
+  };
+};
+
+export const cashFact = ({
+  cash: { redemptionCents, pointCents },
+  booking,
+}) => ({
+  id: "cash",
+  rowId: "verdict",
+  text: `A point buys ${formatCentsBeside(redemptionCents, pointCents)} here, less than the ${formatCentsBeside(pointCents, redemptionCents)} ${booking?.transfers.length ? "it costs you with transfers" : "you value it at"}.`,
+});
+
+export const yearRateFact = (plan) => {
+  const needed = rateForAYear(plan);
+  return (
+    needed && {
+      id: "yearRate",
+      rowId: "rateForAYear",
+      text: `Earning ${formatPoints(needed.rate)} a month would book it within a year${ifAlive(plan, needed.t)}.`,
+    }
+  );
+};
+
+const ifAlive = (plan, t) => {
+  const { lapses, hasExpired } = lapseEffect(plan);
+  if (!lapses.some((lapse) => lapse.t <= t)) return "";
+  return hasExpired
+    ? ", if the expired points are restored"
+    : ", if the points are kept alive";
+};
+
+const OUTSIDE = {
+  past: () => "It has passed, so there is no shortfall to show.",
+  far: () =>
+    `It is over ${HORIZON_MONTHS} months away, so there is no shortfall to show.`,
+  early: ({ schedule }) =>
+    schedule.blockedBy
+      ? "There is no shortfall to show until the earlier trip has a month."
+      : "It comes before the trip that is booked first.",
+};
+
+const targetText = (plan) => {
+  const { target, windows, dollarSign, booking } = plan;
+  const { t, outside, shortfall, needed, waitingCostUsd } = target;
+  if (outside) return OUTSIDE[outside](plan);
+  const condition = lapseEffect(plan).movesTarget ? ifAlive(plan, t) : "";
+  const cost = formatUsd(Math.abs(waitingCostUsd), dollarSign);
+  const waiting =
+    t && booking?.t
+      ? ` Waiting until then ${waitingCostUsd < 0 ? "gains" : "costs"} ${cost}.`
+      : "";
+  if (shortfall === 0)
+    return `You would hold enough points then${condition}.${waiting}`;
+
+  const earlier = plan.rate !== null && windows.find(({ to }) => to < t);
+  if (earlier)
+    return `You meet it by booking by ${monthName(plan, earlier.to)}. In the month itself you would be ${countOf(shortfall, "point")} short${condition}.`;
+  const closing = needed
+    ? `Earning ${formatPoints(needed.rate)} a month would reach it${condition || ifAlive(plan, t)}.`
+    : "No month is left to earn them in.";
+  return shortfall === null
+    ? closing
+    : `You would be ${countOf(shortfall, "point")} short. ${closing}`;
+};
+
+export const targetFact = (plan) =>
+  plan.target && {
+    id: "target",
+    rowId: "target",
+    title: `Target month: book by ${formatMonth(plan.trip.targetMonth)}`,
+    text: targetText(plan),
+  };
+
+/** Planned spends and earlier bookings that the points cannot cover. */
+export const shortSpendFacts = (plan) =>
+  jumpsOf(plan)
+    .filter(({ short }) => short)
+    .map(({ t, label, account, short }, at) => ({
+      id: `shortSpend${at}`,
+      month: t,
+      isWarning: true,
+      text: `${label ?? "Your planned spend"} in ${monthName(plan, t)} is ${pointsOf(plan, account, short)} short, so the balance stops at 0.`,
+    }));
+
+export const idleSourceFacts = ({ sources }) =>
+  sources
+    .filter(({ account }) => account.rate === null)
+    .map(({ account }) => ({
+      id: `idle-${account.id}`,
+      currencyId: account.id,
+      text: `${account.name} has no earning rate yet, so it is counted as earning nothing.`,
+    }));

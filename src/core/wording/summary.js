@@ -1,0 +1,63 @@
+import { formatDay } from "../dates/format";
+import { formatPoints, formatUsd } from "../numbers/format";
+import { lapseEffect } from "../plan/lapseEffect";
+import { cashVerdictOf } from "./cashWords";
+import { costLabel, pointsFigures } from "./headline";
+import { earliestText, listed } from "./phrases";
+import { sourceNames } from "./progressFacts";
+import { tellResult } from "./resultFacts";
+import { labelVerdict } from "./verdictLabel";
+
+/** The month and the cost of waiting for it. With no month, the second figure is what is missing. */
+export const planTotals = (plan) => {
+  const { booking, answer, dollarSign } = plan;
+  const ifAlive = () =>
+    lapseEffect(plan).hasExpired
+      ? "if the expired points are restored"
+      : "if the points are kept alive";
+  const month = {
+    label: "Earliest month",
+    value: earliestText(plan),
+    caption: answer.lapsesFirst ? ifAlive() : null,
+  };
+  if (!booking) return [month, pointsFigures(plan)[1]];
+  return [
+    month,
+    {
+      label: costLabel(booking.waitingCostUsd),
+      value: formatUsd(booking.waitingCostUsd, dollarSign),
+      caption: booking.t ? null : "if booked now",
+    },
+  ];
+};
+
+/** A plan in a few words, for lists and the log, with the same `conditions` as its result. */
+export const summarisePlan = (plan) => {
+  const { booking, schedule, months, cash, dollarSign } = plan;
+  const { lead, notes } = tellResult(plan);
+  const facts = [...lead, ...notes];
+  const { label, kind } = labelVerdict(plan);
+  const [deadline] = facts.flatMap((fact) => fact.deadline ?? []).sort();
+  const { held, price } = months[0];
+  return {
+    totals: planTotals(plan),
+    recommendation: plan.recommendation,
+    verdict: label,
+    verdictKind: kind,
+    cashVerdict: cashVerdictOf(cash),
+    conditions: [
+      cash.cashIsCheaper &&
+        `Cash saves ${formatUsd(cash.cashSavesUsd, dollarSign)}.`,
+      booking?.transfers.length > 0 &&
+        `With transfers from ${sourceNames(booking.transfers)}.`,
+      schedule.booked.length > 0 &&
+        `Booked after ${listed(schedule.booked.map(({ name }) => name))}.`,
+      ...facts.map((fact) => fact.short),
+    ].filter(Boolean),
+    deadline: deadline && formatDay(deadline),
+    progress: {
+      share: Math.min(1, held / price),
+      text: `${formatPoints(held)} of ${formatPoints(price)} points`,
+    },
+  };
+};

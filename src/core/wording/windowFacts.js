@@ -1,0 +1,99 @@
+import { formatDay } from "../dates/format";
+import { countOf, formatPoints } from "../numbers/format";
+import { closingOf, jumpsOf, riseToBeat } from "../plan/jumps";
+import { monthName, pointsOf, worthText } from "./phrases";
+
+const closingReason = (plan, jump) => {
+  const points = () => pointsOf(plan, jump.account, -jump.points);
+  return (
+    {
+      price: () => `the price rises to ${formatPoints(jump.awardPoints)}`,
+      bonusEnd: () => `the transfer bonus from ${jump.account.name} ends`,
+      expire: () => `a batch of ${points()} expires`,
+      spend: () => `you plan to spend ${points()}`,
+    }[jump.kind]?.() ?? `${jump.label} takes ${points()}`
+  );
+};
+
+const spanText = (plan, day) => {
+  const from = plan.booking.t && monthName(plan, plan.booking.t);
+  // A deadline is a fact; for points worth holding, or a trip cheaper in cash, it is no instruction.
+  if (plan.worthHolding || plan.cash.cashIsCheaper)
+    return `Bookable ${from ? `from ${from} ` : ""}until ${day}`;
+  return from ? `Book from ${from}, and by ${day}` : `Book by ${day}`;
+};
+
+const closingFact = (plan, closing, rise) => {
+  const { t, jump } = closing;
+  const fact = { id: "closing", rowId: "lastBookable", isWarning: true };
+  if (!jump) {
+    const span = `Bookable from ${plan.booking.t ? monthName(plan, plan.booking.t) : "now"} to ${monthName(plan, t)}`;
+    return {
+      ...fact,
+      text: `${span}, when the price pulls ahead of your points again.`,
+      short: `${span}.`,
+    };
+  }
+  const day = formatDay(jump.lastDay);
+  const isTheRise = jump.kind === "price" && jump.t === rise?.t;
+  return {
+    ...fact,
+    text: `${spanText(plan, day)}${isTheRise ? "" : `: then ${closingReason(plan, jump)}`}.`,
+    short: `Bookable until ${day}.`,
+    deadline: jump.lastDay,
+    isTheRise,
+  };
+};
+
+const riseFact = (plan, rise, closing) => {
+  const price = formatPoints(rise.awardPoints);
+  const saving = `${countOf(rise.size, "point")} (${worthText(plan, rise.size, plan.trip.cppCents)})`;
+  const day = formatDay(rise.lastDay);
+  return {
+    id: "rise",
+    rowId: "risePoints",
+    text: closing?.isTheRise
+      ? `The price rises to ${price} the next day, so that saves ${saving}.`
+      : `Booking by ${day}, before the price rises to ${price}, saves ${saving}.`,
+    short: closing?.isTheRise ? undefined : `The price rises after ${day}.`,
+    deadline: rise.lastDay,
+  };
+};
+
+/** An announced rise that comes before the points do. */
+const missedRiseFact = (plan) => {
+  const { booking, months, rate, reach } = plan;
+  const rise = jumpsOf(plan).find(
+    ({ kind, size, t }) => kind === "price" && size > 0 && !(t > booking?.t),
+  );
+  if (!rise || rate === null || reach === "waits_on_trip") return null;
+  const short = -months[rise.t - 1].gap;
+  return {
+    id: "missedRise",
+    month: rise.t - 1,
+    text: `The price rises to ${formatPoints(rise.awardPoints)} on ${formatDay(rise.date)}${short > 0 ? `, when you are still ${countOf(short, "point")} short of the old one` : ""}.`,
+  };
+};
+
+const reopeningFact = (plan) => {
+  const next = plan.windows[1];
+  return (
+    next && {
+      id: "reopening",
+      month: next.from,
+      text: `After that, it is next bookable in ${monthName(plan, next.from)}.`,
+    }
+  );
+};
+
+/** Facts about the bookable window: its `deadlines`, a `missedRise` and a `reopening`. */
+export const windowFacts = (plan) => {
+  const rise = riseToBeat(plan);
+  const closed = closingOf(plan);
+  const closing = closed && closingFact(plan, closed, rise);
+  return {
+    deadlines: [closing, rise && riseFact(plan, rise, closing)],
+    missedRise: missedRiseFact(plan),
+    reopening: reopeningFact(plan),
+  };
+};
