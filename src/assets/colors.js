@@ -14,6 +14,8 @@ const colors = {
   paleAmber: "#FFF3CD",
   held: "#1F6FA8",
   cost: "#B45309",
+  inflation: "#7B4FB8",
+  devaluation: "#0B7F7A",
   scrim: "rgba(18, 18, 18, 0.45)",
 };
 

@@ -34,6 +34,8 @@ export const typeStyles = {
 export const tones = {
   plain: { fill: colors.grey, text: colors.ink, wash: colors.grey },
   info: { fill: colors.sky, text: colors.ink, wash: colors.paleSky },
+  action: { fill: colors.held, text: colors.white, wash: colors.paleSky },
+  strong: { fill: colors.ink, text: colors.white, wash: colors.grey },
   good: { fill: colors.green, text: colors.white, wash: colors.paleGreen },
   warning: { fill: colors.amber, text: colors.ink, wash: colors.paleAmber },
   danger: { fill: colors.red, text: colors.white, wash: colors.paleRed },
@@ -49,8 +51,22 @@ export const badgeTones = {
 };
 
 export const verdictTones = {
-  pay_cash: "warning",
+  pay_cash: "strong",
   hold: "good",
-  book_points: "info",
-  wait: "info",
+  book_points: "action",
+  wait: "plain",
+  caution: "warning",
+  none: "plain",
+};
+
+/** The two halves of the cost of waiting keep these colours wherever they are shown. */
+export const halfColors = {
+  inflation: colors.inflation,
+  devaluation: colors.devaluation,
+};
+
+/** Bookable months: in any case, or only while expiring points are kept alive. */
+export const shadingColors = {
+  sure: colors.paleGreen,
+  ifAlive: colors.paleAmber,
 };

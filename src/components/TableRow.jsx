@@ -6,9 +6,16 @@ import TouchTarget from "./TouchTarget";
 
 /**
  * A row of a table whose `columns` are `{ title, share }`. A cell is `{ text, detail }`, and
- * without cells the row is the heading. With large text, cells stack under their own titles.
+ * without cells the row is the heading. A `remark` runs under them. With large text, cells stack under their own titles.
  */
-const TableRow = ({ columns, cells, name, isMarked = false, onPress }) => {
+const TableRow = ({
+  columns,
+  cells,
+  remark,
+  name,
+  isMarked = false,
+  onPress,
+}) => {
   const { fitsPairs } = useColumn();
   if (!cells && !fitsPairs) return null;
   const Row = onPress ? TouchTarget : View;
@@ -17,35 +24,34 @@ const TableRow = ({ columns, cells, name, isMarked = false, onPress }) => {
     <Row
       aria-label={name}
       onPress={onPress}
-      style={[
-        styles.row,
-        fitsPairs && styles.across,
-        isMarked && styles.marked,
-      ]}
+      style={[styles.row, isMarked && styles.marked]}
     >
-      {columns.map(({ title, share }, at) => {
-        const align = fitsPairs && at > 0 && styles.right;
-        const { text, detail } = cells?.[at] ?? {};
-        return (
-          <View key={title} style={fitsPairs && { flex: share }}>
-            {!(cells && fitsPairs) && (
-              <StyledText look="caption" style={align}>
-                {title}
-              </StyledText>
-            )}
-            {cells && (
-              <StyledText look="label" style={align}>
-                {text}
-              </StyledText>
-            )}
-            {detail ? (
-              <StyledText look="caption" style={align}>
-                {detail}
-              </StyledText>
-            ) : null}
-          </View>
-        );
-      })}
+      <View style={[styles.cells, fitsPairs && styles.across]}>
+        {columns.map(({ title, share }, at) => {
+          const align = fitsPairs && at > 0 && styles.right;
+          const { text, detail } = cells?.[at] ?? {};
+          return (
+            <View key={title} style={fitsPairs && { flex: share }}>
+              {!(cells && fitsPairs) && (
+                <StyledText look="caption" style={align}>
+                  {title}
+                </StyledText>
+              )}
+              {cells && (
+                <StyledText look="label" style={align}>
+                  {text}
+                </StyledText>
+              )}
+              {detail ? (
+                <StyledText look="caption" style={align}>
+                  {detail}
+                </StyledText>
+              ) : null}
+            </View>
+          );
+        })}
+      </View>
+      {remark ? <StyledText look="tag">{remark}</StyledText> : null}
     </Row>
   );
 };
@@ -54,11 +60,12 @@ export default TableRow;
 
 const styles = StyleSheet.create({
   row: {
-    gap: 6,
+    gap: 2,
     padding: 6,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  cells: { gap: 6 },
   across: { flexDirection: "row" },
   marked: { backgroundColor: colors.paleSky, borderRadius: 6 },
   right: { textAlign: "right" },

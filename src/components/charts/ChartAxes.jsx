@@ -2,7 +2,9 @@ import { Path } from "react-native-svg";
 import colors from "@assets/colors";
 import ChartLabel from "./ChartLabel";
 
-const ChartAxes = ({ layout: { plot, type, pointLabels, timeLabels } }) => (
+const ChartAxes = ({
+  layout: { plot, type, pointLabels, timeLabels, isCut },
+}) => (
   <>
     <Path
       d={pointLabels
@@ -14,6 +16,15 @@ const ChartAxes = ({ layout: { plot, type, pointLabels, timeLabels } }) => (
       d={`M${plot.left} ${plot.bottom}H${plot.right}${timeLabels.map(({ at }) => `M${at} ${plot.bottom}v5`).join("")}`}
       stroke={colors.muted}
     />
+    {/* The zigzag says that the axis does not start at zero. */}
+    {isCut && (
+      <Path
+        d={`M${plot.left} ${plot.bottom}v-3l4-2l-8-4l4-2v-4`}
+        fill="none"
+        stroke={colors.muted}
+        strokeWidth={1.5}
+      />
+    )}
     {pointLabels.map((box) => (
       <ChartLabel key={box.at} box={box} type={type} anchor="end" />
     ))}

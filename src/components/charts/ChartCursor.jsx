@@ -2,7 +2,11 @@ import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
 
 // Plain views, so that a drag moves three boxes and never redraws the chart.
-const ChartCursor = ({ layout: { plot, x, y }, point: { t, held, price } }) => {
+const ChartCursor = ({
+  layout: { plot, x, y },
+  point: { t, held, price },
+  showsHeld,
+}) => {
   const at = (value) => ({ transform: [{ translateY: y(value) - plot.top }] });
   return (
     <View
@@ -16,7 +20,7 @@ const ChartCursor = ({ layout: { plot, x, y }, point: { t, held, price } }) => {
       ]}
     >
       <View style={[styles.dot, styles.cost, at(price)]} />
-      {held !== null && <View style={[styles.dot, styles.held, at(held)]} />}
+      {showsHeld && <View style={[styles.dot, styles.held, at(held)]} />}
     </View>
   );
 };

@@ -1,21 +1,20 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import colors from "@assets/colors";
+import { halfColors } from "@assets/theme";
 import { useColumn } from "@utils/useColumn";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
 import ReadoutValue from "./ReadoutValue";
 
-const CELLS = [
-  ["held", "Points held"],
-  ["price", "Trip cost"],
-  ["gap", "Gap"],
-  ["inflation", "Inflation"],
-  ["devaluation", "Devaluation"],
-  ["total", "Total"],
-];
+const POINTS = { held: "Points held", price: "Trip cost", gap: "Gap" };
+const COSTS = {
+  inflation: "Inflation",
+  devaluation: "Devaluation",
+  total: "Cost of waiting",
+};
 
-const MonthReadout = ({ hasLapse, onPress }) => {
+const MonthReadout = ({ hasCosts, onPress }) => {
   const { fitsPairs } = useColumn();
   const cellStyle = (at) => (at % 3 === 2 ? styles.last : styles.third);
   return (
@@ -24,19 +23,24 @@ const MonthReadout = ({ hasLapse, onPress }) => {
         <ReadoutValue pick={({ month }) => `In ${month}`} />
         <StyledText look="caption">Drag the chart for any month</StyledText>
       </View>
-      {CELLS.map(([key, label], at) => (
-        <View key={key} style={fitsPairs ? cellStyle(at) : styles.line}>
-          <StyledText look="caption">{label}</StyledText>
-          <ReadoutValue pick={(words) => words[key]} />
-        </View>
-      ))}
-      {hasLapse && (
-        <ReadoutValue
-          look="tag"
-          style={styles.lapsed}
-          pick={({ ifLapsed }) => ifLapsed ?? "Before the expiry date"}
-        />
+      {Object.entries({ ...POINTS, ...(hasCosts && COSTS) }).map(
+        ([key, label], at) => (
+          <View key={key} style={fitsPairs ? cellStyle(at) : styles.line}>
+            <StyledText
+              look="caption"
+              style={halfColors[key] && { color: halfColors[key] }}
+            >
+              {label}
+            </StyledText>
+            <ReadoutValue pick={(words) => words[key]} />
+          </View>
+        ),
       )}
+      <ReadoutValue
+        look="tag"
+        style={styles.remarks}
+        pick={({ remarks }) => remarks.join("\n")}
+      />
     </TouchTarget>
   );
 };
@@ -62,5 +66,5 @@ const styles = StyleSheet.create({
   },
   third: { width: "30%" },
   last: { width: "40%" },
-  lapsed: { width: "100%", color: colors.red },
+  remarks: { width: "100%" },
 });

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useRef, useState } from "react";
-import { tellMonth } from "@core";
+import { monthTeller } from "@core";
 import { useColumn } from "@utils/useColumn";
 import { clamp } from "./axes";
 import { chartWidth } from "./ChartCard";
@@ -15,7 +15,7 @@ const PlanChart = ({ plan, lastMonth, onOpenMonth }) => {
   const column = useColumn();
   const { fontScale } = column;
   const width = chartWidth(column);
-  const plotHeight = column.scale(170);
+  const plotHeight = column.scale(160);
   const layout = useMemo(
     () => layOutPlan(plan, { width, plotHeight, lastMonth, fontScale }),
     [plan, width, plotHeight, lastMonth, fontScale],
@@ -23,13 +23,13 @@ const PlanChart = ({ plan, lastMonth, onOpenMonth }) => {
 
   const [picked, setPicked] = useState(null);
   const t = Math.min(
-    picked ?? (plan.booking ?? plan.easiest)?.t ?? 0,
+    picked ?? (plan.booking ?? plan.toReach)?.t ?? 0,
     lastMonth,
   );
+  const tellMonth = useMemo(() => monthTeller(plan), [plan]);
+  const words = tellMonth(t);
   // With no booking month there is no cost of waiting, until the user picks a month to wait for.
-  const words = tellMonth(plan, t, {
-    withCosts: picked !== null || plan.booking !== null,
-  });
+  const hasCosts = picked !== null || plan.booking !== null;
 
   const shownMonth = useRef(t);
   shownMonth.current = t;
@@ -55,11 +55,15 @@ const PlanChart = ({ plan, lastMonth, onOpenMonth }) => {
       >
         <PlanDrawing layout={layout} />
         {picked !== null && (
-          <ChartCursor layout={layout} point={plan.months[t]} />
+          <ChartCursor
+            layout={layout}
+            point={plan.months[t]}
+            showsHeld={words.isKnown}
+          />
         )}
       </ScrubSurface>
       <MonthWords value={words}>
-        <MonthReadout hasLapse={Boolean(plan.lapse)} onPress={handleOpen} />
+        <MonthReadout hasCosts={hasCosts} onPress={handleOpen} />
       </MonthWords>
     </>
   );

@@ -3,20 +3,22 @@ import { memo } from "react";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import colors from "@assets/colors";
 import fonts from "@assets/fonts";
+import { shadingColors } from "@assets/theme";
 import ChartAxes from "./ChartAxes";
 import ChartLabel from "./ChartLabel";
 
 const INK = {
   held: colors.held,
+  own: colors.held,
   cost: colors.cost,
   lapsed: colors.red,
   crossing: colors.green,
-  note: colors.muted,
 };
 
-// Solid, dashed and dotted, so that the lines differ by more than colour.
+// Solid, dashed, dotted and thin, so that the lines differ by more than colour.
 const STROKES = {
-  held: { strokeWidth: 3, strokeLinecap: "round" },
+  held: { strokeWidth: 3, strokeLinecap: "round", strokeLinejoin: "round" },
+  own: { strokeWidth: 1.25 },
   cost: { strokeWidth: 2.5, strokeDasharray: "7 5" },
   lapsed: {
     strokeWidth: 2.5,
@@ -26,72 +28,77 @@ const STROKES = {
 };
 
 const toPath = line();
+const diamonds = (points) =>
+  points.map(([x, y]) => `M${x} ${y - 5}l5 5l-5 5l-5-5z`).join("");
 
 const PlanDrawing = ({ layout }) => {
-  const { width, height, plot, type, y, lines, flags, names, stretch } = layout;
+  const { width, height, plot, type, y, lines, flags, names, shading, target } =
+    layout;
+  const label = (box, props) => (
+    <ChartLabel
+      box={box}
+      type={type}
+      color={INK[box.kind]}
+      font={fonts.bold}
+      {...props}
+    />
+  );
+
   return (
     <Svg width={width} height={height} aria-hidden>
-      {stretch && (
+      {shading.map(({ state, ...span }) => (
         <Rect
-          {...stretch}
+          key={span.x}
+          {...span}
           y={plot.top}
           height={plot.bottom - plot.top}
-          fill={colors.paleGreen}
-        />
-      )}
-      <ChartAxes layout={layout} />
-      {flags.map((flag) => (
-        <Path
-          key={flag.text}
-          d={`M${flag.at} ${flag.y + flag.height}V${plot.bottom}`}
-          stroke={INK[flag.kind]}
-          strokeOpacity={0.55}
+          fill={shadingColors[state]}
         />
       ))}
-      {lines.map(({ kind, points }) =>
-        points.length > 1 ? (
+      <ChartAxes layout={layout} />
+      {target && (
+        <>
           <Path
-            key={kind}
-            d={toPath(points)}
-            fill="none"
-            stroke={INK[kind]}
-            {...STROKES[kind]}
+            d={`M${target.at} ${plot.top}V${plot.bottom}`}
+            stroke={colors.muted}
+            strokeDasharray="2 3"
           />
-        ) : (
-          <Circle
-            key={kind}
-            cx={points[0][0]}
-            cy={points[0][1]}
-            r={5}
-            fill={INK[kind]}
-          />
-        ),
+          {label(target, { color: colors.muted })}
+        </>
       )}
-      {flags.map((flag) => (
-        <G key={flag.text}>
-          <Rect
-            x={flag.x}
-            y={flag.y}
-            width={flag.width}
-            height={flag.height}
-            fill={colors.white}
-          />
-          <ChartLabel
-            box={flag}
-            type={type}
-            color={INK[flag.kind]}
-            font={fonts.bold}
-          />
-          {flag.value !== undefined && (
+      {lines.map(({ kind, points, marks }) => (
+        <G key={kind} testID={`line-${kind}`}>
+          {points.length > 1 ? (
+            <Path
+              d={toPath(points)}
+              fill="none"
+              stroke={INK[kind]}
+              {...STROKES[kind]}
+            />
+          ) : (
             <Circle
-              cx={flag.at}
-              cy={y(flag.value)}
-              r={6.5}
-              fill={colors.white}
-              stroke={INK[flag.kind]}
-              strokeWidth={2.5}
+              cx={points[0][0]}
+              cy={points[0][1]}
+              r={5}
+              fill={INK[kind]}
             />
           )}
+          {marks.length > 0 && (
+            <Path d={diamonds(marks)} fill={INK[kind]} stroke={colors.white} />
+          )}
+        </G>
+      ))}
+      {flags.map((flag) => (
+        <G key={flag.kind}>
+          {label(flag)}
+          <Circle
+            cx={flag.at}
+            cy={y(flag.held)}
+            r={6.5}
+            fill={colors.white}
+            stroke={INK[flag.kind]}
+            strokeWidth={2.5}
+          />
         </G>
       ))}
       {names.map((box) => (
@@ -103,13 +110,7 @@ const PlanDrawing = ({ layout }) => {
               {...STROKES[box.kind]}
             />
           )}
-          <ChartLabel
-            box={box}
-            anchor={box.sample ? "start" : "middle"}
-            type={type}
-            color={INK[box.kind]}
-            font={fonts.bold}
-          />
+          {label(box, { anchor: box.sample ? "start" : "middle" })}
         </G>
       ))}
     </Svg>

@@ -4,10 +4,13 @@ import StyledText from "../StyledText";
 /** The words of the month under the cursor. A drag renders the values that read it, and none of their frame. */
 export const MonthWords = createContext(null);
 
-const ReadoutValue = ({ pick, look = "label", style }) => (
-  <StyledText look={look} style={style}>
-    {pick(useContext(MonthWords))}
-  </StyledText>
-);
+const ReadoutValue = ({ pick, look = "label", style }) => {
+  const text = pick(useContext(MonthWords));
+  return text ? (
+    <StyledText look={look} style={style}>
+      {text}
+    </StyledText>
+  ) : null;
+};
 
 export default ReadoutValue;

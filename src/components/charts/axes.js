@@ -5,6 +5,7 @@ const LARGEST_TEXT_SCALE = 1.5;
 // Roboto's digits are 0.56 em wide and most letters less. Its wide M counts twice.
 const CHARACTER_WIDTH = 0.58;
 const GAP = 9;
+const LEAST_SHARE_FILLED = 0.35;
 
 /** SVG text ignores the system's text size, so charts apply it themselves. */
 export const chartType = (fontScale) => {
@@ -40,18 +41,24 @@ export const labelBox = (text, { x, y, type, least = 0, most }) => {
   };
 };
 
-/** Round whole-point values that take in all of `values`. */
+/**
+ * A scale that `values` fill, with round whole-point ticks. It starts at zero unless
+ * that would squeeze the lines together, and then `isCut`.
+ */
 export const pointsAxis = (values, type) => {
   const least = values.reduce((a, b) => Math.min(a, b));
   const most = values.reduce((a, b) => Math.max(a, b));
-  const margin = Math.max(2, (most - least) * 0.04, most * 0.01);
-  const scale = scaleLinear()
-    .domain([Math.max(0, least - margin), most + margin])
-    .nice(4);
+  const spread = most - least;
+  const isCut = spread > 0 && spread < most * LEAST_SHARE_FILLED && least > 20;
+  const bottom = isCut ? least - Math.max(4, spread * 0.25) : 0;
+  const scale = scaleLinear().domain([
+    bottom,
+    most + Math.max(2, (most - bottom) * 0.04),
+  ]);
   const ticks = scale.ticks(4).filter(Number.isInteger);
   const left =
     Math.max(...ticks.map((tick) => type.widthOf(formatCompact(tick)))) + GAP;
-  return { scale, ticks, left };
+  return { scale, ticks, left, isCut };
 };
 
 export const pointLabels = ({ scale, ticks, left }, type) =>

@@ -2,24 +2,29 @@ import { clamp, labelBox, overlaps } from "./axes";
 
 const CLEARANCE = 4;
 const STOPS = 12;
-const SAMPLE_WIDTH = 36;
+const SAMPLE_WIDTH = 26;
 
-/** Stacks `{ text, at }` flags in as few lanes as keep them apart. The first flag gets the lowest lane. */
-export const stackFlags = (flags, { type, width }) => {
-  const placed = [];
-  for (const flag of flags) {
-    const box = {
+/** Places one or two `{ text, at }` flags over the plot: side by side if they fit, or else one above the other. */
+export const spreadFlags = (flags, { type, width }) => {
+  const [left, right] = flags
+    .map((flag) => ({
       ...flag,
       ...labelBox(flag.text, { x: flag.at, y: 0, type, most: width }),
-    };
-    while (placed.some((other) => overlaps(other, box, 2 * CLEARANCE)))
-      box.y -= type.height + 2;
-    placed.push(box);
-  }
-  const top = Math.min(0, ...placed.map(({ y }) => y));
+    }))
+    .sort((a, b) => a.at - b.at);
+  const lane = type.height + 2;
+  if (!right) return { flags: left ? [left] : [], height: left ? lane : 0 };
+  const room = left.width + CLEARANCE * 2 + right.width;
+  if (room > width)
+    return { flags: [left, { ...right, y: lane }], height: 2 * lane };
+  const overlap = Math.max(0, left.x + room - right.x - right.width);
+  const x = clamp(left.x - overlap / 2, 0, width - room);
   return {
-    flags: placed.map((box) => ({ ...box, y: box.y - top })),
-    height: placed.length ? type.height - top + 2 : 0,
+    flags: [
+      { ...left, x },
+      { ...right, x: Math.max(right.x, x + room - right.width) },
+    ],
+    height: lane,
   };
 };
 
@@ -101,21 +106,18 @@ const isClear = (box, line, lines) =>
   );
 
 /**
- * Puts each line's name beside it, clear of the other names and lines. One with no such
+ * Puts each line's name beside it, clear of the other names, the lines and the upright `rules`. One with no such
  * place goes in a key from `keyTop` down, after a `sample` of its line.
  */
 export const nameLines = (lines, { plot, type, rules, keyTop }) => {
   const placed = [];
-  let keyY = keyTop;
+  let [keyX, keyY] = [0, keyTop];
   for (const line of lines) {
-    const costOf = (box) =>
-      box.cost +
-      15 *
-        rules.filter((x) => x > box.x - 2 && x < box.x + box.width + 2).length;
     const beside = candidatesFor(line, { plot, type })
-      .sort((a, b) => costOf(a) - costOf(b))
+      .sort((a, b) => a.cost - b.cost)
       .find(
         (box) =>
+          !rules.some((x) => x > box.x - 2 && x < box.x + box.width + 2) &&
           isClear(box, line, lines) &&
           !placed.some((other) => overlaps(other, box, CLEARANCE)),
       );
@@ -123,22 +125,25 @@ export const nameLines = (lines, { plot, type, rules, keyTop }) => {
       placed.push({ ...beside, kind: line.kind });
       continue;
     }
+    const entryWidth = SAMPLE_WIDTH + 2 * CLEARANCE + type.widthOf(line.name);
+    if (keyX && keyX + entryWidth > plot.right)
+      [keyX, keyY] = [0, keyY + type.height];
     const middle = keyY + type.height / 2;
     placed.push({
       ...labelBox(line.name, {
         x: 0,
         y: keyY,
         type,
-        least: SAMPLE_WIDTH + CLEARANCE,
+        least: keyX + SAMPLE_WIDTH + CLEARANCE,
         most: plot.right,
       }),
       kind: line.kind,
       sample: [
-        [CLEARANCE, middle],
-        [SAMPLE_WIDTH, middle],
+        [keyX + CLEARANCE, middle],
+        [keyX + SAMPLE_WIDTH, middle],
       ],
     });
-    keyY += type.height;
+    keyX += entryWidth;
   }
-  return { names: placed, bottom: keyY };
+  return { names: placed, bottom: keyY + (keyX ? type.height : 0) };
 };

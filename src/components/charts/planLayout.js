@@ -1,27 +1,41 @@
 import { scaleLinear } from "d3-scale";
-import { formatDay, formatMonth, HORIZON_MONTHS } from "@core";
-import { chartType, clamp, pointLabels, pointsAxis, timeLabels } from "./axes";
-import { nameLines, stackFlags } from "./placeLabels";
+import { HORIZON_MONTHS, lapseEffect, monthName, tracePlan } from "@core";
+import {
+  chartType,
+  clamp,
+  labelBox,
+  pointLabels,
+  pointsAxis,
+  timeLabels,
+} from "./axes";
+import { nameLines, spreadFlags } from "./placeLabels";
 
 const TICK_STEPS = [1, 2, 3, 4, 6, 12, 18, 24, 30, 36, 60];
 const RIGHT_MARGIN = 8;
+const NARROWEST_SHADING = 4;
 
 /** The last month of a range that frames the crossing, and whatever else is near it. */
 export const framedRange = ({
-  answer,
+  reach,
   booking,
-  lapse,
+  lapsed,
   lastBookable,
   target,
+  windows,
 }) => {
-  if (answer.reach === "unreachable") return HORIZON_MONTHS;
+  if (reach === "unreachable") return HORIZON_MONTHS;
   const crossings = Math.max(
     booking ? booking.t * 1.5 : 12,
-    (lapse?.booking?.t ?? 0) + 4,
+    (lapsed?.booking?.t ?? 0) + 4,
     12,
   );
-  const nearby = [lastBookable?.t, target?.point?.t]
-    .filter((t) => t < crossings * 2.5)
+  const nearby = [
+    lastBookable,
+    lapsed?.lastBookable,
+    windows[1]?.from,
+    target?.t,
+  ]
+    .filter((t) => t !== null && t < crossings * 2.5)
     .map((t) => t + 3);
   return Math.min(
     HORIZON_MONTHS,
@@ -29,87 +43,49 @@ export const framedRange = ({
   );
 };
 
-// The drop is drawn between the last month before the expiry date and the first one after it.
-const dropAt = (lapse) => Math.max(0, lapse.goneFrom - 0.5);
+const heldName = ({ rate, sources, assumesNoEarning }) => {
+  if (assumesNoEarning) return "Held, earning none";
+  if (rate === null) return "Points held today";
+  return sources.length ? "With transfers" : "Points held";
+};
 
-const seriesOf = ({ months, lapse, inputs }, lastMonth) => {
-  const within = (points) => points.filter(({ t }) => t <= lastMonth);
-  const heldOf = (points) =>
-    within(points).flatMap(({ t, held }) => (held === null ? [] : [[t, held]]));
-  const series = [
-    {
-      kind: "held",
-      name: inputs.earningRate === null ? "Points held today" : "Points held",
-      points: heldOf(months),
-    },
-    {
-      kind: "cost",
-      name: "Trip cost",
-      points: within(months).map(({ t, price }) => [t, price]),
-    },
-  ];
-  if (!lapse) return series;
-  const t = dropAt(lapse);
-  const earned = (inputs.earningRate ?? 0) * t;
-  const drop = [
-    [t, inputs.balance + earned],
-    [t, earned],
-  ];
-  const name = lapse.hasExpired ? "If they are gone" : "If they lapse";
-  return [
-    ...series,
-    {
-      kind: "lapsed",
+const seriesOf = (plan, traced, lastMonth) => {
+  const names = {
+    held: heldName(plan),
+    cost: "Trip cost",
+    lapsed: lapseEffect(plan).hasExpired ? "If they are gone" : "If they lapse",
+    own: "Own points",
+  };
+  const isShown = ([t]) => t <= lastMonth;
+  return Object.entries(names)
+    .filter(([kind]) => traced[kind]?.points.some(isShown))
+    .map(([kind, name]) => ({
+      kind,
       name,
-      points: [...drop, ...heldOf(lapse.months.slice(lapse.goneFrom))],
-    },
-  ];
+      points: traced[kind].points.filter(isShown),
+      marks: traced[kind].marks.map(({ point }) => point).filter(isShown),
+    }));
 };
 
-const eventsOf = ({ booking, lapse, lastBookable, target, inputs }) => {
-  const when = ({ t, month }) => (t ? formatMonth(month) : "now");
-  const crossing = !lapse
-    ? "Bookable"
-    : lapse.hasExpired
-      ? "If restored:"
-      : "Kept alive:";
+const crossingsOf = (plan) => {
+  const { booking, lapsed, answer } = plan;
+  const flag = (kind, words, { t, held }) => ({
+    kind,
+    t,
+    held,
+    text: `${words} ${t ? monthName(plan, t) : "now"}`,
+  });
+  if (!answer.lapsesFirst)
+    return booking ? [flag("crossing", "Bookable", booking)] : [];
   return [
-    booking && {
-      kind: "crossing",
-      t: booking.t,
-      value: booking.held,
-      text: `${crossing} ${when(booking)}`,
-    },
-    lapse?.booking && {
-      kind: "lapsed",
-      t: lapse.booking.t,
-      value: lapse.booking.held,
-      text: `Lapsed: ${when(lapse.booking)}`,
-    },
-    lapse && {
-      kind: "lapsed",
-      t: dropAt(lapse),
-      text: `${lapse.hasExpired ? "Expired" : "Expiry"} ${formatDay(inputs.expiryDate)}`,
-    },
-    lastBookable && {
-      kind: "note",
-      t: lastBookable.t,
-      text: `Last: ${formatMonth(lastBookable.month)}`,
-    },
-    target?.point && {
-      kind: "note",
-      t: target.t,
-      text: `Target: ${formatMonth(target.point.month)}`,
-    },
+    booking &&
+      flag(
+        "crossing",
+        lapseEffect(plan).hasExpired ? "Restored:" : "Kept alive:",
+        booking,
+      ),
+    lapsed.booking && flag("lapsed", "Lapsed:", lapsed.booking),
   ].filter(Boolean);
-};
-
-const bookableStretch = ({ booking, lastBookable, inputs }, x, lastMonth) => {
-  if (!booking) return null;
-  // Without a rate, only today is known to be bookable.
-  const last = inputs.earningRate === null ? 0 : (lastBookable?.t ?? lastMonth);
-  const width = Math.max(6, x(Math.min(last, lastMonth)) - x(booking.t));
-  return { x: x(booking.t), width };
 };
 
 /** Where everything on the two-line chart goes, in points from its top left corner. */
@@ -118,40 +94,56 @@ export const layOutPlan = (
   { width, plotHeight, lastMonth, fontScale },
 ) => {
   const type = chartType(fontScale);
-  const series = seriesOf(plan, lastMonth);
+  const trace = tracePlan(plan);
+  const series = seriesOf(plan, trace.lines, lastMonth);
   const axis = pointsAxis(
     series.flatMap(({ points }) => points.map(([, value]) => value)),
     type,
   );
   const x = scaleLinear([0, lastMonth], [axis.left, width - RIGHT_MARGIN]);
 
-  const events = eventsOf(plan)
-    .filter(({ t }) => t <= lastMonth)
-    .map((event) => ({ ...event, at: x(event.t) }));
-  const { flags, height: top } = stackFlags(events, { type, width });
+  const { flags, height: top } = spreadFlags(
+    crossingsOf(plan)
+      .filter(({ t }) => t <= lastMonth)
+      .map((flag) => ({ ...flag, at: x(flag.t) })),
+    { type, width },
+  );
   const plot = {
     left: axis.left,
     right: width - RIGHT_MARGIN,
     top,
     bottom: top + plotHeight + 4 * (type.size - 12),
   };
-  const y = axis.scale.range([plot.bottom, top + type.height]);
-
+  const y = axis.scale.range([plot.bottom, top + type.height / 2]);
+  const place = (points) => points.map(([t, value]) => [x(t), y(value)]);
   const lines = series.map((line) => ({
     ...line,
-    points: line.points.map(([t, value]) => [x(t), y(value)]),
+    points: place(line.points),
+    marks: place(line.marks),
   }));
+
   const monthTicks = TICK_STEPS.map((step) =>
     plan.months
       .filter(({ t }) => t <= lastMonth && t % step === 0)
-      .map(({ t, month }) => ({ text: formatMonth(month), at: x(t) })),
+      .map(({ t }) => ({ text: monthName(plan, t), at: x(t) })),
   );
-
+  const underAxis = plot.bottom + type.underPlot + type.height;
+  const targetAt =
+    plan.target?.t >= 0 && plan.target.t <= lastMonth ? x(plan.target.t) : null;
+  const target = targetAt && {
+    ...labelBox(`Target: ${monthName(plan, plan.target.t)}`, {
+      x: targetAt,
+      y: underAxis,
+      type,
+      most: width,
+    }),
+    at: targetAt,
+  };
   const { names, bottom } = nameLines(lines, {
     plot,
     type,
-    rules: flags.map(({ at }) => at),
-    keyTop: plot.bottom + type.underPlot + type.height,
+    rules: target ? [target.at] : [],
+    keyTop: underAxis + (target ? type.height : 0),
   });
 
   return {
@@ -164,7 +156,18 @@ export const layOutPlan = (
     lines,
     flags,
     names,
-    stretch: bookableStretch(plan, x, lastMonth),
+    target,
+    isCut: axis.isCut,
+    shading: trace.shading
+      .filter(({ from }) => from <= lastMonth)
+      .map(({ from, to, state }) => ({
+        state,
+        x: x(from),
+        width: Math.max(
+          NARROWEST_SHADING,
+          x(Math.min(to, lastMonth)) - x(from),
+        ),
+      })),
     pointLabels: pointLabels(axis, type),
     timeLabels: timeLabels(monthTicks, {
       y: plot.bottom + type.underPlot,

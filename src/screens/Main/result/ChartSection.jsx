@@ -1,31 +1,34 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { AddIcon } from "@assets/icons";
 import Button from "@components/Button";
 import ChartCard from "@components/charts/ChartCard";
 import PlanChart from "@components/charts/PlanChart";
 import { framedRange } from "@components/charts/planLayout";
 import WrappingRow from "@components/WrappingRow";
-import { HORIZON_MONTHS } from "@core";
+import { cautiousPlan, HORIZON_MONTHS } from "@core";
 
-const ChartSection = ({ plan, onOpenMonth, onOpenWorkings }) => {
+const ChartSection = ({ plan, onOpenMonth, onOpenWorkings, onAddComing }) => {
   const [isWide, setIsWide] = useState(false);
-  const framed = framedRange(plan);
+  const drawn = useMemo(() => cautiousPlan(plan), [plan]);
+  const framed = framedRange(drawn);
 
   return (
     <>
       <ChartCard>
         <PlanChart
-          plan={plan}
+          plan={drawn}
           lastMonth={isWide ? HORIZON_MONTHS : framed}
           onOpenMonth={onOpenMonth}
         />
       </ChartCard>
-      <WrappingRow>
+      <WrappingRow style={styles.buttons}>
         <Button
           look="small"
-          label="How this was worked out"
-          onPress={onOpenWorkings}
-          style={styles.action}
+          label="Add what is coming"
+          Icon={AddIcon}
+          onPress={onAddComing}
+          style={styles.button}
         />
         {framed < HORIZON_MONTHS && (
           <Button
@@ -34,9 +37,15 @@ const ChartSection = ({ plan, onOpenMonth, onOpenWorkings }) => {
               isWide ? `First ${framed} months` : `All ${HORIZON_MONTHS} months`
             }
             onPress={() => setIsWide(!isWide)}
-            style={styles.action}
+            style={styles.button}
           />
         )}
+        <Button
+          look="small"
+          label="How this was worked out"
+          onPress={onOpenWorkings}
+          style={styles.button}
+        />
       </WrappingRow>
     </>
   );
@@ -44,4 +53,7 @@ const ChartSection = ({ plan, onOpenMonth, onOpenWorkings }) => {
 
 export default ChartSection;
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  buttons: { rowGap: 8 },
+  button: { flexGrow: 1 },
+});

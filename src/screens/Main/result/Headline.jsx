@@ -1,65 +1,91 @@
 import { StyleSheet, View } from "react-native";
-import { tones, verdictTones } from "@assets/theme";
-import StatTile from "@components/cards/StatTile";
+import { verdictTones } from "@assets/theme";
 import Pill from "@components/cards/Pill";
-import StyledText from "@components/StyledText";
+import SplitBar from "@components/cards/SplitBar";
+import StatTile from "@components/cards/StatTile";
 import SideBySide from "@components/SideBySide";
+import StyledText from "@components/StyledText";
 import TouchTarget from "@components/TouchTarget";
-import { headlineFigures, tellVerdict } from "@core";
+import { cashFigures, labelVerdict, pointsFigures, tellHalves } from "@core";
+import LogActivityButton from "../balances/LogActivityButton";
 
-const Headline = ({ plan, onOpenRow }) => {
-  const verdict = tellVerdict(plan);
+/** The answer: its two figures, the split of the cost, and the verdict with the facts that `lead`. */
+const Headline = ({ plan, lead, onOpen }) => {
+  const verdict = labelVerdict(plan);
+  const cash = cashFigures(plan);
+  const halves = tellHalves(plan);
+  const activityOf = lead.find((fact) => fact.activityOf)?.activityOf;
+  const openRow = (rowId) => onOpen({ rowId });
+  const hasTwoAnswers = plan.answer.lapsesFirst;
 
-  const renderFigure = ({ rowId, ...figure }) => (
-    <StatTile
-      key={rowId}
-      size={30}
-      tone={plan.lapse ? "warning" : "info"}
-      {...figure}
-      onPress={() => onOpenRow(rowId)}
-    />
+  const renderFigures = (figures, size, tone) => (
+    <SideBySide>
+      {figures.map(({ rowId, ...figure }) => (
+        <StatTile
+          key={rowId}
+          size={size}
+          tone={tone}
+          {...figure}
+          onPress={() => openRow(rowId)}
+        />
+      ))}
+    </SideBySide>
+  );
+
+  const sentences = (
+    <View style={styles.stack}>
+      <TouchTarget onPress={() => onOpen(lead[0])} style={styles.verdict}>
+        {!cash && (
+          <Pill
+            look="label"
+            text={verdict.label}
+            tone={verdictTones[verdict.kind]}
+          />
+        )}
+        <StyledText style={styles.reason}>
+          {lead.map(({ text }) => text).join(" ")}
+        </StyledText>
+      </TouchTarget>
+      {activityOf && <LogActivityButton currencyId={activityOf} />}
+    </View>
   );
 
   return (
-    <>
-      <SideBySide>
-        {headlineFigures(plan).map(({ cost, ...figure }) =>
-          cost ? (
-            <View key={figure.rowId} style={styles.answer}>
-              {renderFigure(figure)}
-              <View style={styles.cost}>
-                {renderFigure({ ...cost, size: 21 })}
-              </View>
-            </View>
-          ) : (
-            renderFigure(figure)
-          ),
-        )}
-      </SideBySide>
-      <TouchTarget
-        onPress={() => onOpenRow(verdict.rowId)}
-        style={styles.verdict}
-      >
-        <Pill
-          look="label"
-          text={verdict.label}
-          tone={verdictTones[verdict.recommendation]}
-        />
-        <StyledText style={styles.reason}>{verdict.text}</StyledText>
-      </TouchTarget>
-    </>
+    <View style={styles.stack}>
+      <StyledText
+        look="muted"
+        numberOfLines={2}
+      >{`With ${plan.account.name} points`}</StyledText>
+      {cash && renderFigures(cash, 30, "info")}
+      {cash && sentences}
+      {cash && (
+        <StyledText look="label">If you use points all the same</StyledText>
+      )}
+      {renderFigures(
+        pointsFigures(plan),
+        cash ? 18 : 30,
+        hasTwoAnswers ? "warning" : cash ? "plain" : "info",
+      )}
+      {halves.length > 0 && (
+        <View>
+          {hasTwoAnswers && (
+            <StyledText look="caption" style={styles.condition}>
+              {`The wait if the points are kept${plan.booking.t ? "" : ", and you book later"}`}
+            </StyledText>
+          )}
+          <SplitBar halves={halves} onOpenRow={openRow} />
+        </View>
+      )}
+      {!cash && sentences}
+    </View>
   );
 };
 
 export default Headline;
 
 const styles = StyleSheet.create({
-  answer: {
-    flexGrow: 1,
-    borderRadius: 12,
-    backgroundColor: tones.warning.wash,
-  },
-  cost: { marginTop: -12 },
+  stack: { gap: 8 },
+  condition: { marginBottom: 4 },
   verdict: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -67,7 +93,6 @@ const styles = StyleSheet.create({
     alignContent: "center",
     columnGap: 10,
     rowGap: 4,
-    marginVertical: -4,
   },
-  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
 });

@@ -1,22 +1,23 @@
 import { View } from "react-native";
 import ShowMoreList from "@components/ShowMoreList";
 import TableRow from "@components/TableRow";
-import { tellMonth } from "@core";
+import { cautiousPlan, monthTeller } from "@core";
 
 const COLUMNS = [
   { title: "Month", share: 4 },
   { title: "Points held", share: 4 },
-  { title: "Wait costs", share: 5 },
+  { title: "Cost of waiting", share: 5 },
 ];
 
 const MonthTable = ({ plan, onOpenMonth }) => {
+  const tellMonth = monthTeller(cautiousPlan(plan));
   const renderMonth = (point) => {
-    const words = tellMonth(plan, point.t);
+    const words = tellMonth(point.t);
     const cells = [
       { text: words.month, detail: words.gap },
       {
         text: words.held,
-        detail: `of ${words.price}${words.ifLapsed ? `\n${words.ifLapsed}` : ""}`,
+        detail: `of ${words.price}`,
       },
       {
         text: words.total,
@@ -28,8 +29,9 @@ const MonthTable = ({ plan, onOpenMonth }) => {
         key={point.t}
         columns={COLUMNS}
         cells={cells}
+        remark={words.remarks.join("\n")}
         name={words.spoken}
-        isMarked={point === plan.booking}
+        isMarked={point.t === plan.booking?.t}
         onPress={() => onOpenMonth(point.t)}
       />
     );

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { WarningIcon } from "@assets/icons";
-import EmptyState from "@components/EmptyState";
 import Page from "@components/frames/Page";
 import routes from "@config/routes";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectIsTripHidden, selectPlan, selectTrip } from "@redux/selectors";
 import MissingRecordPage from "../storage/MissingRecordPage";
+import StoredEmptyState from "../storage/StoredEmptyState";
 import LockedPage from "../subscription/LockedPage";
 
 /** Renders `children(plan)` for a trip, or the reason why it has no plan to show. */
@@ -20,10 +20,11 @@ const PlanGate = ({ tripId, children }) => {
   if (plan) return children(plan);
   return (
     <Page title={trip.name}>
-      <EmptyState
+      <StoredEmptyState
+        from={["currencies"]}
         Icon={WarningIcon}
         title="Missing currency"
-        text="The points that this trip was priced in are gone. Pick another currency to see when you can book it."
+        text="The currency that this trip was priced in has been deleted. Pick another to see when you can book it."
         action="Pick a currency"
         onPress={() => navigation.navigate(routes.tripEdit, { tripId })}
       />

@@ -10,13 +10,13 @@ import { saveCurrency } from "@redux/thunks/currencyThunks";
 const RatePrompt = ({ plan }) => {
   const save = useSave();
   const form = useTypedForm(rateForm, (values) =>
-    save(saveCurrency, { id: plan.inputs.currencyId, ...values }),
+    save(saveCurrency, { id: plan.currencyId, ...values }),
   );
 
   return (
     <Card>
       <StyledText look="title">Your earning rate is unknown</StyledText>
-      <StyledText look="muted">{`${plan.rateUnknownBecause} Type an estimate for this trip.`}</StyledText>
+      <StyledText look="muted">{`${plan.origins.earning.unknownBecause} Until then, type an estimate.`}</StyledText>
       <FormField
         form={form}
         name="rateEstimate"

@@ -1,19 +1,41 @@
+import { StyleSheet } from "react-native";
+import { GUTTER, tones } from "@assets/theme";
 import Page from "@components/frames/Page";
 import StyledText from "@components/StyledText";
 import WorkingsList from "@components/workings/WorkingsList";
-import { summarisePlan } from "@core";
+import { planTotals } from "@core";
 import PinnedTotals from "../workings/PinnedTotals";
 
-/** Workings that cannot be edited: a saved verdict's, a what-if's or, as `rows`, one month's. */
-const ReadOnlyWorkings = ({ plan, rows, rowId, intro }) => (
-  <Page title="Workings">
-    {plan && <PinnedTotals figures={summarisePlan(plan).totals} />}
+/** Workings that cannot be edited: a `plan`'s, or the `rows` of one month. A `warning` stays in view above them. */
+const ReadOnlyWorkings = ({
+  title = "Workings",
+  plan,
+  rows,
+  rowId,
+  intro,
+  warning,
+}) => (
+  <Page title={title}>
+    {warning ? (
+      <StyledText look="label" style={styles.warning}>
+        {warning}
+      </StyledText>
+    ) : null}
+    {plan && <PinnedTotals figures={planTotals(plan)} />}
     <WorkingsList
       rows={rows ?? plan.workings}
       rowId={rowId}
-      intro={<StyledText look="muted">{intro}</StyledText>}
+      intro={intro && <StyledText look="muted">{intro}</StyledText>}
     />
   </Page>
 );
 
 export default ReadOnlyWorkings;
+
+const styles = StyleSheet.create({
+  warning: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    backgroundColor: tones.warning.wash,
+  },
+});

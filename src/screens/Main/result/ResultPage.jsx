@@ -1,60 +1,55 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, useCallback } from "react";
 import { View } from "react-native";
 import { EditIcon } from "@assets/icons";
-import HoldingNote from "@components/cards/HoldingNote";
-import Notice from "@components/cards/Notice";
-import StyledText from "@components/StyledText";
 import Foldout from "@components/Foldout";
 import Page from "@components/frames/Page";
 import PageScroll from "@components/frames/PageScroll";
 import IconButton from "@components/IconButton";
+import StyledText from "@components/StyledText";
 import routes from "@config/routes";
 import {
   CONFIRM_WITH_PROGRAMME,
-  formatMonth,
   tellHolding,
-  tellNotes,
+  tellRateSource,
+  tellResult,
 } from "@core";
-import TroubleNotice from "../storage/TroubleNotice";
-import { useBalanceSheet } from "../balances/useBalanceSheet";
 import BalanceNotices from "../balances/BalanceNotices";
-import BonusTrial from "./BonusTrial";
+import { useBalanceSheet } from "../balances/useBalanceSheet";
+import ComingList from "../coming/ComingList";
+import HouseholdChoices from "../household/HouseholdChoices";
+import HouseholdNotices from "../household/HouseholdNotices";
+import TransferList from "../household/TransferList";
+import VerdictButtons from "../log/VerdictButtons";
+import TroubleNotice from "../storage/TroubleNotice";
 import CashSection from "./CashSection";
 import ChartSection from "./ChartSection";
 import Headline from "./Headline";
+import HoldingFlag from "./HoldingFlag";
 import MonthTable from "./MonthTable";
 import OpinionLink from "./OpinionLink";
+import OverrideNotices from "./OverrideNotices";
 import RatePrompt from "./RatePrompt";
-import VerdictButtons from "../log/VerdictButtons";
-import Scenarios from "./Scenarios";
+import ResultNotes from "./ResultNotes";
+import { useResultLinks } from "./useResultLinks";
 import WaitingSection from "./WaitingSection";
+import WhatIfs from "./WhatIfs";
 
 const ResultPage = ({ tripId, plan }) => {
   const navigation = useNavigation();
-  const { inputs, answer } = plan;
-  const { sheet, open: openBalanceSheet } = useBalanceSheet(inputs.currencyId);
+  const { trip, reach, rate, currencyId, scenario } = plan;
+  const { sheet, open: openSheet } = useBalanceSheet(currencyId);
+  const open = useResultLinks(tripId);
+  const openRow = (rowId) => open({ rowId });
+  const openMonth = useCallback((month) => open({ month }), [open]);
+  const { lead, notes } = tellResult(plan);
   const holding = tellHolding(plan);
-  const needsRate = answer.reach === "needs_rate";
-
-  const openRow = (rowId) =>
-    navigation.navigate(routes.tripWorkings, { tripId, rowId });
-  const openMonth = (t) =>
-    navigation.navigate(routes.sideWorkings, {
-      inputs,
-      t,
-      intro: `Where ${inputs.tripName} stands in ${formatMonth(plan.months[t].month)}.`,
-    });
-  const openScenario = (scenario) =>
-    navigation.navigate(routes.sideWorkings, {
-      inputs: scenario.plan.inputs,
-      rowId: "earliestMonth",
-      intro: `${scenario.label}: ${scenario.detail}. Your trip is unchanged.`,
-    });
+  const rateSource = tellRateSource(plan);
+  const needsRate = reach === "needs_rate";
 
   return (
     <Page
-      title={inputs.tripName}
+      title={trip.name}
       action={
         <IconButton
           name="Edit trip"
@@ -62,53 +57,43 @@ const ResultPage = ({ tripId, plan }) => {
           onPress={() => navigation.navigate(routes.tripEdit, { tripId })}
         />
       }
-      footer={!needsRate && <VerdictButtons tripId={tripId} plan={plan} />}
       sheet={sheet}
     >
       <PageScroll>
         <TroubleNotice />
-        <Headline plan={plan} onOpenRow={openRow} />
+        <Headline plan={plan} lead={lead} onOpen={open} />
+        {holding && (
+          <HoldingFlag {...holding} onPress={() => openRow(holding.rowId)} />
+        )}
+        <HouseholdNotices tripId={tripId} />
         {needsRate && <RatePrompt plan={plan} />}
-        <BalanceNotices
-          currencyId={inputs.currencyId}
-          onOpenSheet={openBalanceSheet}
-        />
+        {scenario.accounts.map(({ id }) => (
+          <BalanceNotices key={id} currencyId={id} onOpenSheet={openSheet} />
+        ))}
+        <OverrideNotices tripId={tripId} plan={plan} />
         <ChartSection
           plan={plan}
           onOpenMonth={openMonth}
-          onOpenWorkings={openRow}
+          onOpenWorkings={() => open()}
+          onAddComing={() =>
+            navigation.navigate(routes.changeEdit, { currencyId, tripId })
+          }
         />
-        {holding && (
-          <HoldingNote {...holding} onPress={() => openRow(holding.rowId)} />
-        )}
-        {tellNotes(plan).map(({ rowId, title, text }) => (
-          <Notice
-            key={title}
-            title={title}
-            text={text}
-            onPress={() =>
-              rowId
-                ? openRow(rowId)
-                : navigation.navigate(routes.currencyDetail, {
-                    currencyId: inputs.currencyId,
-                  })
-            }
-          />
-        ))}
-        {!needsRate && inputs.earningRate === null && (
-          <RatePrompt plan={plan} />
-        )}
+        {rateSource && <StyledText look="muted">{rateSource}</StyledText>}
+        <ResultNotes notes={notes} onOpen={open} />
+        {!needsRate && rate === null && <RatePrompt plan={plan} />}
+        <TransferList plan={plan} onOpenRow={openRow} />
+        <ComingList tripId={tripId} plan={plan} />
+        <VerdictButtons tripId={tripId} plan={plan} />
         <WaitingSection plan={plan} onOpenRow={openRow} />
         <CashSection plan={plan} onOpenRow={openRow} />
         <View>
-          {!needsRate && (
+          <HouseholdChoices tripId={tripId} />
+          {(plan.booking || plan.toReach) && (
             <Foldout title="What moves the month">
-              <Scenarios plan={plan} onOpen={openScenario} />
+              <WhatIfs plan={plan} onOpen={open} />
             </Foldout>
           )}
-          <Foldout title="Try a one-off bonus">
-            <BonusTrial plan={plan} onOpen={openScenario} />
-          </Foldout>
           <Foldout title="Month by month">
             <MonthTable plan={plan} onOpenMonth={openMonth} />
           </Foldout>

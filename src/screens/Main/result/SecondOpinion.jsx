@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { sized } from "@assets/theme";
 import StyledText from "@components/StyledText";
 import PageScroll from "@components/frames/PageScroll";
+import Section from "@components/Section";
 import { secondOpinion } from "@core";
 import PlanGate from "./PlanGate";
 import ProPage from "../subscription/ProPage";
@@ -11,10 +12,10 @@ const SecondOpinion = ({ route }) => (
     {(plan) => (
       <ProPage title="Second Opinion">
         <PageScroll>
-          {secondOpinion(plan).map((paragraph) => (
-            <StyledText key={paragraph} style={styles.paragraph}>
-              {paragraph}
-            </StyledText>
+          {secondOpinion(plan).map(({ title, text }) => (
+            <Section key={title} title={title}>
+              <StyledText style={styles.paragraph}>{text}</StyledText>
+            </Section>
           ))}
         </PageScroll>
       </ProPage>

@@ -1,12 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { halfColors } from "@assets/theme";
 import Card from "@components/cards/Card";
 import GrowthPicture from "@components/charts/GrowthPicture";
-import StyledText from "@components/StyledText";
 import Section from "@components/Section";
+import StyledText from "@components/StyledText";
 import { tellHalves } from "@core";
-
-const HALF_COLORS = [colors.cost, colors.held];
 
 const WaitingSection = ({ plan, onOpenRow }) => {
   const halves = tellHalves(plan);
@@ -17,22 +15,24 @@ const WaitingSection = ({ plan, onOpenRow }) => {
   return (
     <Section
       title={
-        plan.lapse ? "The wait, if kept alive" : "The two halves of the wait"
+        plan.answer.lapsesFirst
+          ? "The wait, if kept alive"
+          : "The two halves of the wait"
       }
     >
-      {halves.map(({ rowId, label, value, text, series, isGain }, at) => (
-        <Card key={rowId} onPress={() => onOpenRow(rowId)}>
+      {halves.map(({ kind, rowId, label, value, text, series }) => (
+        <Card key={kind} onPress={() => onOpenRow(rowId)}>
           <View style={styles.head}>
             <View style={styles.figure}>
-              <StyledText look="label">{label}</StyledText>
-              <StyledText look="page" style={isGain && styles.gain}>
-                {value}
+              <StyledText look="label" style={{ color: halfColors[kind] }}>
+                {label}
               </StyledText>
+              <StyledText look="page">{value}</StyledText>
             </View>
             <GrowthPicture
               series={series}
               range={range}
-              color={isGain ? colors.green : HALF_COLORS[at]}
+              color={halfColors[kind]}
             />
           </View>
           <StyledText look="muted">{text}</StyledText>
@@ -47,5 +47,4 @@ export default WaitingSection;
 const styles = StyleSheet.create({
   head: { flexDirection: "row", alignItems: "center", gap: 8 },
   figure: { flex: 1 },
-  gain: { color: colors.green },
 });
