@@ -1,41 +1,57 @@
 import { PointsIcon } from "@assets/icons";
 import Button from "@components/Button";
-import EmptyState from "@components/EmptyState";
 import PageList from "@components/frames/PageList";
+import ShowMoreList from "@components/ShowMoreList";
 import routes from "@config/routes";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectTransferPaths } from "@redux/selectors";
-import LinkHeading from "./LinkHeading";
+import StoredEmptyState from "../storage/StoredEmptyState";
 import ProPage from "../subscription/ProPage";
-import TransferCost from "./TransferCost";
+import LinkHeading from "./LinkHeading";
+import TripPaths from "./TripPaths";
 
-const renderPath = ({ item }) =>
-  item.trip ? <TransferCost {...item} /> : <LinkHeading {...item} />;
+const renderTrip = ({ item }) => <TripPaths trip={item} />;
+const renderIdleLink = (link) => (
+  <LinkHeading key={link.id} link={link} isIdle />
+);
 
-const TransferPaths = ({ navigation }) => (
-  <ProPage
-    title="Transfer Paths"
-    footer={
-      <Button
-        label="Add link"
-        onPress={() => navigation.navigate(routes.linkEdit)}
-      />
-    }
-  >
-    <PageList
-      data={useFocusedSelector(selectTransferPaths)}
-      keyExtractor={({ link, trip }) => `${link.id} ${trip?.id}`}
-      initialNumToRender={4}
-      renderItem={renderPath}
-      empty={
-        <EmptyState
-          Icon={PointsIcon}
-          title="No transfer links yet."
-          text="Add a transfer that your programmes allow, to see what each trip costs through it."
+const TransferPaths = ({ navigation }) => {
+  const { trips, idleLinks } = useFocusedSelector(selectTransferPaths);
+  return (
+    <ProPage
+      title="Transfer Paths"
+      footer={
+        <Button
+          label="Add link"
+          onPress={() => navigation.navigate(routes.linkEdit)}
         />
       }
-    />
-  </ProPage>
-);
+    >
+      <PageList
+        data={trips}
+        initialNumToRender={2}
+        renderItem={renderTrip}
+        header={
+          <ShowMoreList
+            items={idleLinks}
+            count={3}
+            noun="links"
+            renderItem={renderIdleLink}
+          />
+        }
+        empty={
+          idleLinks.length ? null : (
+            <StoredEmptyState
+              from={["transferLinks"]}
+              Icon={PointsIcon}
+              title="No transfer links yet."
+              text="Add a transfer that your programmes allow, to see what each trip costs through it."
+            />
+          )
+        }
+      />
+    </ProPage>
+  );
+};
 
 export default TransferPaths;

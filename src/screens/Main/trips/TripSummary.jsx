@@ -1,73 +1,66 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { verdictTones } from "@assets/theme";
 import Card from "@components/cards/Card";
 import Pill from "@components/cards/Pill";
 import PlanTotals from "@components/cards/PlanTotals";
+import ProgressBar from "@components/cards/ProgressBar";
 import StyledText from "@components/StyledText";
 import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
-import { summarisePlan, tellHolding, tellSharedPoints } from "@core";
+import { summarisePlan, tellHolding } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectPlan } from "@redux/selectors";
 import { useColumn } from "@utils/useColumn";
+import { useMissingData } from "../storage/useMissingData";
 
-/** A trip in the list, or one column of Compare when `comparedWith` holds the trips beside it. */
-const TripSummary = ({ trip, comparedWith, isHalf }) => {
+const TripSummary = ({ trip }) => {
   const navigation = useNavigation();
   const { fitsPairs } = useColumn();
   const plan = useFocusedSelector(selectPlan, trip.id);
+  const unloaded = useMissingData("currencies");
   const summary = plan && summarisePlan(plan);
   const holding = plan && tellHolding(plan);
-  const shared = plan && comparedWith && tellSharedPoints(trip, comparedWith);
 
   return (
     <Card
       onPress={() =>
         navigation.navigate(routes.tripResult, { tripId: trip.id })
       }
-      style={isHalf && styles.half}
     >
-      <StyledText look="title">{trip.name}</StyledText>
-      {plan ? (
-        <>
-          <StyledText look="caption" style={styles.currency}>
-            {plan.inputs.currencyName}
-          </StyledText>
-          <PlanTotals
-            figures={summary.totals}
-            isStacked={isHalf || !fitsPairs}
+      <WrappingRow spread>
+        <StyledText look="title" style={styles.name}>
+          {trip.name}
+        </StyledText>
+        {plan ? (
+          <Pill
+            text={summary.verdict}
+            tone={verdictTones[summary.verdictKind]}
           />
-          <WrappingRow>
-            {comparedWith && (
-              <Pill
-                text={summary.cashVerdict}
-                tone={plan.cash.cashIsCheaper ? "warning" : "plain"}
-              />
-            )}
-            {!comparedWith && summary.recommendation !== "hold" && (
-              <Pill
-                text={summary.verdict}
-                tone={verdictTones[summary.recommendation]}
-              />
-            )}
-            {holding && <Pill text="Worth holding" tone="good" />}
-          </WrappingRow>
-          {holding && !comparedWith && (
+        ) : (
+          <Pill text={unloaded?.title ?? "Missing currency"} tone="danger" />
+        )}
+      </WrappingRow>
+      {plan && (
+        <>
+          <PlanTotals figures={summary.totals} isStacked={!fitsPairs} />
+          <View style={styles.progress}>
+            <ProgressBar share={summary.progress.share} />
+            <StyledText look="caption">{`${summary.progress.text} · ${plan.account.name}`}</StyledText>
+          </View>
+          {summary.conditions.length > 0 && (
+            <StyledText look="label">{summary.conditions.join(" ")}</StyledText>
+          )}
+          {holding && (
             <StyledText look="caption">
-              {`${holding.reason} ${holding.against}`.trim()}
+              {`Worth holding. ${holding.reason} ${holding.against}`.trim()}
             </StyledText>
           )}
-          {shared && <StyledText look="caption">{shared}</StyledText>}
         </>
-      ) : (
-        <>
-          <WrappingRow>
-            <Pill text="Missing currency" tone="danger" />
-          </WrappingRow>
-          <StyledText look="muted">Open it to pick another.</StyledText>
-        </>
+      )}
+      {!plan && !unloaded && (
+        <StyledText look="muted">Open it to pick another.</StyledText>
       )}
     </Card>
   );
@@ -76,6 +69,6 @@ const TripSummary = ({ trip, comparedWith, isHalf }) => {
 export default memo(TripSummary);
 
 const styles = StyleSheet.create({
-  half: { width: "48.5%", padding: 12 },
-  currency: { marginTop: -8 },
+  name: { flexShrink: 1 },
+  progress: { gap: 4 },
 });

@@ -1,6 +1,5 @@
-import { StyleSheet } from "react-native";
 import { TripIcon } from "@assets/icons";
-import EmptyState from "@components/EmptyState";
+import TableRow from "@components/TableRow";
 import Toggle from "@components/fields/Toggle";
 import FloatingAddButton from "@components/FloatingAddButton";
 import Page from "@components/frames/Page";
@@ -12,25 +11,43 @@ import {
   selectIsPro,
   selectVisibleTrips,
 } from "@redux/selectors";
-import { useColumn } from "@utils/useColumn";
+import SharedPointsNotices from "../household/SharedPointsNotices";
+import StoredEmptyState from "../storage/StoredEmptyState";
 import HiddenCount from "../subscription/HiddenCount";
 import TroubleNotice from "../storage/TroubleNotice";
 import { useProLink } from "../subscription/useProLink";
+import CompareRow, { COMPARE_COLUMNS } from "./CompareRow";
 import TripSummary from "./TripSummary";
+import WindowTimeline from "./WindowTimeline";
+
+const renderCard = ({ item }) => <TripSummary trip={item} />;
+const renderRow = ({ item }) => <CompareRow trip={item} />;
 
 const Trips = ({ navigation, route }) => {
   const { shown, hidden } = useFocusedSelector(selectVisibleTrips);
   const canAdd = useFocusedSelector(selectCanAddTrip);
   const isPro = useFocusedSelector(selectIsPro);
   const { open } = useProLink();
-  const { fitsPairs } = useColumn();
-  const isComparing = isPro && Boolean(route.params?.compare);
-  const columns = isComparing && fitsPairs ? 2 : 1;
+  const isComparing =
+    isPro && shown.length > 0 && Boolean(route.params?.compare);
 
   const handleCompare = (compare) =>
     isPro
       ? navigation.setParams({ compare })
       : open(routes.tabs, { screen: routes.trips, params: { compare } });
+
+  const header = (
+    <>
+      <TroubleNotice />
+      <SharedPointsNotices />
+      {isComparing && (
+        <>
+          <WindowTimeline trips={shown} />
+          <TableRow columns={COMPARE_COLUMNS} />
+        </>
+      )}
+    </>
+  );
 
   return (
     <Page
@@ -47,22 +64,15 @@ const Trips = ({ navigation, route }) => {
       }
     >
       <PageList
-        key={columns}
+        key={String(isComparing)}
         data={shown}
-        numColumns={columns}
-        columnWrapperStyle={columns > 1 ? styles.columns : undefined}
-        initialNumToRender={columns > 1 ? 3 : 5}
-        renderItem={({ item }) => (
-          <TripSummary
-            trip={item}
-            comparedWith={isComparing ? shown : null}
-            isHalf={columns > 1}
-          />
-        )}
-        header={<TroubleNotice />}
+        initialNumToRender={4}
+        renderItem={isComparing ? renderRow : renderCard}
+        header={header}
         footer={<HiddenCount count={hidden} noun="trip" />}
         empty={
-          <EmptyState
+          <StoredEmptyState
+            from={["trips"]}
             Icon={TripIcon}
             title="Name a trip to see when you can book it."
             text="Tap + and type its price in points and in cash."
@@ -80,7 +90,3 @@ const Trips = ({ navigation, route }) => {
 };
 
 export default Trips;
-
-const styles = StyleSheet.create({
-  columns: { justifyContent: "space-between" },
-});
