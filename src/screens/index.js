@@ -32,6 +32,7 @@ export const pushedScreens = {
   [routes.verdictWorkings]: loadLate(
     () => import("./Main/log/VerdictWorkings"),
   ),
+  [routes.changeEdit]: loadLate(() => import("./Main/coming/ChangeEdit")),
   [routes.bookingEdit]: loadLate(() => import("./Main/log/BookingEdit")),
   [routes.outcomeEdit]: loadLate(() => import("./Main/log/OutcomeEdit")),
   [routes.paywall]: loadLate(() => import("./Main/subscription/Paywall")),

@@ -1,8 +1,9 @@
 import { formatDay, formatMonth } from "../dates/format";
-import { HORIZON_MONTHS } from "../limits";
 import { countOf, formatUsd } from "../numbers/format";
 import { addDollars } from "../numbers/rounding";
 import { summarisePlan } from "../wording/index";
+import { NOT_REACHABLE } from "../wording/phrases";
+import { recommendationLabel } from "../wording/verdictLabel";
 import { evidenceIn, isOverdue } from "./evidence";
 import { testOutcome } from "./grading";
 import {
@@ -14,14 +15,6 @@ import {
 } from "./savedVerdict";
 
 const STATUS_LABELS = { pending: "Pending", right: "Right", wrong: "Wrong" };
-
-// For an imported verdict whose plan cannot be worked out again.
-const PLAIN_LABELS = {
-  pay_cash: "Pay cash",
-  hold: "Hold",
-  book_points: "Book with points",
-  wait: "Wait",
-};
 
 const UNDECIDED = {
   no_update: "there has been no balance update since this verdict",
@@ -44,7 +37,7 @@ const prediction = (verdict, dollarSign) => {
     devaluationCostUsd,
   } = verdict;
   const month = bookableMonth(verdict);
-  if (!month) return `Not reachable within ${HORIZON_MONTHS} months.`;
+  if (!month) return `${NOT_REACHABLE}.`;
   const price =
     predictedAwardPoints === null
       ? ""
@@ -119,7 +112,7 @@ export const tellLoggedVerdict = (verdict, dollarSign) => {
     title: inputs?.tripName ?? "A trip",
     saved: inputs ? `${saved} · ${inputs.currencyName}` : saved,
     status: STATUS_LABELS[verdict.status],
-    prediction: `${agrees ? summary.verdict : PLAIN_LABELS[verdict.recommendation]}. ${prediction(verdict, dollarSign)}`,
+    prediction: `${agrees ? summary.verdict : recommendationLabel(verdict.recommendation)}. ${prediction(verdict, dollarSign)}`,
     conditions: summary?.conditions ?? [],
     tests: testLines(verdict),
     hasOutcome: !isOpen(verdict),
