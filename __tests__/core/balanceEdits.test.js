@@ -219,3 +219,21 @@ test("a deleted currency takes its expected changes and links with it", () => {
   expect(after.expectedChanges).toEqual([kept]);
   expect(after.transferLinks).toEqual([]);
 });
+
+test("a batch added after a spend needs no check", () => {
+  const spend = {
+    currencyId: "c1",
+    date: TODAY,
+    balance: 30000,
+    isRedemption: true,
+  };
+  const batch = aChange("expire", 5000, "2027-03-31", { id: undefined });
+  const asks = (records) =>
+    openQuestions(descriptionOf(records), {}).checksBatches;
+  const afterSpend = edited(example(), putUpdate, spend);
+  expect(asks(afterSpend)).toBe(false);
+  expect(asks(edited(afterSpend, putExpectedChange, batch))).toBe(false);
+  expect(
+    asks(edited(edited(example(), putExpectedChange, batch), putUpdate, spend)),
+  ).toBe(true);
+});

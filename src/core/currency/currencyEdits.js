@@ -3,7 +3,7 @@ import { amend, mustFind, without } from "../records/lists";
 import { ofCurrency } from "../records/lookup";
 import { draftForTypedBalance } from "./balances";
 import { readHolding } from "./holding";
-import { putUpdate } from "./updateEdits";
+import { putUpdate, storeDrafts } from "./updateEdits";
 
 const amendCurrency = (data, id, fields) => ({
   currencies: amend(data.currencies, id, "currency", fields),
@@ -83,21 +83,16 @@ export const writeOffExpired = (data, { id, batchId }, context) => {
     (batch) => batchId && batch.id !== batchId && batch.date === lost.date,
   );
   const goneOn = hasTwin ? lost.date : shiftDays(lost.date, 1);
-  const remaining = {
-    ...data,
-    ...amendCurrency(data, id, SPENT_RULES[lost.kind]),
-    // An expiry is no spend, so it raises no question about the other batches.
-    expectedChanges: [],
+  const draft = {
+    currencyId: id,
+    date: facts.balanceDate > goneOn ? facts.balanceDate : goneOn,
+    balance: facts.balance - lost.points,
+    isRedemption: true,
   };
   return {
-    ...putUpdate(
-      remaining,
-      {
-        currencyId: id,
-        date: facts.balanceDate > goneOn ? facts.balanceDate : goneOn,
-        balance: facts.balance - lost.points,
-        isRedemption: true,
-      },
+    ...storeDrafts(
+      data,
+      { currencyId: id, drafts: [draft], change: SPENT_RULES[lost.kind] },
       context,
     ),
     expectedChanges: without(data.expectedChanges, (change) =>

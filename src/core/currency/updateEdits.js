@@ -24,13 +24,18 @@ const storeDraft = (updates, { id, ...fields }, { newId, now }) =>
     ? amend(updates, id, "update", fields)
     : [...updates, { id: newId(), ...fields, enteredAt: now }];
 
-const mayHaveSpentBatch = (data, currencyId, drafts, today) => {
-  const hasBatch = ofCurrency(data.expectedChanges, currencyId).some(
-    ({ kind, date }) => kind === "expire" && date >= today,
+/** Stores drafts of a currency's updates, with a `change` to the currency itself. */
+export const storeDrafts = (data, { currencyId, drafts, change }, context) =>
+  withUpdates(
+    data,
+    currencyId,
+    drafts.reduce(
+      (updates, draft) => storeDraft(updates, draft, context),
+      data.balanceUpdates,
+    ),
+    context.today,
+    change,
   );
-  const updates = ofCurrency(data.balanceUpdates, currencyId);
-  return hasBatch && newOneOff({ updates, drafts, today })?.points < 0;
-};
 
 /**
  * Adds an update, or changes the given fields of the one with this `id`. An
@@ -44,20 +49,15 @@ export const putUpdate = (
 ) => {
   const { currencyId } = draft;
   const drafts = withAnswer(draft, answer);
-  const updates = drafts.reduce(
-    (list, each) => storeDraft(list, each, context),
-    data.balanceUpdates,
-  );
+  const oneOff = newOneOff({
+    updates: ofCurrency(data.balanceUpdates, currencyId),
+    drafts,
+    today: context.today,
+  });
+  // Marked with or without batches, since they may have failed to load. Adding one clears the mark.
+  const change = oneOff?.points < 0 && { batchesUnchecked: true };
   return {
-    ...withUpdates(
-      data,
-      currencyId,
-      updates,
-      context.today,
-      mayHaveSpentBatch(data, currencyId, drafts, context.today) && {
-        batchesUnchecked: true,
-      },
-    ),
+    ...storeDrafts(data, { currencyId, drafts, change }, context),
     ...(closesChangeId && dropExpectedChange(data, { id: closesChangeId })),
   };
 };
