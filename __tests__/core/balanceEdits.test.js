@@ -19,6 +19,7 @@ import {
   aChange,
   aCurrency,
   anUpdate,
+  aTrip,
   example,
   fullExample,
   NOW,
@@ -210,6 +211,7 @@ test("a change of kind swaps the month for the date", () => {
 test("a deleted currency takes its expected changes and links with it", () => {
   const kept = aChange("arrive", 1, "2027-03");
   const records = fullExample({
+    trips: [aTrip({ linkIds: ["l1", "other"] })],
     expectedChanges: [
       kept,
       aChange("spend", 1, "2027-03", { currencyId: "c2" }),
@@ -218,6 +220,7 @@ test("a deleted currency takes its expected changes and links with it", () => {
   const after = edited(records, dropCurrency, { id: "c2" });
   expect(after.expectedChanges).toEqual([kept]);
   expect(after.transferLinks).toEqual([]);
+  expect(after.trips[0].linkIds).toEqual(["other"]);
 });
 
 test("a batch added after a spend needs no check", () => {

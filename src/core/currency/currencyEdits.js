@@ -1,6 +1,7 @@
 import { shiftDays } from "../dates/calendar";
 import { amend, mustFind, without } from "../records/lists";
 import { ofCurrency } from "../records/lookup";
+import { withoutLinks } from "../trips/tripEdits";
 import { draftForTypedBalance } from "./balances";
 import { readHolding } from "./holding";
 import { putUpdate, storeDrafts } from "./updateEdits";
@@ -113,5 +114,9 @@ export const dropCurrency = (data, { id }) => {
     balanceUpdates: without(data.balanceUpdates, isItsOwn),
     expectedChanges: without(data.expectedChanges, isItsOwn),
     transferLinks: without(data.transferLinks, touchesIt),
+    trips: withoutLinks(
+      data.trips,
+      data.transferLinks.filter(touchesIt).map((link) => link.id),
+    ),
   };
 };
