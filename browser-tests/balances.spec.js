@@ -16,6 +16,11 @@ const FIRST_DAY = {
 };
 
 testScreens({
+  "result-odd-change": [
+    { data: example(WITH_A_RISE) },
+    ["Trips", "Tokyo"],
+    "Was this a one-off?",
+  ],
   "currency-first-day": [
     { data: example(FIRST_DAY) },
     ["Sky Miles Club"],

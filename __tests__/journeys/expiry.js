@@ -121,6 +121,25 @@ export const journeys = {
     app.expect(await app.stored("expectedChanges")).toEqual([]);
   },
 
+  "what is coming opens its form, and an overdue change can be moved": async (
+    app,
+  ) => {
+    await openCurrency(app, { expectedChanges: [BONUS] });
+    await app.press("Move it");
+    await app.type("Month", "Apr 2027");
+    await app.press("Save");
+    await app.see("Apr 2027 · Card bonus");
+    await app.seeNo("Did this happen?");
+    await pressAll(
+      app,
+      "20,000 points arriving",
+      "Delete this change",
+      "Delete",
+      "Add what is coming",
+    );
+    await app.see("What is it?");
+  },
+
   "a one-off offers to close the change that it matches": async (app) => {
     await openCurrency(app, {
       expectedChanges: [{ ...BONUS, month: "2027-03" }],

@@ -1,6 +1,4 @@
-import { shiftDays } from "../dates/calendar";
-
-const byDate = (a, b) => (a.date < b.date ? -1 : Number(a.date > b.date));
+import { byDate, shiftDays } from "../dates/calendar";
 
 /** By date, then by order of entry, which is their stored order. Hermes does not promise a stable sort. */
 export const inOrder = (updates) =>
