@@ -7,6 +7,7 @@ export * from "./money/index";
 export * from "./numbers/index";
 export * from "./plan/index";
 export * from "./records/index";
+export * from "./sheets/index";
 export * from "./subscription/index";
 export * from "./transfers/index";
 export * from "./trips/index";
