@@ -3,13 +3,22 @@ import {
   changedTripFields,
   changedValues,
   doubtField,
+  dropLink,
   linkForm,
   newTripFields,
   openDoubts,
+  putLink,
   readBackup,
   tripForm,
 } from "@core";
-import { aLink, asBackup, aTrip, example, TODAY } from "../support/records";
+import {
+  aLink,
+  asBackup,
+  aTrip,
+  example,
+  fullExample,
+  TODAY,
+} from "../support/records";
 
 const editTrip = (trip, records = example({ trip })) =>
   tripForm({ trip: aTrip(trip), records, today: TODAY });
@@ -64,6 +73,21 @@ test("a new link can start with the currency that it leads to", () =>
   expect(
     linkForm({ toCurrencyId: "c1", links: [], today: TODAY }).defaults,
   ).toMatchObject({ fromCurrencyId: "", toCurrencyId: "c1" }));
+
+test("the trip form starts from an announced price once its day has passed", () => {
+  const priceChanges = [{ date: "2027-01-01", awardPoints: 72000 }];
+  expect(editTrip({ priceChanges }).defaults.awardPoints).toBe("72,000");
+});
+
+test("a trip stops counting a link that is deleted, or leads elsewhere", () => {
+  const data = fullExample({ trips: [aTrip({ linkIds: ["l1"] })] });
+  const edit = (fields) => putLink(data, { id: "l1", ...fields }, {}).trips;
+  expect(dropLink(data, { id: "l1" }).trips[0].linkIds).toBeUndefined();
+  expect(
+    edit({ fromCurrencyId: "c1", toCurrencyId: "c2" })[0].linkIds,
+  ).toBeUndefined();
+  expect(edit({ bonusPct: 25 })).toBeUndefined();
+});
 
 test("inflation that was typed is no estimate", () => {
   const { values, changes } = fillIn(editTrip(), { awardInflationPct: "7" });

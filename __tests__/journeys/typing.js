@@ -77,7 +77,8 @@ export const journeys = {
       await app.see("= $4,550.00");
       await app.type("Cash price", "120,500");
       await app.press("Save");
-      await app.see("This trip's is $391.63.");
+      await app.see("Save verdict");
+      await expectStored(app, "trips", { cashPrice: 120.5, fxToUsd: 3.25 });
     },
 
   "a price in pounds, followed straight by Save, is never saved as dollars":
@@ -94,7 +95,7 @@ export const journeys = {
       await app.type("US dollars per 1 GBP", "1.25");
       await seeAll(app, "£650.00 = $812.50", "£50.00 = $62.50");
       await app.press("Save");
-      await app.see("This trip's is $812.50.");
+      await app.see("Save verdict");
       await expectStored(app, "trips", { cashPrice: 650, cashCurrency: "GBP" });
     },
 

@@ -13,18 +13,15 @@ import { plainText } from "../numbers/typedText";
 import * as field from "../records/fields";
 import { ruleAt } from "../records/recordShape";
 import { linkRules } from "./schemas";
-import { ratioSides } from "./transfers";
+import { ratioSides } from "./ratio";
 
 const linkTexts = (link) => {
-  const sides = ratioSides(link.ratio);
+  const sides = ratioSides(link);
   return {
     fromCurrencyId: link.fromCurrencyId ?? "",
     toCurrencyId: link.toCurrencyId ?? "",
-    ratioSent: writeNumber(link.ratioSent ?? sides.sent, "ratioSide"),
-    ratioReceived: writeNumber(
-      link.ratioReceived ?? sides.received,
-      "ratioSide",
-    ),
+    ratioSent: writeNumber(sides.sent, "ratioSide"),
+    ratioReceived: writeNumber(sides.received, "ratioSide"),
     bonusPct: writeNumber(link.bonusPct, "decimal"),
     bonusUntil: dayText(link.bonusUntil),
     blockPoints: writeNumber(link.blockPoints, "points"),

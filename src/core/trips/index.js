@@ -1,4 +1,3 @@
-export { tellSharedPoints } from "./compare";
 export { dropTrip, putTrip } from "./tripEdits";
 export {
   changedTripFields,

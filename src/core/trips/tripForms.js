@@ -12,6 +12,7 @@ import {
 import { STARTING_INFLATION_PCT } from "../limits";
 import { priceKind } from "../money/cashCurrencies";
 import { writeNumber } from "../numbers/readNumber";
+import { priceToday } from "../plan/price";
 import * as field from "../records/fields";
 import { pricingRules } from "./schemas";
 import { cashCode, isForeignCode, sortOutPrices } from "./typedPrices";
@@ -36,10 +37,10 @@ const typedRate = (code) =>
     typedNumber("fxToUsd"),
   );
 
-const tripTexts = (trip, currencies) => ({
+const tripTexts = (trip, currencies, today) => ({
   name: trip.name ?? "",
   currencyId: startingCurrency(trip, currencies),
-  awardPoints: writeNumber(trip.awardPoints, "points"),
+  awardPoints: writeNumber(trip.id && priceToday(trip, today), "points"),
   cashPrice: writeNumber(trip.cashPrice, priceKind(trip.cashCurrency)),
   taxesCash: writeNumber(trip.taxesCash, priceKind(trip.cashCurrency)),
   cashCurrency: trip.cashCurrency ?? "USD",
@@ -70,7 +71,7 @@ const typedTrip = v.lazy((typed) => {
 });
 
 export const tripForm = ({ trip = {}, records, today }) => ({
-  defaults: tripTexts(trip, records.currencies),
+  defaults: tripTexts(trip, records.currencies, today),
   schema: typedTrip,
   sortOut: (typed) =>
     sortOutPrices(typed, { trip, settings: records.settings }),
