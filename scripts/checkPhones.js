@@ -3,6 +3,7 @@ const assert = require("node:assert/strict");
 const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
 const { dependencies } = require("../package.json");
+const { checkIosProject } = require("./checkIosProject");
 const { runOnHermes } = require("./runOnHermes");
 
 const node = (...words) =>
@@ -14,6 +15,11 @@ const permissionsIn = (file, ending = "") =>
       .readFileSync(file, "utf8")
       .matchAll(new RegExp(`android\\.permission\\.(\\w+)"${ending}`, "g")),
   ].map(([, name]) => name);
+
+checkIosProject();
+console.log(
+  "iOS project: scene life cycle, deployment floor, resources and purpose strings",
+);
 
 const nativeLibraries = Object.keys(dependencies).filter((name) =>
   fs.existsSync(`node_modules/${name}/android`),

@@ -1,6 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <layer-list xmlns:android="http://schemas.android.com/apk/res/android">
-    <item android:drawable="@color/sky" />
+    <item android:drawable="@color/launch_background" />
     <item
         android:width="192dp"
         android:height="192dp"
