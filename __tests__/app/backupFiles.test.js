@@ -51,11 +51,11 @@ test.each([
 test("import reads a local copy by its decoded path, then removes it", async () => {
   await app.upload("Import backup", asBackup(fullExample()));
   expect(picker.keepLocalCopy).toHaveBeenCalledWith({
-    files: [{ uri: "content://documents/7", fileName: "import.json" }],
+    files: [{ uri: "content://documents/7", fileName: "import" }],
     destination: "cachesDirectory",
   });
   expect(fileSystem.readFile).toHaveBeenCalledWith(
-    "file:///cache/a copy/import.json",
+    "file:///cache/a copy/import",
     "ascii",
   );
   expect(device.files).toEqual({});

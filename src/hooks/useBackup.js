@@ -2,8 +2,9 @@ import { useDispatch, useStore } from "react-redux";
 import { tellContents, tellExportGaps } from "@core";
 import {
   chooseBackup,
-  exportBackup,
-  exportDamaged,
+  makeBackupFile,
+  makeDamagedFile,
+  noteBackup,
 } from "@redux/thunks/backupThunks";
 import { selectLosses, selectRecords } from "@redux/selectors";
 import {
@@ -12,22 +13,16 @@ import {
 } from "@redux/thunks/settingsThunks";
 import { catchUp } from "@redux/upkeep";
 import { useDialog } from "./useDialog";
-import { announce, useSave } from "./useSave";
+import { useExport } from "./useExport";
+import { useSave } from "./useSave";
 
 /** Export, import and erase, each with its questions and its errors. */
 export const useBackup = () => {
   const dispatch = useDispatch();
   const store = useStore();
   const save = useSave();
+  const offer = useExport();
   const { confirm, tell } = useDialog();
-
-  const offer = async (thunk) => {
-    try {
-      if (await dispatch(thunk())) announce("Exported");
-    } catch (error) {
-      await tell("Not exported", error.message);
-    }
-  };
 
   const exportAll = async () => {
     await dispatch(catchUp());
@@ -37,7 +32,9 @@ export const useBackup = () => {
       message: `${gaps} The file holds only what the app shows now, so keep your older backups.`,
       action: "Export anyway",
     };
-    if (!gaps || (await confirm(question))) await offer(exportBackup);
+    if (gaps && !(await confirm(question))) return;
+    const { troubles } = selectRecords(store.getState());
+    if (await offer(makeBackupFile)) await dispatch(noteBackup(troubles));
   };
 
   const importAll = async () => {
@@ -66,6 +63,6 @@ export const useBackup = () => {
     exportAll,
     importAll,
     eraseAll,
-    exportDamagedBytes: () => offer(exportDamaged),
+    exportDamagedBytes: () => offer(makeDamagedFile),
   };
 };

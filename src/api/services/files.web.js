@@ -5,10 +5,10 @@ const DOWNLOAD_GRACE_MS = 60000;
 // A download leaves no copy with the app.
 export const discardExports = async () => {};
 
-export const offerFile = async (name, text) => {
-  const href = URL.createObjectURL(
-    new Blob([text], { type: "application/json" }),
-  );
+export const hasSeparateSave = false;
+
+export const offerFile = async ({ name, text, type }) => {
+  const href = URL.createObjectURL(new Blob([text], { type }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
   return true;

@@ -6,23 +6,28 @@ import {
   writeBackup,
 } from "@core";
 
-/** Resolves to whether the user took the file. One that lacks a collection does not count as the last backup. */
-export const exportBackup =
+const jsonFile = (name, text) => ({
+  name: `travel-points-${name}.json`,
+  text,
+  type: "application/json",
+});
+
+export const makeBackupFile =
   () =>
-  async (dispatch, getState, { files, readClock, repository }) => {
+  (dispatch, getState, { readClock }) => {
     const { today, now } = readClock();
-    const { records } = getState();
-    const isTaken = await files.offerFile(
-      `travel-points-${today}.json`,
-      writeBackup(records, now),
-    );
-    if (isTaken && !USER_COLLECTIONS.some((name) => records.troubles[name])) {
-      // The file is out, even when storage is too full to note the day.
-      await repository
-        .note({ backedUpOn: today, changedOn: "" })
-        .catch(() => {});
-    }
-    return isTaken;
+    return jsonFile(today, writeBackup(getState().records, now));
+  };
+
+/** A file that was made while a collection had `troubles` lacks it, and does not count as the last backup. */
+export const noteBackup =
+  (troubles) =>
+  async (dispatch, getState, { readClock, repository }) => {
+    if (USER_COLLECTIONS.some((name) => troubles[name])) return;
+    // The file is out, even when storage is too full to note the day.
+    await repository
+      .note({ backedUpOn: readClock().today, changedOn: "" })
+      .catch(() => {});
   };
 
 export const putOffBackup =
@@ -46,12 +51,10 @@ export const findDamaged =
   (dispatch, getState, { repository }) =>
     repository.readDamaged();
 
-export const exportDamaged =
+export const makeDamagedFile =
   () =>
-  async (dispatch, getState, { files, readClock }) => {
-    const damaged = await dispatch(findDamaged());
-    return files.offerFile(
-      `travel-points-damaged-${readClock().today}.json`,
-      JSON.stringify({ damaged }, null, 2),
+  async (dispatch, getState, { readClock }) =>
+    jsonFile(
+      `damaged-${readClock().today}`,
+      JSON.stringify({ damaged: await dispatch(findDamaged()) }, null, 2),
     );
-  };
