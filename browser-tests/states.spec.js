@@ -10,7 +10,10 @@ import {
   enlargeText,
 } from "./layoutChecks";
 
-for (const [name, { data, says }] of Object.entries(PLAN_STATES)) {
+// These put a question above the chart.
+const ASKS_FIRST = ["needs-rate", "after-another"];
+
+for (const [name, { says, ...start }] of Object.entries(PLAN_STATES)) {
   test(`Trip Result: ${name}`, async ({ app, page }) => {
     const checkSizes = async (suffix) => {
       for (const [size, viewport] of Object.entries(SIZES)) {
@@ -23,15 +26,15 @@ for (const [name, { data, says }] of Object.entries(PLAN_STATES)) {
       }
     };
 
-    await openTrip(app, { data });
+    await openTrip(app, start);
     await seeAll(app, ...says);
-    if (name !== "needs-rate")
+    if (!ASKS_FIRST.includes(name))
       await expect(page.getByRole("slider")).toBeInViewport({ ratio: 1 });
     await expect(app.control("Back")).toBeInViewport();
     await checkSizes("");
 
     await enlargeText(page);
-    await openTrip(app, { data });
+    await openTrip(app, start);
     await seeAll(app, ...says);
 
     await checkSizes("-large");

@@ -14,7 +14,7 @@ const forAny = (input, check, ...more) =>
     fc.property(
       input,
       ...more,
-      (each, ...rest) => void check(planTrip(each), each, ...rest),
+      (each, ...rest) => { check(planTrip(each), each, ...rest); },
     ),
   );
 

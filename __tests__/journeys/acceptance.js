@@ -274,7 +274,7 @@ export const journeys = {
     app.expect(await app.stored("balanceUpdates")).toEqual([]);
     await pressAll(app, "Tokyo", "Pick a currency", "Save");
     await app.see("Choose a currency.");
-    await pressAll(app, "Currency: none chosen", "Bank Rewards", "Save");
+    await pressAll(app, "Pay with: none chosen", "Bank Rewards", "Save");
     await seeAll(app, "Enough points now", "Book with points");
   },
 };

@@ -70,6 +70,7 @@ const shortForLapse = (
 /** An inactivity rule that monthly earning keeps restarting. */
 const keptAliveFacts = (plan, { lapses }) =>
   [plan, ...plan.sources]
+    .filter(({ rate, account }) => (rate ?? account.rate) > 0)
     .map(({ account }) => account)
     .filter(
       (account) =>
@@ -81,7 +82,7 @@ const keptAliveFacts = (plan, { lapses }) =>
     .map((account) => ({
       id: `keptAlive-${account.id}`,
       currencyId: account.id,
-      text: `Your activity keeps your ${account.name} points alive. If it stops today, they expire after ${formatDay(account.expiryDate)}.`,
+      text: `Your monthly earning keeps your ${account.name} points alive. If it stops today, they expire after ${formatDay(account.expiryDate)}.`,
     }));
 
 const unknownExpiryFact = ({ origins, account }) =>

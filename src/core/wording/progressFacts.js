@@ -31,20 +31,21 @@ const shortText = (plan) => {
   if (earlier)
     return `${earlier.name} takes ${countOf(earlier.price, "point")} in ${monthName(plan, earlier.t)}, and this trip counts from then.`;
 
-  const arrivals = jumpsOf(plan).filter(
-    ({ kind, t }) => kind === "arrive" && t <= booking?.t,
-  );
-  const expected = arrivals.reduce((sum, { points }) => sum + points, 0);
+  const jumps = jumpsOf(plan).filter(({ t }) => t > 0 && t <= booking?.t);
+  const total = (kind, tell) => {
+    const ofKind = jumps.filter((jump) => jump.kind === kind);
+    const points = ofKind.reduce((sum, jump) => sum + Math.abs(jump.points), 0);
+    return points && tell(formatPoints(points), monthName(plan, ofKind[ofKind.length - 1].t));
+  };
   const parts = [
-    `are ${countOf(-months[0].gap, "point")} short today${sources.length ? " even with transfers" : ""}`,
+    `are ${countOf(-months[0].gap, "point")} short today`,
     rate !== null && `earn ${formatPoints(rate)} a month`,
-    expected &&
-      `expect ${formatPoints(expected)} more by ${monthName(plan, arrivals[arrivals.length - 1].t)}`,
+    total("arrive", (points, month) => `expect ${points} more by ${month}`),
+    total("spend", (points, month) => `plan to use ${points} by ${month}`),
+    total("expire", (points, month) => `have ${points} expiring by ${month}`),
   ];
-  const counting = lapseEffect(plan).hasExpired
-    ? "Counting the expired points, you"
-    : "You";
-  return `${counting} ${listed(parts.filter(Boolean))}.`;
+  const counted = [lapseEffect(plan).hasExpired && "the expired points", sources.length && "transfers"].filter(Boolean);
+  return `${counted.length ? `Counting ${listed(counted)}, you` : "You"} ${listed(parts.filter(Boolean))}.`;
 };
 
 /** Where the user stands today. */

@@ -99,10 +99,12 @@ const theReasons = (plan) => {
   return [
     sentences(
       `It costs ${countOf(months[0].price, "point")} today. You hold ${formatPoints(account.balance)} in ${account.name}${rate === null ? "" : `, and earn ${formatPoints(rate)} a month`}.`,
+      plan.sources.length > 0 &&
+        `You can also transfer from ${listed(plan.sources.map((source) => `${source.account.name} (${formatPoints(source.account.balance)})`))}.`,
       tellStaleness({ ...account, today }),
       changesText(plan),
       toReach &&
-        `The least that gets you there is ${formatPoints(toReach.rate)} a month, in ${monthName(plan, toReach.t)}${lapseEffect(plan).movesRate ? ", and that counts points that expire" : ""}.`,
+        `The least that gets you there is ${formatPoints(toReach.rate)} a month, in ${monthName(plan, toReach.t)}${lapseEffect(plan).movesRate ? ", and that counts on keeping points that an expiry rule takes" : ""}.`,
     ),
     transfersText(plan),
     sentences(
@@ -196,6 +198,8 @@ const theNextStep = (plan) => {
   return sentences(
     reach === "needs_rate" &&
       "Type what you earn a month on the trip's result, or add an older balance.",
+    reach === "waits_on_trip" && `Start with ${plan.schedule.blockedBy}, or stop booking it first.`,
+    cash.cashIsCheaper && "Paying cash needs no wait, and leaves your points for another trip.",
     ...facts.map(({ title, text }) => (title ? `${title}. ${text}` : text)),
     !hasDeadline &&
       booking &&

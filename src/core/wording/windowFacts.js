@@ -10,7 +10,7 @@ const closingReason = (plan, jump) => {
       price: () => `the price rises to ${formatPoints(jump.awardPoints)}`,
       bonusEnd: () => `the transfer bonus from ${jump.account.name} ends`,
       expire: () => `a batch of ${points()} expires`,
-      spend: () => `you plan to spend ${points()}`,
+      spend: () => `you spend ${points()}`,
     }[jump.kind]?.() ?? `${jump.label} takes ${points()}`
   );
 };
@@ -30,7 +30,7 @@ const closingFact = (plan, closing, rise) => {
     const span = `Bookable from ${plan.booking.t ? monthName(plan, plan.booking.t) : "now"} to ${monthName(plan, t)}`;
     return {
       ...fact,
-      text: `${span}, when the price pulls ahead of your points again.`,
+      text: `${span}; after that the price outruns your points.`,
       short: `${span}.`,
     };
   }
@@ -38,7 +38,7 @@ const closingFact = (plan, closing, rise) => {
   const isTheRise = jump.kind === "price" && jump.t === rise?.t;
   return {
     ...fact,
-    text: `${spanText(plan, day)}${isTheRise ? "" : `: then ${closingReason(plan, jump)}`}.`,
+    text: `${spanText(plan, day)}${isTheRise ? "" : `, before ${closingReason(plan, jump)}`}.`,
     short: `Bookable until ${day}.`,
     deadline: jump.lastDay,
     isTheRise,
@@ -81,19 +81,25 @@ const reopeningFact = (plan) => {
     next && {
       id: "reopening",
       month: next.from,
-      text: `After that, it is next bookable in ${monthName(plan, next.from)}.`,
+      text: `If you miss that window, the next opens in ${monthName(plan, next.from)}.`,
     }
   );
 };
 
-/** Facts about the bookable window: its `deadlines`, a `missedRise` and a `reopening`. */
+/**
+ * Facts about the bookable window: its `deadlines`, the `overtaking` of a window that
+ * inflation alone closes, a `missedRise` and a `reopening`.
+ */
 export const windowFacts = (plan) => {
   const rise = riseToBeat(plan);
   const closed = closingOf(plan);
   const closing = closed && closingFact(plan, closed, rise);
+  // When a lapse closes the window sooner, or earning is unknown, these would mislead.
+  const isSettled = !plan.assumesNoEarning && !plan.answer.lastBookableMonthIfLapsed;
   return {
-    deadlines: [closing, rise && riseFact(plan, rise, closing)],
+    deadlines: [closed?.jump && closing, rise && riseFact(plan, rise, closing)],
+    overtaking: isSettled && !closed?.jump && closing,
     missedRise: missedRiseFact(plan),
-    reopening: reopeningFact(plan),
+    reopening: isSettled && reopeningFact(plan),
   };
 };
