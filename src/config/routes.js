@@ -14,6 +14,8 @@ const routes = {
   tripWorkings: "TripWorkings",
   sideWorkings: "SideWorkings",
   verdictWorkings: "VerdictWorkings",
+  balanceImport: "BalanceImport",
+  updateAll: "UpdateAll",
   changeEdit: "ChangeEdit",
   bookingEdit: "BookingEdit",
   outcomeEdit: "OutcomeEdit",

@@ -32,6 +32,8 @@ export const pushedScreens = {
   [routes.verdictWorkings]: loadLate(
     () => import("./Main/log/VerdictWorkings"),
   ),
+  [routes.balanceImport]: loadLate(() => import("./Main/sheets/BalanceImport")),
+  [routes.updateAll]: loadLate(() => import("./Main/updateAll/UpdateAll")),
   [routes.changeEdit]: loadLate(() => import("./Main/coming/ChangeEdit")),
   [routes.bookingEdit]: loadLate(() => import("./Main/log/BookingEdit")),
   [routes.outcomeEdit]: loadLate(() => import("./Main/log/OutcomeEdit")),
