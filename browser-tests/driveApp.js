@@ -64,9 +64,11 @@ export const driveApp = (page) => {
     press: (name, role) => control(name, role && [role]).click(),
     pressTwice: async (name) => {
       const point = await pointOf(name);
-      await page.mouse.click(...point);
-      await page.waitForTimeout(150);
-      await page.mouse.click(...point);
+      // A finger does not wait for the first tap to be handled.
+      await Promise.all([
+        page.mouse.click(...point),
+        page.waitForTimeout(150).then(() => page.mouse.click(...point)),
+      ]);
       await page.waitForTimeout(400);
     },
     type: async (label, text) => {

@@ -10,7 +10,8 @@ export const admitPress = ({ detail, clientX, clientY }) => {
   // Or the second tap would move the focus and select text.
   shield.onmousedown = (event) => event.preventDefault();
   document.body.append(shield);
-  setTimeout(() => shield.remove(), DOUBLE_TAP.ms);
+  // Timed from the next frame, so that drawing a slow screen does not use the time up.
+  requestAnimationFrame(() => setTimeout(() => shield.remove(), DOUBLE_TAP.ms));
   return true;
 };
 
