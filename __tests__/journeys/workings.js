@@ -112,7 +112,10 @@ export const journeys = {
   "an override is labelled, survives leaving at once, and can be reset": async (
     app,
   ) => {
-    await openWorkings(app);
+    await openWorkings(
+      app,
+      example({ trip: { estimated: ["awardInflationPct"] } }),
+    );
     await seeAll(
       app,
       /^Derived$/,
