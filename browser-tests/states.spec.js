@@ -11,7 +11,12 @@ import {
 } from "./layoutChecks";
 
 // These put a question above the chart.
-const ASKS_FIRST = ["needs-rate", "after-another"];
+const ASKS_FIRST = [
+  "needs-rate",
+  "after-another",
+  "expired",
+  "unreachable-expired",
+];
 
 for (const [name, { says, ...start }] of Object.entries(PLAN_STATES)) {
   test(`Trip Result: ${name}`, async ({ app, page }) => {

@@ -11,11 +11,9 @@ import { Exact } from "../support/calculator";
 
 const forAny = (input, check, ...more) =>
   fc.assert(
-    fc.property(
-      input,
-      ...more,
-      (each, ...rest) => { check(planTrip(each), each, ...rest); },
-    ),
+    fc.property(input, ...more, (each, ...rest) => {
+      check(planTrip(each), each, ...rest);
+    }),
   );
 
 const waitOf = ({ booking }) => booking?.t ?? Infinity;

@@ -16,6 +16,7 @@ const colors = {
   cost: "#B45309",
   inflation: "#7B4FB8",
   devaluation: "#0B7F7A",
+  stripes: "#CBE6D2",
   scrim: "rgba(18, 18, 18, 0.45)",
 };
 

@@ -64,9 +64,3 @@ export const halfColors = {
   inflation: colors.inflation,
   devaluation: colors.devaluation,
 };
-
-/** Bookable months: in any case, or only while expiring points are kept alive. */
-export const shadingColors = {
-  sure: colors.paleGreen,
-  ifAlive: colors.paleAmber,
-};

@@ -1,9 +1,8 @@
 import { line } from "d3-shape";
 import { memo } from "react";
-import Svg, { Circle, G, Path, Rect } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 import colors from "@assets/colors";
 import fonts from "@assets/fonts";
-import { shadingColors } from "@assets/theme";
 import ChartAxes from "./ChartAxes";
 import ChartLabel from "./ChartLabel";
 
@@ -13,10 +12,13 @@ const INK = {
   cost: colors.cost,
   lapsed: colors.red,
   crossing: colors.green,
+  sure: colors.paleGreen,
+  ifAlive: colors.stripes,
 };
 
 // Solid, dashed, dotted and thin, so that the lines differ by more than colour.
 const STROKES = {
+  ifAlive: { strokeWidth: 12, strokeDasharray: "2 4" },
   held: { strokeWidth: 3, strokeLinecap: "round", strokeLinejoin: "round" },
   own: { strokeWidth: 1.25 },
   cost: { strokeWidth: 2.5, strokeDasharray: "7 5" },
@@ -46,13 +48,13 @@ const PlanDrawing = ({ layout }) => {
 
   return (
     <Svg width={width} height={height} aria-hidden>
-      {shading.map(({ state, ...span }) => (
-        <Rect
-          key={span.x}
-          {...span}
-          y={plot.top}
-          height={plot.bottom - plot.top}
-          fill={shadingColors[state]}
+      {shading.map(({ state, x, width: across }) => (
+        <Path
+          key={x}
+          d={`M${x} ${(plot.top + plot.bottom) / 2}h${across}`}
+          stroke={INK[state]}
+          {...STROKES[state]}
+          strokeWidth={plot.bottom - plot.top}
         />
       ))}
       <ChartAxes layout={layout} />
@@ -110,7 +112,10 @@ const PlanDrawing = ({ layout }) => {
               {...STROKES[box.kind]}
             />
           )}
-          {label(box, { anchor: box.sample ? "start" : "middle" })}
+          {label(box, {
+            anchor: box.sample ? "start" : "middle",
+            ...(box.kind === "ifAlive" && { color: colors.muted }),
+          })}
         </G>
       ))}
     </Svg>

@@ -107,20 +107,22 @@ const isClear = (box, line, lines) =>
 
 /**
  * Puts each line's name beside it, clear of the other names, the lines and the upright `rules`. One with no such
- * place goes in a key from `keyTop` down, after a `sample` of its line.
+ * place goes in a key from `keyTop` down, after a `sample` of its line, as do those that are only `keyed`.
  */
-export const nameLines = (lines, { plot, type, rules, keyTop }) => {
+export const nameLines = (lines, { plot, type, rules, keyed, keyTop }) => {
   const placed = [];
   let [keyX, keyY] = [0, keyTop];
-  for (const line of lines) {
-    const beside = candidatesFor(line, { plot, type })
-      .sort((a, b) => a.cost - b.cost)
-      .find(
-        (box) =>
-          !rules.some((x) => x > box.x - 2 && x < box.x + box.width + 2) &&
-          isClear(box, line, lines) &&
-          !placed.some((other) => overlaps(other, box, CLEARANCE)),
-      );
+  for (const line of [...lines, ...keyed]) {
+    const beside =
+      line.points &&
+      candidatesFor(line, { plot, type })
+        .sort((a, b) => a.cost - b.cost)
+        .find(
+          (box) =>
+            !rules.some((x) => x > box.x - 2 && x < box.x + box.width + 2) &&
+            isClear(box, line, lines) &&
+            !placed.some((other) => overlaps(other, box, CLEARANCE)),
+        );
     if (beside) {
       placed.push({ ...beside, kind: line.kind });
       continue;

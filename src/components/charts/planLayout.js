@@ -139,7 +139,15 @@ export const layOutPlan = (
     }),
     at: targetAt,
   };
+  const shading = trace.shading.filter(({ from }) => from <= lastMonth);
+  const stripes = {
+    kind: "ifAlive",
+    name: lapseEffect(plan).hasExpired
+      ? "Only if restored"
+      : "Only if kept alive",
+  };
   const { names, bottom } = nameLines(lines, {
+    keyed: shading.some(({ state }) => state === "ifAlive") ? [stripes] : [],
     plot,
     type,
     rules: target ? [target.at] : [],
@@ -158,16 +166,11 @@ export const layOutPlan = (
     names,
     target,
     isCut: axis.isCut,
-    shading: trace.shading
-      .filter(({ from }) => from <= lastMonth)
-      .map(({ from, to, state }) => ({
-        state,
-        x: x(from),
-        width: Math.max(
-          NARROWEST_SHADING,
-          x(Math.min(to, lastMonth)) - x(from),
-        ),
-      })),
+    shading: shading.map(({ from, to, state }) => ({
+      state,
+      x: x(from),
+      width: Math.max(NARROWEST_SHADING, x(Math.min(to, lastMonth)) - x(from)),
+    })),
     pointLabels: pointLabels(axis, type),
     timeLabels: timeLabels(monthTicks, {
       y: plot.bottom + type.underPlot,

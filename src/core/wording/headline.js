@@ -31,8 +31,11 @@ const waitFigure = (plan) => {
     value: formatUsd(wait.waitingCostUsd, plan.dollarSign),
     ...{
       booking: { label, caption: "until then" },
-      target: { label, caption: `until ${until}; none if booked now` },
-      year: { label, caption: "for a year; none if booked now" },
+      target: { label, caption: `until your target, ${until}` },
+      year: {
+        label: `${wait.waitingCostUsd < 0 ? "Gain from" : "Cost of"} waiting a year`,
+        caption: "None if booked now",
+      },
     }[wait.kind],
   };
 };

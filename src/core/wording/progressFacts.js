@@ -35,7 +35,10 @@ const shortText = (plan) => {
   const total = (kind, tell) => {
     const ofKind = jumps.filter((jump) => jump.kind === kind);
     const points = ofKind.reduce((sum, jump) => sum + Math.abs(jump.points), 0);
-    return points && tell(formatPoints(points), monthName(plan, ofKind[ofKind.length - 1].t));
+    return (
+      points &&
+      tell(formatPoints(points), monthName(plan, ofKind[ofKind.length - 1].t))
+    );
   };
   const parts = [
     `are ${countOf(-months[0].gap, "point")} short today`,
@@ -44,7 +47,10 @@ const shortText = (plan) => {
     total("spend", (points, month) => `plan to use ${points} by ${month}`),
     total("expire", (points, month) => `have ${points} expiring by ${month}`),
   ];
-  const counted = [lapseEffect(plan).hasExpired && "the expired points", sources.length && "transfers"].filter(Boolean);
+  const counted = [
+    lapseEffect(plan).hasExpired && "the expired points",
+    sources.length && "transfers",
+  ].filter(Boolean);
   return `${counted.length ? `Counting ${listed(counted)}, you` : "You"} ${listed(parts.filter(Boolean))}.`;
 };
 

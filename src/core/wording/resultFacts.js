@@ -22,7 +22,8 @@ const MOST_BESIDE_VERDICT = 2;
 export const tellResult = (plan) => {
   const cautious = cautiousPlan(plan);
   const expiry = expiryFacts(cautious, plan);
-  const { deadlines, overtaking, missedRise, reopening } = windowFacts(cautious);
+  const { deadlines, overtaking, missedRise, reopening } =
+    windowFacts(cautious);
   // Whatever must be done soonest comes first. A rise that closes the window stays with it.
   const [lapseDay, windowDay] = [expiry.urgent, deadlines].map(
     (facts) => facts.find(Boolean)?.deadline ?? "",

@@ -198,8 +198,10 @@ const theNextStep = (plan) => {
   return sentences(
     reach === "needs_rate" &&
       "Type what you earn a month on the trip's result, or add an older balance.",
-    reach === "waits_on_trip" && `Start with ${plan.schedule.blockedBy}, or stop booking it first.`,
-    cash.cashIsCheaper && "Paying cash needs no wait, and leaves your points for another trip.",
+    reach === "waits_on_trip" &&
+      `Start with ${plan.schedule.blockedBy}, or stop booking it first.`,
+    cash.cashIsCheaper &&
+      "Paying cash needs no wait, and leaves your points for another trip.",
     ...facts.map(({ title, text }) => (title ? `${title}. ${text}` : text)),
     !hasDeadline &&
       booking &&

@@ -95,7 +95,8 @@ export const windowFacts = (plan) => {
   const closed = closingOf(plan);
   const closing = closed && closingFact(plan, closed, rise);
   // When a lapse closes the window sooner, or earning is unknown, these would mislead.
-  const isSettled = !plan.assumesNoEarning && !plan.answer.lastBookableMonthIfLapsed;
+  const isSettled =
+    !plan.assumesNoEarning && !plan.answer.lastBookableMonthIfLapsed;
   return {
     deadlines: [closed?.jump && closing, rise && riseFact(plan, rise, closing)],
     overtaking: isSettled && !closed?.jump && closing,

@@ -9,12 +9,15 @@ import TouchTarget from "@components/TouchTarget";
 import { cashFigures, labelVerdict, pointsFigures, tellHalves } from "@core";
 import LogActivityButton from "../balances/LogActivityButton";
 
+const FITS_BESIDE_PILL = 80;
+
 /** The answer: its two figures, the split of the cost, and the verdict with the facts that `lead`. */
 const Headline = ({ plan, lead, onOpen }) => {
   const verdict = labelVerdict(plan);
   const cash = cashFigures(plan);
   const halves = tellHalves(plan);
   const activityOf = lead.find((fact) => fact.activityOf)?.activityOf;
+  const text = lead.map((fact) => fact.text).join(" ");
   const openRow = (rowId) => onOpen({ rowId });
   const hasTwoAnswers = plan.answer.lapsesFirst;
 
@@ -42,8 +45,10 @@ const Headline = ({ plan, lead, onOpen }) => {
             tone={verdictTones[verdict.kind]}
           />
         )}
-        <StyledText style={styles.reason}>
-          {lead.map(({ text }) => text).join(" ")}
+        <StyledText
+          style={text.length > FITS_BESIDE_PILL ? styles.under : styles.beside}
+        >
+          {text}
         </StyledText>
       </TouchTarget>
       {activityOf && <LogActivityButton currencyId={activityOf} />}
@@ -94,5 +99,6 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 4,
   },
-  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
+  under: { width: "100%" },
+  beside: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
 });
