@@ -53,6 +53,21 @@ const NOT_IN_HERMES = [
     .map(([object, property]) => ({ object, property, message })),
 ];
 
+const coreRules = (...libraries) => ({
+  "no-restricted-syntax": [
+    "error",
+    {
+      selector: `ImportDeclaration[source.value!=/^(\\.|date-fns.|(${libraries.join("|")})$)/]`,
+      message: `This part of the core imports only the core, date-fns, ${libraries.join(" and ")}.`,
+    },
+    {
+      selector:
+        "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[property.name='random']",
+      message: "The core has no clock and no randomness.",
+    },
+  ],
+});
+
 module.exports = {
   root: true,
   extends: ["eslint:recommended", "@react-native"],
@@ -118,23 +133,7 @@ module.exports = {
         ],
       },
     },
-    {
-      files: ["src/core/**"],
-      rules: {
-        "no-restricted-syntax": [
-          "error",
-          {
-            selector:
-              "ImportDeclaration[source.value!=/^(\\.|date-fns.|valibot$)/]",
-            message: "The core imports only itself, date-fns and valibot.",
-          },
-          {
-            selector:
-              "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[property.name='random']",
-            message: "The core has no clock and no randomness.",
-          },
-        ],
-      },
-    },
+    { files: ["src/core/**"], rules: coreRules("valibot") },
+    { files: ["src/core/sheets/**"], rules: coreRules("valibot", "papaparse") },
   ],
 };

@@ -1,1 +1,3 @@
-export {};
+export { readBalanceTable, WHAT_TO_SAVE } from "./readBalanceTable";
+export { SHEET_BYTES } from "./sheetLimits";
+export { writeBalanceTable } from "./writeBalanceTable";
