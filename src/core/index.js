@@ -6,6 +6,7 @@ export * from "./household/index";
 export * from "./money/index";
 export * from "./numbers/index";
 export * from "./plan/index";
+export * from "./programmes/index";
 export * from "./records/index";
 export * from "./sheets/index";
 export * from "./subscription/index";

@@ -20,6 +20,11 @@ export const currencySchema = record({
   estimated: optional(
     field.listOf(field.oneOf(["cppCents", "annualDriftPct", "expiryType"]), 3),
   ),
+  // The listed programme that those estimates came from, and the list's month.
+  programme: optional(field.nameUpTo(40)),
+  estimatesMonth: optional(field.month),
+  // The user has said that these points do not expire, whatever the list says.
+  noExpiryConfirmed: optional(field.flag),
   // A spend was recorded since its batches were last checked.
   batchesUnchecked: optional(field.flag),
   createdAt: field.moment,

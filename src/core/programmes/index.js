@@ -1,0 +1,2 @@
+export { findProgramme, suggestProgrammes } from "./findProgramme";
+export { startingFields } from "./startingFields";
