@@ -21,6 +21,13 @@ body,
 body {
   overflow: hidden;
   background: #d6ecf6;
+  color-scheme: light dark;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #000;
+  }
 }
 
 #root {

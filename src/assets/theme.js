@@ -1,6 +1,22 @@
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
 import { textSize } from "@utils/display";
-import colors from "./colors";
+import palettes from "./colors";
 import fonts from "./fonts";
+
+/** "light" or "dark". The root follows the system, so that no other component has to listen to it. */
+export const SchemeContext = createContext("light");
+
+export const useColors = () => palettes[useContext(SchemeContext)];
+
+/** Makes a hook that gives `build(colors)` as the style sheet of the current scheme. */
+export const themedStyles = (build) => {
+  const sheets = {};
+  return () => {
+    const scheme = useContext(SchemeContext);
+    return (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
+  };
+};
 
 export const GUTTER = 15;
 export const TOUCH = 44;
@@ -12,33 +28,33 @@ export const sized = (size) => ({
   lineHeight: textSize(Math.round(size * 1.35)),
 });
 
-const style = (size, fontFamily, color = colors.ink) => ({
-  ...sized(size),
-  fontFamily,
-  color,
-});
-
-export const typeStyles = {
-  page: style(21, fonts.bold),
-  section: style(18, fonts.bold),
-  title: style(16, fonts.bold),
-  lead: style(16, fonts.regular, colors.muted),
-  label: style(14, fonts.medium),
-  body: style(14, fonts.regular),
-  muted: style(14, fonts.regular, colors.muted),
-  tag: style(12, fonts.medium),
-  caption: style(12, fonts.regular, colors.muted),
+export const typeStyles = (colors) => {
+  const style = (size, fontFamily, color = colors.text) => ({
+    ...sized(size),
+    fontFamily,
+    color,
+  });
+  return {
+    page: style(21, fonts.bold),
+    section: style(18, fonts.bold),
+    title: style(16, fonts.bold),
+    lead: style(16, fonts.regular, colors.mutedText),
+    label: style(14, fonts.medium),
+    body: style(14, fonts.regular),
+    muted: style(14, fonts.regular, colors.mutedText),
+    tag: style(12, fonts.medium),
+    caption: style(12, fonts.regular, colors.mutedText),
+  };
 };
 
-/** Fill and text colour of each status. Amber is only ever a fill under ink. */
+/** The colour roles of each status: a pill's `fill` and `text`, and the `wash` behind a tile or a notice. */
 export const tones = {
-  plain: { fill: colors.grey, text: colors.ink, wash: colors.grey },
-  info: { fill: colors.sky, text: colors.ink, wash: colors.paleSky },
-  action: { fill: colors.held, text: colors.white, wash: colors.paleSky },
-  strong: { fill: colors.ink, text: colors.white, wash: colors.grey },
-  good: { fill: colors.green, text: colors.white, wash: colors.paleGreen },
-  warning: { fill: colors.amber, text: colors.ink, wash: colors.paleAmber },
-  danger: { fill: colors.red, text: colors.white, wash: colors.paleRed },
+  plain: { fill: "quiet", text: "text", wash: "quietWash" },
+  info: { fill: "held", text: "onAction", wash: "highlight" },
+  strong: { fill: "action", text: "onAction", wash: "quietWash" },
+  good: { fill: "good", text: "onAction", wash: "goodWash" },
+  warning: { fill: "warning", text: "onWarning", wash: "warningWash" },
+  danger: { fill: "danger", text: "onAction", wash: "dangerWash" },
 };
 
 export const badgeTones = {
@@ -53,14 +69,8 @@ export const badgeTones = {
 export const verdictTones = {
   pay_cash: "strong",
   hold: "good",
-  book_points: "action",
+  book_points: "info",
   wait: "plain",
   caution: "warning",
   none: "plain",
-};
-
-/** The two halves of the cost of waiting keep these colours wherever they are shown. */
-export const halfColors = {
-  inflation: colors.inflation,
-  devaluation: colors.devaluation,
 };

@@ -1,13 +1,12 @@
-import { StyleSheet } from "react-native";
-import colors from "@assets/colors";
+import { themedStyles, useColors } from "@assets/theme";
 import StyledText from "./StyledText";
 import TouchTarget from "./TouchTarget";
 
 const INK = {
-  primary: colors.white,
-  danger: colors.red,
-  quiet: colors.ink,
-  small: colors.ink,
+  primary: "onAction",
+  danger: "danger",
+  quiet: "text",
+  small: "link",
 };
 
 /** A button. `name` tells apart, for screen readers, buttons that share a label. */
@@ -19,39 +18,43 @@ const Button = ({
   onPress,
   disabled,
   style,
-}) => (
-  <TouchTarget
-    aria-label={name}
-    onPress={onPress}
-    disabled={disabled}
-    style={[styles.base, looks[look], style]}
-  >
-    {Icon && <Icon size={16} color={INK[look]} aria-hidden />}
-    <StyledText
-      look={look === "small" ? "label" : "title"}
-      style={[styles.label, { color: INK[look] }]}
+}) => {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <TouchTarget
+      aria-label={name}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.base, styles[look], style]}
     >
-      {label}
-    </StyledText>
-  </TouchTarget>
-);
+      {Icon && <Icon size={16} color={colors[INK[look]]} aria-hidden />}
+      <StyledText
+        look={look === "small" ? "label" : "title"}
+        color={INK[look]}
+        style={styles.label}
+      >
+        {label}
+      </StyledText>
+    </TouchTarget>
+  );
+};
 
 export default Button;
 
 const pill = { minHeight: 48, borderRadius: 30, paddingHorizontal: 20 };
 
-const looks = {
-  primary: { ...pill, backgroundColor: colors.ink },
-  danger: { ...pill, borderWidth: 1.5, borderColor: colors.red },
-  quiet: { ...pill, backgroundColor: colors.grey },
+const useStyles = themedStyles((colors) => ({
+  primary: { ...pill, backgroundColor: colors.action },
+  danger: { ...pill, borderWidth: 1.5, borderColor: colors.danger },
+  quiet: { ...pill, backgroundColor: colors.quiet },
   small: {
     borderRadius: 6,
     paddingHorizontal: 12,
-    backgroundColor: colors.sky,
+    borderWidth: 1,
+    borderColor: colors.link,
+    backgroundColor: colors.card,
   },
-};
-
-const styles = StyleSheet.create({
   base: {
     flexDirection: "row",
     alignItems: "center",
@@ -61,4 +64,4 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
   },
   label: { textAlign: "center", flexShrink: 1 },
-});
+}));

@@ -1,18 +1,20 @@
-import { StyleSheet } from "react-native";
-import colors from "@assets/colors";
 import { AddIcon } from "@assets/icons";
-import { GUTTER, SOFT_SHADOW } from "@assets/theme";
+import { GUTTER, SOFT_SHADOW, themedStyles, useColors } from "@assets/theme";
 import TouchTarget from "./TouchTarget";
 
-const FloatingAddButton = ({ name, onPress }) => (
-  <TouchTarget aria-label={name} onPress={onPress} style={styles.button}>
-    <AddIcon size={26} color={colors.white} aria-hidden />
-  </TouchTarget>
-);
+const FloatingAddButton = ({ name, onPress }) => {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <TouchTarget aria-label={name} onPress={onPress} style={styles.button}>
+      <AddIcon size={26} color={colors.onAction} aria-hidden />
+    </TouchTarget>
+  );
+};
 
 export default FloatingAddButton;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   button: {
     position: "absolute",
     right: GUTTER,
@@ -22,7 +24,7 @@ const styles = StyleSheet.create({
     borderRadius: 28,
     alignItems: "center",
     justifyContent: "center",
-    backgroundColor: colors.ink,
+    backgroundColor: colors.action,
     boxShadow: SOFT_SHADOW,
   },
-});
+}));

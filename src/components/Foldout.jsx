@@ -1,12 +1,14 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
 import { DownIcon, UpIcon } from "@assets/icons";
+import { themedStyles, useColors } from "@assets/theme";
 import StyledText from "./StyledText";
 import TouchTarget from "./TouchTarget";
 
 /** `mustOpen` unfolds it and keeps it so, as when a field inside has an error. */
 const Foldout = ({ title, startsOpen = false, mustOpen = false, children }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(startsOpen);
   if (mustOpen && !isOpen) setIsOpen(true);
   const Chevron = isOpen ? UpIcon : DownIcon;
@@ -20,7 +22,7 @@ const Foldout = ({ title, startsOpen = false, mustOpen = false, children }) => {
         <StyledText look="title" style={styles.title}>
           {title}
         </StyledText>
-        <Chevron size={20} color={colors.ink} aria-hidden />
+        <Chevron size={20} color={colors.text} aria-hidden />
       </TouchTarget>
       {isOpen && <View style={styles.body}>{children}</View>}
     </View>
@@ -29,9 +31,9 @@ const Foldout = ({ title, startsOpen = false, mustOpen = false, children }) => {
 
 export default Foldout;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   foldout: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   head: { flexDirection: "row", alignItems: "center", minHeight: 52 },
   title: { flex: 1 },
   body: { gap: 10, paddingBottom: 14 },
-});
+}));

@@ -1,19 +1,22 @@
 import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { useColors } from "@assets/theme";
 import TouchTarget from "./TouchTarget";
 
-const IconButton = ({ name, Icon, onPress, repeats, fill = colors.grey }) => (
-  <TouchTarget
-    aria-label={name}
-    onPress={onPress}
-    repeats={repeats}
-    style={styles.target}
-  >
-    <View style={[styles.circle, { backgroundColor: fill }]}>
-      <Icon size={20} color={colors.ink} aria-hidden />
-    </View>
-  </TouchTarget>
-);
+const IconButton = ({ name, Icon, onPress, repeats, fill = "quiet" }) => {
+  const colors = useColors();
+  return (
+    <TouchTarget
+      aria-label={name}
+      onPress={onPress}
+      repeats={repeats}
+      style={styles.target}
+    >
+      <View style={[styles.circle, { backgroundColor: colors[fill] }]}>
+        <Icon size={20} color={colors.text} aria-hidden />
+      </View>
+    </TouchTarget>
+  );
+};
 
 export default IconButton;
 

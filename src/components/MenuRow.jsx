@@ -1,22 +1,26 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
 import { RightIcon } from "@assets/icons";
+import { themedStyles, useColors } from "@assets/theme";
 import StyledText from "./StyledText";
 import TouchTarget from "./TouchTarget";
 
-const MenuRow = ({ label, detail, name, Icon = RightIcon, onPress }) => (
-  <TouchTarget aria-label={name} onPress={onPress} style={styles.row}>
-    <View style={styles.words}>
-      <StyledText look="label">{label}</StyledText>
-      {detail ? <StyledText look="caption">{detail}</StyledText> : null}
-    </View>
-    <Icon size={18} color={colors.ink} aria-hidden />
-  </TouchTarget>
-);
+const MenuRow = ({ label, detail, name, Icon = RightIcon, onPress }) => {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <TouchTarget aria-label={name} onPress={onPress} style={styles.row}>
+      <View style={styles.words}>
+        <StyledText look="label">{label}</StyledText>
+        {detail ? <StyledText look="caption">{detail}</StyledText> : null}
+      </View>
+      <Icon size={18} color={colors.text} aria-hidden />
+    </TouchTarget>
+  );
+};
 
 export default MenuRow;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -25,7 +29,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 8,
     borderRadius: 10,
-    backgroundColor: colors.grey,
+    backgroundColor: colors.quiet,
   },
   words: { flex: 1 },
-});
+}));

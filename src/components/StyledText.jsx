@@ -1,10 +1,20 @@
-import { StyleSheet, Text } from "react-native";
-import { typeStyles } from "@assets/theme";
+import { Text } from "react-native";
+import { themedStyles, typeStyles, useColors } from "@assets/theme";
 
-const StyledText = ({ look = "body", style, ...props }) => (
-  <Text style={style ? [styles[look], style] : styles[look]} {...props} />
-);
+/** Text in one of the theme's looks. `color` names a colour role, in place of the look's own. */
+const StyledText = ({ look = "body", color, style, ...props }) => {
+  const base = useStyles()[look];
+  const colors = useColors();
+  return (
+    <Text
+      style={
+        color || style ? [base, color && { color: colors[color] }, style] : base
+      }
+      {...props}
+    />
+  );
+};
 
 export default StyledText;
 
-const styles = StyleSheet.create(typeStyles);
+const useStyles = themedStyles(typeStyles);

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
+import { themedStyles } from "@assets/theme";
 import { useColumn } from "@utils/useColumn";
 import StyledText from "./StyledText";
 import TouchTarget from "./TouchTarget";
@@ -16,6 +16,7 @@ const TableRow = ({
   isMarked = false,
   onPress,
 }) => {
+  const styles = useStyles();
   const { fitsPairs } = useColumn();
   if (!cells && !fitsPairs) return null;
   const Row = onPress ? TouchTarget : View;
@@ -58,7 +59,7 @@ const TableRow = ({
 
 export default TableRow;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     gap: 2,
     padding: 6,
@@ -67,6 +68,6 @@ const styles = StyleSheet.create({
   },
   cells: { gap: 6 },
   across: { flexDirection: "row" },
-  marked: { backgroundColor: colors.paleSky, borderRadius: 6 },
+  marked: { backgroundColor: colors.highlight, borderRadius: 6 },
   right: { textAlign: "right" },
-});
+}));

@@ -1,8 +1,11 @@
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
-import colors from "@assets/colors";
+import palettes from "@assets/colors";
+
+// Each drawing brings its own pale disc, so it keeps its daytime colours at night.
+const day = palettes.light;
 
 const outline = {
-  stroke: colors.ink,
+  stroke: day.text,
   strokeWidth: 4,
   strokeLinecap: "round",
   strokeLinejoin: "round",
@@ -23,10 +26,10 @@ const PICTURES = {
         width={104}
         height={184}
         rx={16}
-        fill={colors.white}
+        fill={day.card}
         {...outline}
       />
-      <Rect x={82} y={58} width={76} height={30} rx={8} fill={colors.sky} />
+      <Rect x={82} y={58} width={76} height={30} rx={8} fill={day.input} />
       <Path d="M92 73h34M138 65v16" {...outline} />
       {[0, 1, 2, 3, 4, 5, 6, 7, 8].map((key) => (
         <Rect
@@ -36,11 +39,11 @@ const PICTURES = {
           width={22}
           height={22}
           rx={6}
-          fill={key === 4 ? colors.held : colors.grey}
+          fill={key === 4 ? day.held : day.quiet}
         />
       ))}
-      <Circle cx={186} cy={166} r={26} fill={colors.amber} {...outline} />
-      <Path d="m186 153 4 9 9 4-9 4-4 9-4-9-9-4 9-4z" fill={colors.ink} />
+      <Circle cx={186} cy={166} r={26} fill={day.warning} {...outline} />
+      <Path d="m186 153 4 9 9 4-9 4-4 9-4-9-9-4 9-4z" fill={day.text} />
     </G>
   ),
   lines: (
@@ -51,24 +54,17 @@ const PICTURES = {
         width={192}
         height={144}
         rx={16}
-        fill={colors.white}
+        fill={day.card}
         {...outline}
       />
-      <Rect
-        x={132}
-        y={62}
-        width={70}
-        height={116}
-        rx={6}
-        fill={colors.paleGreen}
-      />
+      <Rect x={132} y={62} width={70} height={116} rx={6} fill={day.goodWash} />
       <Path
         d="m42 128 156-30"
-        {...stroke(colors.cost, 5)}
+        {...stroke(day.cost, 5)}
         strokeDasharray="8 11"
       />
-      <Path d="m42 170 156-103" {...stroke(colors.held, 6)} />
-      <Circle cx={132} cy={111} r={10} fill={colors.white} {...outline} />
+      <Path d="m42 170 156-103" {...stroke(day.held, 6)} />
+      <Circle cx={132} cy={111} r={10} fill={day.card} {...outline} />
     </G>
   ),
   sums: (
@@ -79,18 +75,18 @@ const PICTURES = {
         width={128}
         height={172}
         rx={14}
-        fill={colors.white}
+        fill={day.card}
         {...outline}
       />
-      <Path d="M106 68h52M106 100h52" {...stroke(colors.sky, 10)} />
+      <Path d="M106 68h52M106 100h52" {...stroke(day.input, 10)} />
       <Path
         d="M72 100h16M80 92v16M72 126h88M72 148h16M72 158h16"
         {...outline}
       />
-      <Path d="M106 153h30" {...stroke(colors.held, 10)} />
+      <Path d="M106 153h30" {...stroke(day.held, 10)} />
       <Path
         d="m204 108 14 10-46 64-18 10 4-20z"
-        fill={colors.amber}
+        fill={day.warning}
         {...outline}
       />
     </G>
@@ -99,7 +95,7 @@ const PICTURES = {
 
 const WelcomePicture = ({ name, size }) => (
   <Svg width={size} height={size} viewBox="0 0 240 240" aria-hidden>
-    <Circle cx={120} cy={120} r={116} fill={colors.paleSky} />
+    <Circle cx={120} cy={120} r={116} fill={day.highlight} />
     {PICTURES[name]}
   </Svg>
 );

@@ -1,6 +1,5 @@
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import colors from "@assets/colors";
 import fonts from "@assets/fonts";
 import {
   HistoryIcon,
@@ -9,6 +8,7 @@ import {
   SettingsIcon,
   TripIcon,
 } from "@assets/icons";
+import { themedStyles, useColors } from "@assets/theme";
 import TouchTarget from "@components/TouchTarget";
 import routes from "@config/routes";
 
@@ -20,56 +20,63 @@ const ICONS = {
   [routes.settings]: SettingsIcon,
 };
 
-const TabBand = ({ state, navigation, insets }) => (
-  <View role="tablist" style={[styles.band, { paddingBottom: insets.bottom }]}>
-    {state.routes.map(({ key, name }, at) => {
-      const isActive = at === state.index;
-      const Icon = ICONS[name];
-      return (
-        <TouchTarget
-          key={key}
-          role="tab"
-          aria-label={name}
-          aria-selected={isActive}
-          onPress={() => navigation.navigate(name)}
-          style={styles.tab}
-        >
-          {isActive && (
-            <Svg
-              style={styles.dip}
-              width="100%"
-              height={11}
-              viewBox="0 0 80 11"
-              preserveAspectRatio="none"
-              aria-hidden
-            >
-              <Path d="M0 0v1q28 0 40 10Q52 1 80 1V0z" fill={colors.white} />
-            </Svg>
-          )}
-          <Icon
-            size={22}
-            color={isActive ? colors.ink : colors.muted}
-            strokeWidth={isActive ? 2.4 : 1.8}
-            aria-hidden
-          />
-          {/* Five labels cannot grow far, as in the system's own tab bars. */}
-          <Text
-            maxFontSizeMultiplier={1.1}
-            numberOfLines={1}
-            style={[styles.label, isActive && styles.active]}
+const TabBand = ({ state, navigation, insets }) => {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View
+      role="tablist"
+      style={[styles.band, { paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map(({ key, name }, at) => {
+        const isActive = at === state.index;
+        const Icon = ICONS[name];
+        return (
+          <TouchTarget
+            key={key}
+            role="tab"
+            aria-label={name}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
           >
-            {name}
-          </Text>
-        </TouchTarget>
-      );
-    })}
-  </View>
-);
+            {isActive && (
+              <Svg
+                style={styles.dip}
+                width="100%"
+                height={11}
+                viewBox="0 0 80 11"
+                preserveAspectRatio="none"
+                aria-hidden
+              >
+                <Path d="M0 0v1q28 0 40 10Q52 1 80 1V0z" fill={colors.page} />
+              </Svg>
+            )}
+            <Icon
+              size={22}
+              color={isActive ? colors.text : colors.mutedText}
+              strokeWidth={isActive ? 2.4 : 1.8}
+              aria-hidden
+            />
+            {/* Five labels cannot grow far, as in the system's own tab bars. */}
+            <Text
+              maxFontSizeMultiplier={1.1}
+              numberOfLines={1}
+              style={[styles.label, isActive && styles.active]}
+            >
+              {name}
+            </Text>
+          </TouchTarget>
+        );
+      })}
+    </View>
+  );
+};
 
 export default TabBand;
 
-const styles = StyleSheet.create({
-  band: { flexDirection: "row", backgroundColor: colors.sky },
+const useStyles = themedStyles((colors) => ({
+  band: { flexDirection: "row", backgroundColor: colors.tabBand },
   tab: {
     flex: 1,
     height: 70,
@@ -79,6 +86,6 @@ const styles = StyleSheet.create({
     paddingTop: 6,
   },
   dip: { position: "absolute", top: -1, left: 0 },
-  label: { fontSize: 11, fontFamily: fonts.medium, color: colors.muted },
-  active: { fontFamily: fonts.bold, color: colors.ink },
-});
+  label: { fontSize: 11, fontFamily: fonts.medium, color: colors.mutedText },
+  active: { fontFamily: fonts.bold, color: colors.text },
+}));

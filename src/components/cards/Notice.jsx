@@ -1,15 +1,25 @@
 import { StyleSheet, View } from "react-native";
-import { tones } from "@assets/theme";
+import { tones, useColors } from "@assets/theme";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
 
 const Notice = ({ title, text, tone = "info", role, onPress, children }) => {
+  const colors = useColors();
   const Box = onPress ? TouchTarget : View;
+  const { fill, wash } = tones[tone];
+  // Blue fills belong to inputs and to the answer, so news that is neither good nor bad is grey.
+  const isQuiet = tone === "info";
   return (
     <Box
       role={role}
       onPress={onPress}
-      style={[styles.notice, { backgroundColor: tones[tone].wash }]}
+      style={[
+        styles.notice,
+        {
+          backgroundColor: colors[isQuiet ? "quietWash" : wash],
+          borderLeftColor: colors[tone === "plain" ? "mutedText" : fill],
+        },
+      ]}
     >
       {title ? <StyledText look="title">{title}</StyledText> : null}
       {text ? <StyledText>{text}</StyledText> : null}
@@ -21,5 +31,11 @@ const Notice = ({ title, text, tone = "info", role, onPress, children }) => {
 export default Notice;
 
 const styles = StyleSheet.create({
-  notice: { gap: 6, padding: 12, borderRadius: 12, justifyContent: "center" },
+  notice: {
+    gap: 6,
+    padding: 12,
+    borderRadius: 8,
+    borderLeftWidth: 4,
+    justifyContent: "center",
+  },
 });

@@ -1,15 +1,18 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { tones } from "@assets/theme";
+import { tones, useColors } from "@assets/theme";
 import StyledText from "../StyledText";
 
-const Pill = ({ text, tone = "plain", look = "tag" }) => (
-  <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
-    <StyledText look={look} style={{ color: tones[tone].text }}>
-      {text}
-    </StyledText>
-  </View>
-);
+const Pill = ({ text, tone = "plain", look = "tag" }) => {
+  const colors = useColors();
+  return (
+    <View style={[styles.pill, { backgroundColor: colors[tones[tone].fill] }]}>
+      <StyledText look={look} color={tones[tone].text}>
+        {text}
+      </StyledText>
+    </View>
+  );
+};
 
 export default memo(Pill);
 

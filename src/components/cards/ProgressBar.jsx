@@ -1,21 +1,24 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
+import { themedStyles } from "@assets/theme";
 
 /** `share` is from 0 to 1. The figures stand beside it in words. */
-const ProgressBar = ({ share }) => (
-  <View style={styles.track} aria-hidden>
-    <View style={[styles.filled, { width: `${share * 100}%` }]} />
-  </View>
-);
+const ProgressBar = ({ share }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.track} aria-hidden>
+      <View style={[styles.filled, { width: `${share * 100}%` }]} />
+    </View>
+  );
+};
 
 export default ProgressBar;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   track: {
     height: 6,
     borderRadius: 3,
     overflow: "hidden",
-    backgroundColor: colors.grey,
+    backgroundColor: colors.quiet,
   },
   filled: { height: 6, backgroundColor: colors.held },
-});
+}));

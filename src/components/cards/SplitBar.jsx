@@ -1,14 +1,15 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
-import { halfColors } from "@assets/theme";
+import { View } from "react-native";
+import { themedStyles, useColors } from "@assets/theme";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
 
 /** The two halves from `tellHalves`, each as long as its amount. A gain is hollow, so that it never reads as a cost. */
 const SplitBar = ({ halves, onOpenRow }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const fill = ({ kind, amount }) => ({
-    borderColor: halfColors[kind],
-    backgroundColor: amount < 0 ? undefined : halfColors[kind],
+    borderColor: colors[kind],
+    backgroundColor: amount < 0 ? undefined : colors[kind],
   });
   const sized = halves.filter(({ amount }) => amount);
   return (
@@ -32,7 +33,7 @@ const SplitBar = ({ halves, onOpenRow }) => {
             onPress={() => onOpenRow(half.rowId)}
             style={[styles.name, at > 0 && styles.last]}
           >
-            <StyledText look="tag" style={{ color: halfColors[half.kind] }}>
+            <StyledText look="tag" color={half.kind}>
               {half.label}
             </StyledText>
             <StyledText look="title">{half.value}</StyledText>
@@ -45,9 +46,9 @@ const SplitBar = ({ halves, onOpenRow }) => {
 
 export default SplitBar;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: "row", gap: 3, height: 12 },
-  empty: { borderRadius: 6, backgroundColor: colors.grey },
+  empty: { borderRadius: 6, backgroundColor: colors.quiet },
   part: { flexBasis: 6, borderWidth: 2, borderRadius: 6 },
   names: {
     flexDirection: "row",
@@ -57,4 +58,4 @@ const styles = StyleSheet.create({
   },
   name: { justifyContent: "center", maxWidth: "100%" },
   last: { alignItems: "flex-end", marginLeft: "auto" },
-});
+}));

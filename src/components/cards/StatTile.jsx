@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { GUTTER, sized, tones } from "@assets/theme";
+import { GUTTER, sized, tones, useColors } from "@assets/theme";
 import { useColumn } from "@utils/useColumn";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
@@ -17,6 +17,7 @@ const StatTile = ({
   tone = "plain",
   onPress,
 }) => {
+  const colors = useColors();
   const { width, fontScale, fitsPairs, scale } = useColumn();
   const inner = width - 2 * GUTTER;
   const room = (fitsPairs ? (inner - 10) / 2 : inner) - 2 * PADDING;
@@ -28,7 +29,7 @@ const StatTile = ({
     <TouchTarget
       onPress={onPress}
       accessibilityHint="Shows how this was worked out"
-      style={[styles.tile, { backgroundColor: tones[tone].wash }]}
+      style={[styles.tile, { backgroundColor: colors[tones[tone].wash] }]}
     >
       <StyledText look="caption">{label}</StyledText>
       <StyledText

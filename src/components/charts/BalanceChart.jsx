@@ -3,7 +3,7 @@ import { line } from "d3-shape";
 import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import colors from "@assets/colors";
+import { useColors } from "@assets/theme";
 import { formatDay, formatPoints } from "@core";
 import { useColumn } from "@utils/useColumn";
 import { chartType, pointLabels, pointsAxis, timeLabels } from "./axes";
@@ -14,6 +14,7 @@ const MOST_DOTS = 40;
 
 /** `updates` are in order, and span more than one day. */
 const BalanceChart = ({ updates }) => {
+  const colors = useColors();
   const column = useColumn();
   const width = chartWidth(column);
   const type = chartType(column.fontScale);

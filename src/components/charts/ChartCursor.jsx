@@ -1,5 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
+import { themedStyles } from "@assets/theme";
 
 // Plain views, so that a drag moves three boxes and never redraws the chart.
 const ChartCursor = ({
@@ -7,6 +7,7 @@ const ChartCursor = ({
   point: { t, held, price },
   showsHeld,
 }) => {
+  const styles = useStyles();
   const at = (value) => ({ transform: [{ translateY: y(value) - plot.top }] });
   return (
     <View
@@ -27,12 +28,12 @@ const ChartCursor = ({
 
 export default ChartCursor;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   rule: {
     position: "absolute",
     left: -0.5,
     width: 1,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.text,
     pointerEvents: "none",
   },
   dot: {
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
   },
   held: { backgroundColor: colors.held },
   cost: { backgroundColor: colors.cost },
-});
+}));

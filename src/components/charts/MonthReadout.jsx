@@ -1,7 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
-import { halfColors } from "@assets/theme";
+import { View } from "react-native";
+import { themedStyles } from "@assets/theme";
 import { useColumn } from "@utils/useColumn";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
@@ -14,7 +13,10 @@ const COSTS = {
   total: "Cost of waiting",
 };
 
+const HALVES = ["inflation", "devaluation"];
+
 const MonthReadout = ({ hasCosts, onPress }) => {
+  const styles = useStyles();
   const { fitsPairs } = useColumn();
   const cellStyle = (at) => (at % 3 === 2 ? styles.last : styles.third);
   return (
@@ -28,7 +30,7 @@ const MonthReadout = ({ hasCosts, onPress }) => {
           <View key={key} style={fitsPairs ? cellStyle(at) : styles.line}>
             <StyledText
               look="caption"
-              style={halfColors[key] && { color: halfColors[key] }}
+              color={HALVES.includes(key) ? key : undefined}
             >
               {label}
             </StyledText>
@@ -47,7 +49,7 @@ const MonthReadout = ({ hasCosts, onPress }) => {
 
 export default memo(MonthReadout);
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   readout: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -67,4 +69,4 @@ const styles = StyleSheet.create({
   third: { width: "30%" },
   last: { width: "40%" },
   remarks: { width: "100%" },
-});
+}));

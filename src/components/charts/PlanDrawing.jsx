@@ -1,19 +1,19 @@
 import { line } from "d3-shape";
 import { memo } from "react";
 import Svg, { Circle, G, Path } from "react-native-svg";
-import colors from "@assets/colors";
 import fonts from "@assets/fonts";
+import { useColors } from "@assets/theme";
 import ChartAxes from "./ChartAxes";
 import ChartLabel from "./ChartLabel";
 
 const INK = {
-  held: colors.held,
-  own: colors.held,
-  cost: colors.cost,
-  lapsed: colors.red,
-  crossing: colors.green,
-  sure: colors.paleGreen,
-  ifAlive: colors.stripes,
+  held: "held",
+  own: "held",
+  cost: "cost",
+  lapsed: "danger",
+  crossing: "good",
+  sure: "goodWash",
+  ifAlive: "stripes",
 };
 
 // Solid, dashed, dotted and thin, so that the lines differ by more than colour.
@@ -34,6 +34,7 @@ const diamonds = (points) =>
   points.map(([x, y]) => `M${x} ${y - 5}l5 5l-5 5l-5-5z`).join("");
 
 const PlanDrawing = ({ layout }) => {
+  const colors = useColors();
   const { width, height, plot, type, y, lines, flags, names, shading, target } =
     layout;
   const label = (box, props) => (
@@ -52,7 +53,7 @@ const PlanDrawing = ({ layout }) => {
         <Path
           key={x}
           d={`M${x} ${(plot.top + plot.bottom) / 2}h${across}`}
-          stroke={INK[state]}
+          stroke={colors[INK[state]]}
           {...STROKES[state]}
           strokeWidth={plot.bottom - plot.top}
         />
@@ -62,10 +63,10 @@ const PlanDrawing = ({ layout }) => {
         <>
           <Path
             d={`M${target.at} ${plot.top}V${plot.bottom}`}
-            stroke={colors.muted}
+            stroke={colors.mutedText}
             strokeDasharray="2 3"
           />
-          {label(target, { color: colors.muted })}
+          {label(target, { color: "mutedText" })}
         </>
       )}
       {lines.map(({ kind, points, marks }) => (
@@ -74,7 +75,7 @@ const PlanDrawing = ({ layout }) => {
             <Path
               d={toPath(points)}
               fill="none"
-              stroke={INK[kind]}
+              stroke={colors[INK[kind]]}
               {...STROKES[kind]}
             />
           ) : (
@@ -82,11 +83,15 @@ const PlanDrawing = ({ layout }) => {
               cx={points[0][0]}
               cy={points[0][1]}
               r={5}
-              fill={INK[kind]}
+              fill={colors[INK[kind]]}
             />
           )}
           {marks.length > 0 && (
-            <Path d={diamonds(marks)} fill={INK[kind]} stroke={colors.white} />
+            <Path
+              d={diamonds(marks)}
+              fill={colors[INK[kind]]}
+              stroke={colors.card}
+            />
           )}
         </G>
       ))}
@@ -97,8 +102,8 @@ const PlanDrawing = ({ layout }) => {
             cx={flag.at}
             cy={y(flag.held)}
             r={6.5}
-            fill={colors.white}
-            stroke={INK[flag.kind]}
+            fill={colors.card}
+            stroke={colors[INK[flag.kind]]}
             strokeWidth={2.5}
           />
         </G>
@@ -108,13 +113,13 @@ const PlanDrawing = ({ layout }) => {
           {box.sample && (
             <Path
               d={toPath(box.sample)}
-              stroke={INK[box.kind]}
+              stroke={colors[INK[box.kind]]}
               {...STROKES[box.kind]}
             />
           )}
           {label(box, {
             anchor: box.sample ? "start" : "middle",
-            ...(box.kind === "ifAlive" && { color: colors.muted }),
+            ...(box.kind === "ifAlive" && { color: "mutedText" }),
           })}
         </G>
       ))}

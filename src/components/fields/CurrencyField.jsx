@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { Keyboard, View } from "react-native";
 import { AddIcon, DownIcon, TickIcon, UpIcon } from "@assets/icons";
+import { themedStyles, useColors } from "@assets/theme";
 import Card from "../cards/Card";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
 import FieldMessage from "./FieldMessage";
-import { fieldStyles } from "./fieldStyles";
+import { useFieldStyles } from "./fieldStyles";
 
 /** Picks one of the user's points currencies by id, from a list that unfolds. `onAdd` offers a new one. */
 const CurrencyField = ({
@@ -19,6 +19,9 @@ const CurrencyField = ({
   error,
   hint,
 }) => {
+  const colors = useColors();
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = currencies.find(({ id }) => id === value);
   const Chevron = isOpen ? UpIcon : DownIcon;
@@ -50,7 +53,7 @@ const CurrencyField = ({
         <StyledText look="lead" style={[styles.name, chosen && styles.chosen]}>
           {chosen?.name ?? placeholder}
         </StyledText>
-        <Chevron size={20} color={colors.ink} aria-hidden />
+        <Chevron size={20} color={colors.text} aria-hidden />
       </TouchTarget>
       {isOpen && (
         <Card style={styles.list}>
@@ -65,7 +68,7 @@ const CurrencyField = ({
               >
                 <StyledText style={styles.name}>{name}</StyledText>
                 {id === value && (
-                  <TickIcon size={18} color={colors.ink} aria-hidden />
+                  <TickIcon size={18} color={colors.text} aria-hidden />
                 )}
               </TouchTarget>
             ))}
@@ -75,7 +78,7 @@ const CurrencyField = ({
               <StyledText look="label" style={styles.name}>
                 Add currency
               </StyledText>
-              <AddIcon size={18} color={colors.ink} aria-hidden />
+              <AddIcon size={18} color={colors.text} aria-hidden />
             </TouchTarget>
           )}
         </Card>
@@ -87,9 +90,9 @@ const CurrencyField = ({
 
 export default CurrencyField;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", paddingHorizontal: 12 },
   name: { flex: 1 },
-  chosen: { color: colors.ink },
+  chosen: { color: colors.text },
   list: { padding: 2 },
-});
+}));

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import colors from "@assets/colors";
 import { CalendarIcon } from "@assets/icons";
 import { formatDay, readDay, tidyDay } from "@core";
 import { loadLate } from "@utils/loadLate";
@@ -32,7 +31,7 @@ const DayField = ({ today, latest, ...props }) => {
           <IconButton
             name={`Calendar for ${props.label}`}
             Icon={CalendarIcon}
-            fill={colors.white}
+            fill="card"
             onPress={handleOpen}
           />
         }

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
+import { themedStyles } from "@assets/theme";
 import { pressKey } from "@core";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
@@ -15,27 +15,30 @@ const KEYS = {
 const keepFocus = (event) => event.preventDefault();
 
 /** The keys that the number pads of iOS lack, inside the field of this `label`. */
-const ExtraKeys = ({ keys, label, value, onChange }) => (
-  <View style={styles.keys} onMouseDown={keepFocus}>
-    {keys.map((key) => (
-      <TouchTarget
-        key={key}
-        aria-label={`${KEYS[key].name} ${label}`}
-        onPress={() => onChange(pressKey(value, KEYS[key].types))}
-        repeats
-        style={styles.key}
-      >
-        <StyledText look="title" style={styles.sign}>
-          {key}
-        </StyledText>
-      </TouchTarget>
-    ))}
-  </View>
-);
+const ExtraKeys = ({ keys, label, value, onChange }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.keys} onMouseDown={keepFocus}>
+      {keys.map((key) => (
+        <TouchTarget
+          key={key}
+          aria-label={`${KEYS[key].name} ${label}`}
+          onPress={() => onChange(pressKey(value, KEYS[key].types))}
+          repeats
+          style={styles.key}
+        >
+          <StyledText look="title" style={styles.sign}>
+            {key}
+          </StyledText>
+        </TouchTarget>
+      ))}
+    </View>
+  );
+};
 
 export default ExtraKeys;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   keys: { flexDirection: "row" },
   key: { alignItems: "center", justifyContent: "center" },
   sign: {
@@ -44,6 +47,6 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     overflow: "hidden",
     textAlign: "center",
-    backgroundColor: colors.white,
+    backgroundColor: colors.card,
   },
-});
+}));

@@ -1,6 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
-import colors from "@assets/colors";
+import { AccessibilityInfo } from "react-native";
 import StyledText from "../StyledText";
 
 /** The error and the hint under the field of this `label`. */
@@ -13,7 +12,7 @@ const FieldMessage = ({ label, error, hint }) => {
   return (
     <>
       {error ? (
-        <StyledText look="tag" role="alert" style={styles.error}>
+        <StyledText look="tag" role="alert" color="danger">
           {error}
         </StyledText>
       ) : null}
@@ -23,5 +22,3 @@ const FieldMessage = ({ label, error, hint }) => {
 };
 
 export default FieldMessage;
-
-const styles = StyleSheet.create({ error: { color: colors.red } });

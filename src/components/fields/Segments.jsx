@@ -1,35 +1,38 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
-import { SOFT_SHADOW } from "@assets/theme";
+import { View } from "react-native";
+import { SOFT_SHADOW, themedStyles } from "@assets/theme";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
-import { fieldStyles } from "./fieldStyles";
+import { useFieldStyles } from "./fieldStyles";
 
 /** One of a few `{ value, label }` options. */
-const Segments = ({ label, options, value, onChange }) => (
-  <View style={fieldStyles.field}>
-    <StyledText look="label">{label}</StyledText>
-    <View role="radiogroup" aria-label={label} style={styles.tray}>
-      {options.map((option) => (
-        <TouchTarget
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.active]}
-        >
-          <StyledText look={option.value === value ? "label" : "muted"}>
-            {option.label}
-          </StyledText>
-        </TouchTarget>
-      ))}
+const Segments = ({ label, options, value, onChange }) => {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  return (
+    <View style={fieldStyles.field}>
+      <StyledText look="label">{label}</StyledText>
+      <View role="radiogroup" aria-label={label} style={styles.tray}>
+        {options.map((option) => (
+          <TouchTarget
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, option.value === value && styles.active]}
+          >
+            <StyledText look={option.value === value ? "label" : "muted"}>
+              {option.label}
+            </StyledText>
+          </TouchTarget>
+        ))}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 export default Segments;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tray: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -37,7 +40,7 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: colors.white,
+    backgroundColor: colors.card,
     boxShadow: SOFT_SHADOW,
   },
   segment: {
@@ -47,5 +50,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: 8,
   },
-  active: { backgroundColor: colors.sky },
-});
+  active: { backgroundColor: colors.selected },
+}));

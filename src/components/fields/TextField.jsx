@@ -1,10 +1,9 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
-import colors from "@assets/colors";
-import { sized, typeStyles } from "@assets/theme";
+import { TextInput, View } from "react-native";
+import { sized, themedStyles, typeStyles, useColors } from "@assets/theme";
 import StyledText from "../StyledText";
 import FieldMessage from "./FieldMessage";
-import { fieldStyles } from "./fieldStyles";
+import { useFieldStyles } from "./fieldStyles";
 
 /** `tidy` rewrites the text as it was understood once the user leaves the field. */
 const TextField = ({
@@ -22,6 +21,9 @@ const TextField = ({
   Input = TextInput,
   ...inputProps
 }) => {
+  const colors = useColors();
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
 
   const handleFocus = () => {
@@ -61,7 +63,7 @@ const TextField = ({
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"
-          placeholderTextColor={colors.muted}
+          placeholderTextColor={colors.mutedText}
           style={styles.input}
           {...inputProps}
         />
@@ -82,7 +84,7 @@ const TextField = ({
 
 export default TextField;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   head: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -93,7 +95,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   // The box's border shows the focus, in place of the browser's outline.
   input: {
-    ...typeStyles.body,
+    ...typeStyles(colors).body,
     fontSize: sized(16).fontSize,
     lineHeight: undefined,
     flex: 1,
@@ -106,4 +108,4 @@ const styles = StyleSheet.create({
   },
   unit: { paddingRight: 10 },
   beforeAccessory: { paddingRight: 0 },
-});
+}));

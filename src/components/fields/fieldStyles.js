@@ -1,7 +1,6 @@
-import { StyleSheet } from "react-native";
-import colors from "@assets/colors";
+import { themedStyles } from "@assets/theme";
 
-export const fieldStyles = StyleSheet.create({
+export const useFieldStyles = themedStyles((colors) => ({
   field: { gap: 5 },
   box: {
     flexDirection: "row",
@@ -9,9 +8,9 @@ export const fieldStyles = StyleSheet.create({
     minHeight: 48,
     borderRadius: 10,
     borderWidth: 1.5,
-    borderColor: colors.sky,
-    backgroundColor: colors.sky,
+    borderColor: colors.input,
+    backgroundColor: colors.input,
   },
-  focused: { borderColor: colors.ink },
-  invalid: { borderColor: colors.red },
-});
+  focused: { borderColor: colors.text },
+  invalid: { borderColor: colors.danger },
+}));

@@ -1,5 +1,5 @@
-import { StyleSheet, ScrollView } from "react-native";
-import colors from "@assets/colors";
+import { ScrollView } from "react-native";
+import { themedStyles } from "@assets/theme";
 import Button from "../Button";
 import StyledText from "../StyledText";
 import Overlay from "./Overlay";
@@ -8,45 +8,48 @@ import Scrim from "./Scrim";
 const Dialog = ({
   question: { title, message, choices, dismiss = "Cancel" },
   onAnswer,
-}) => (
-  <Overlay label={title} onDismiss={() => onAnswer()}>
-    <Scrim style={styles.scrim}>
-      <ScrollView style={styles.box} contentContainerStyle={styles.content}>
-        <StyledText look="section" role="heading" aria-level={2}>
-          {title}
-        </StyledText>
-        <StyledText role="alert" style={styles.message}>
-          {message}
-        </StyledText>
-        {choices.map(({ label, value, look }) => (
+}) => {
+  const styles = useStyles();
+  return (
+    <Overlay label={title} onDismiss={() => onAnswer()}>
+      <Scrim style={styles.scrim}>
+        <ScrollView style={styles.box} contentContainerStyle={styles.content}>
+          <StyledText look="section" role="heading" aria-level={2}>
+            {title}
+          </StyledText>
+          <StyledText role="alert" style={styles.message}>
+            {message}
+          </StyledText>
+          {choices.map(({ label, value, look }) => (
+            <Button
+              key={label}
+              label={label}
+              look={look}
+              onPress={() => onAnswer(value)}
+            />
+          ))}
           <Button
-            key={label}
-            label={label}
-            look={look}
-            onPress={() => onAnswer(value)}
+            label={dismiss}
+            look={choices.length ? "quiet" : "primary"}
+            onPress={onAnswer}
           />
-        ))}
-        <Button
-          label={dismiss}
-          look={choices.length ? "quiet" : "primary"}
-          onPress={onAnswer}
-        />
-      </ScrollView>
-    </Scrim>
-  </Overlay>
-);
+        </ScrollView>
+      </Scrim>
+    </Overlay>
+  );
+};
 
 export default Dialog;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: { paddingHorizontal: 20, paddingVertical: 56 },
   box: {
     flexGrow: 0,
     width: "100%",
     maxWidth: 380,
     borderRadius: 16,
-    backgroundColor: colors.white,
+    backgroundColor: colors.card,
   },
   content: { gap: 8, padding: 20 },
   message: { marginBottom: 8 },
-});
+}));

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import colors from "@assets/colors";
-import { GUTTER } from "@assets/theme";
+import { GUTTER, themedStyles } from "@assets/theme";
 import TitleBar from "./TitleBar";
 
 /** A screen's frame: safe areas, a header, the content, a footer, and a `sheet` over them all. */
 const Page = ({ title, isTab = false, action, footer, sheet, children }) => {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   // The tab bar clears the home bar itself.
   const insets = { paddingTop: top, paddingBottom: isTab ? 0 : bottom };
@@ -25,8 +25,8 @@ const Page = ({ title, isTab = false, action, footer, sheet, children }) => {
 
 export default Page;
 
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.white },
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
   footer: {
     gap: 8,
     paddingHorizontal: GUTTER,
@@ -34,4 +34,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-});
+}));

@@ -1,18 +1,21 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
+import { themedStyles } from "@assets/theme";
 import TapShield from "./TapShield";
 
 /** Dims the app behind one card, which it centres. */
-const Scrim = ({ style, children }) => (
-  <View style={[styles.scrim, style]}>
-    {children}
-    <TapShield />
-  </View>
-);
+const Scrim = ({ style, children }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.scrim, style]}>
+      {children}
+      <TapShield />
+    </View>
+  );
+};
 
 export default Scrim;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: {
     flex: 1,
     alignItems: "center",
@@ -20,4 +23,4 @@ const styles = StyleSheet.create({
     padding: 4,
     backgroundColor: colors.scrim,
   },
-});
+}));

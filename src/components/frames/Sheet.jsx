@@ -3,8 +3,8 @@ import { useEffect } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import colors from "@assets/colors";
 import { CloseIcon } from "@assets/icons";
+import { themedStyles } from "@assets/theme";
 import StyledText from "../StyledText";
 import IconButton from "../IconButton";
 import { pageContent } from "./pageContent";
@@ -12,6 +12,7 @@ import { useSinglePress } from "./useSinglePress";
 
 /** A bottom sheet, open while it is mounted. `onLeave` is a request to close; `onClosed` follows a swipe down. */
 const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const leaveOnce = useSinglePress(onLeave);
   // The sheet hears only of a keyboard that opens after it, and would sit behind one that is up.
@@ -70,12 +71,12 @@ const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
 
 export default Sheet;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   sheet: {
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
-    backgroundColor: colors.white,
+    backgroundColor: colors.card,
   },
   content: { ...pageContent, flexGrow: 0 },
   head: { flexDirection: "row", alignItems: "center", paddingTop: 10 },
@@ -86,7 +87,7 @@ const styles = StyleSheet.create({
     width: "12%",
     height: 4,
     borderRadius: 2,
-    backgroundColor: colors.grey,
+    backgroundColor: colors.quiet,
   },
   title: { flex: 1 },
-});
+}));

@@ -1,12 +1,13 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import colors from "@assets/colors";
+import { themedStyles } from "@assets/theme";
 import StyledText from "../StyledText";
 
 // A phone's screen reader does not read out a view for appearing; a browser's reads the alert.
 const ToastText = ({ text, isVisible }) => {
+  const styles = useStyles();
   useEffect(() => {
     if (isVisible && text) AccessibilityInfo.announceForAccessibility(text);
   }, [text, isVisible]);
@@ -39,14 +40,14 @@ const Toasts = () => {
 
 export default Toasts;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   // Narrow, so that the header's buttons stay in reach.
   toast: {
     maxWidth: "62%",
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderRadius: 8,
-    backgroundColor: colors.green,
+    backgroundColor: colors.good,
   },
-  text: { color: colors.white, textAlign: "center" },
-});
+  text: { color: colors.onAction, textAlign: "center" },
+}));

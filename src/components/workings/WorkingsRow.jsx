@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
+import { themedStyles } from "@assets/theme";
 import AssumptionRow from "./AssumptionRow";
 import BalanceRow from "./BalanceRow";
 import SumRow from "./SumRow";
@@ -9,6 +9,7 @@ const KINDS = { input: AssumptionRow, balance: BalanceRow };
 
 /** `onFound` is given only to the row that the user came for, which is marked and reports its place. */
 const WorkingsRow = ({ id, kind, onFound, ...row }) => {
+  const styles = useStyles();
   const Kind = KINDS[kind] ?? SumRow;
   return (
     <View
@@ -23,7 +24,7 @@ const WorkingsRow = ({ id, kind, onFound, ...row }) => {
 
 export default memo(WorkingsRow);
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     gap: 4,
     paddingVertical: 12,
@@ -34,6 +35,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -8,
     paddingHorizontal: 8,
     borderRadius: 10,
-    backgroundColor: colors.paleAmber,
+    backgroundColor: colors.warningWash,
   },
-});
+}));

@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
-import { sized } from "@assets/theme";
+import { ScrollView, View } from "react-native";
+import { sized, themedStyles } from "@assets/theme";
 import Button from "@components/Button";
 import StyledText from "@components/StyledText";
 import Page from "@components/frames/Page";
@@ -27,6 +26,7 @@ const CARDS = [
 ];
 
 const Welcome = () => {
+  const styles = useStyles();
   const { width, height } = useColumn();
   const save = useSave();
   const pager = useRef(null);
@@ -120,7 +120,7 @@ const Welcome = () => {
 
 export default Welcome;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   pages: { height: "100%" },
   card: {
     gap: 10,
@@ -135,6 +135,11 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingVertical: 10,
   },
-  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.muted },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.mutedText,
+  },
   stretched: { width: 22, backgroundColor: colors.held },
-});
+}));

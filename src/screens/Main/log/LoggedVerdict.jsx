@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
 import { CloseIcon } from "@assets/icons";
 import Button from "@components/Button";
 import Card from "@components/cards/Card";
@@ -67,7 +66,7 @@ const LoggedVerdict = ({ verdict }) => {
               <IconButton
                 name="Delete verdict"
                 Icon={CloseIcon}
-                fill={colors.white}
+                fill="card"
                 onPress={handleDelete}
               />
             </View>

@@ -1,29 +1,31 @@
-import { StyleSheet } from "react-native";
-import { tones } from "@assets/theme";
+import { themedStyles } from "@assets/theme";
 import StyledText from "@components/StyledText";
 import TouchTarget from "@components/TouchTarget";
 
 /** The worth-holding flag, kept short enough for the first screenful. */
-const HoldingFlag = ({ reason, against, onPress }) => (
-  <TouchTarget onPress={onPress} style={styles.flag}>
-    <StyledText>
-      <StyledText look="label">Worth holding. </StyledText>
-      {reason}
-    </StyledText>
-    {against ? (
-      <StyledText look="caption">{`Pulling the other way: ${against}`}</StyledText>
-    ) : null}
-  </TouchTarget>
-);
+const HoldingFlag = ({ reason, against, onPress }) => {
+  const styles = useStyles();
+  return (
+    <TouchTarget onPress={onPress} style={styles.flag}>
+      <StyledText>
+        <StyledText look="label">Worth holding. </StyledText>
+        {reason}
+      </StyledText>
+      {against ? (
+        <StyledText look="caption">{`Pulling the other way: ${against}`}</StyledText>
+      ) : null}
+    </TouchTarget>
+  );
+};
 
 export default HoldingFlag;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   flag: {
     justifyContent: "center",
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: 12,
-    backgroundColor: tones.good.wash,
+    backgroundColor: colors.goodWash,
   },
-});
+}));

@@ -1,5 +1,4 @@
-import { StyleSheet } from "react-native";
-import { GUTTER, tones } from "@assets/theme";
+import { GUTTER, themedStyles } from "@assets/theme";
 import Page from "@components/frames/Page";
 import StyledText from "@components/StyledText";
 import WorkingsList from "@components/workings/WorkingsList";
@@ -14,28 +13,31 @@ const ReadOnlyWorkings = ({
   rowId,
   intro,
   warning,
-}) => (
-  <Page title={title}>
-    {warning ? (
-      <StyledText look="label" style={styles.warning}>
-        {warning}
-      </StyledText>
-    ) : null}
-    {plan && <PinnedTotals figures={planTotals(plan)} />}
-    <WorkingsList
-      rows={rows ?? plan.workings}
-      rowId={rowId}
-      intro={intro && <StyledText look="muted">{intro}</StyledText>}
-    />
-  </Page>
-);
+}) => {
+  const styles = useStyles();
+  return (
+    <Page title={title}>
+      {warning ? (
+        <StyledText look="label" style={styles.warning}>
+          {warning}
+        </StyledText>
+      ) : null}
+      {plan && <PinnedTotals figures={planTotals(plan)} />}
+      <WorkingsList
+        rows={rows ?? plan.workings}
+        rowId={rowId}
+        intro={intro && <StyledText look="muted">{intro}</StyledText>}
+      />
+    </Page>
+  );
+};
 
 export default ReadOnlyWorkings;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   warning: {
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
-    backgroundColor: tones.warning.wash,
+    backgroundColor: colors.warningWash,
   },
-});
+}));

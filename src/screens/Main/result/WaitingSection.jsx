@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { halfColors } from "@assets/theme";
 import Card from "@components/cards/Card";
 import GrowthPicture from "@components/charts/GrowthPicture";
 import Section from "@components/Section";
@@ -24,16 +23,12 @@ const WaitingSection = ({ plan, onOpenRow }) => {
         <Card key={kind} onPress={() => onOpenRow(rowId)}>
           <View style={styles.head}>
             <View style={styles.figure}>
-              <StyledText look="label" style={{ color: halfColors[kind] }}>
+              <StyledText look="label" color={kind}>
                 {label}
               </StyledText>
               <StyledText look="page">{value}</StyledText>
             </View>
-            <GrowthPicture
-              series={series}
-              range={range}
-              color={halfColors[kind]}
-            />
+            <GrowthPicture series={series} range={range} color={kind} />
           </View>
           <StyledText look="muted">{text}</StyledText>
         </Card>

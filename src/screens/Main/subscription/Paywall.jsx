@@ -1,5 +1,5 @@
 import { ActivityIndicator } from "react-native";
-import colors from "@assets/colors";
+import { useColors } from "@assets/theme";
 import Button from "@components/Button";
 import Card from "@components/cards/Card";
 import Notice from "@components/cards/Notice";
@@ -25,6 +25,7 @@ const BENEFITS = [
 ];
 
 const Paywall = ({ navigation, route }) => {
+  const colors = useColors();
   const next = route.params?.next;
   const isPro = useFocusedSelector(selectIsPro);
   const status = useFocusedSelector(selectSubscriptionText);
@@ -71,7 +72,7 @@ const Paywall = ({ navigation, route }) => {
       {isBusy && (
         <ActivityIndicator
           aria-label="Waiting for billing"
-          color={colors.ink}
+          color={colors.text}
         />
       )}
       {message && (

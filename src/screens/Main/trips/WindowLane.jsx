@@ -1,16 +1,18 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
+import { View } from "react-native";
+import { themedStyles, useColors } from "@assets/theme";
 import StyledText from "@components/StyledText";
 import WrappingRow from "@components/WrappingRow";
 import { cautiousPlan, HORIZON_MONTHS, tellWindow, tracePlan } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectPlan } from "@redux/selectors";
 
-const FILLS = { sure: colors.green, ifAlive: colors.amber };
+const FILLS = { sure: "good", ifAlive: "warning" };
 
 const share = (months) => `${(months / HORIZON_MONTHS) * 100}%`;
 
 const WindowLane = ({ trip }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const stored = useFocusedSelector(selectPlan, trip.id);
   if (!stored) return null;
   const plan = cautiousPlan(stored);
@@ -33,7 +35,7 @@ const WindowLane = ({ trip }) => {
               {
                 left: share(from),
                 width: share(to - from),
-                backgroundColor: FILLS[state],
+                backgroundColor: colors[FILLS[state]],
               },
             ]}
           />
@@ -45,14 +47,14 @@ const WindowLane = ({ trip }) => {
 
 export default WindowLane;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   lane: { gap: 3 },
   words: { flexShrink: 1 },
   track: {
     height: 10,
     borderRadius: 3,
     overflow: "hidden",
-    backgroundColor: colors.grey,
+    backgroundColor: colors.quiet,
   },
   span: { position: "absolute", height: 10, minWidth: 4 },
-});
+}));

@@ -1,12 +1,12 @@
-import { StyleSheet, View } from "react-native";
-import colors from "@assets/colors";
-import { GUTTER } from "@assets/theme";
+import { View } from "react-native";
+import { GUTTER, themedStyles } from "@assets/theme";
 import PlanTotals from "@components/cards/PlanTotals";
 import StyledText from "@components/StyledText";
 import { useColumn } from "@utils/useColumn";
 
 /** Stays above the rows, so that the answer is in view while an assumption is edited. */
 const PinnedTotals = ({ figures }) => {
+  const styles = useStyles();
   const { fitsPairs } = useColumn();
   return (
     <View aria-live="polite" testID="pinned-totals" style={styles.strip}>
@@ -28,10 +28,10 @@ const PinnedTotals = ({ figures }) => {
 
 export default PinnedTotals;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   strip: {
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
-    backgroundColor: colors.paleSky,
+    backgroundColor: colors.highlight,
   },
-});
+}));

@@ -1,0 +1,65 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { StatusBar, View } from "react-native";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
+import palettes from "@assets/colors";
+import { themedStyles, useColors } from "@assets/theme";
+import DeviceRoot from "@components/frames/DeviceRoot";
+import Dialog from "@components/frames/Dialog";
+import TapShield from "@components/frames/TapShield";
+import Toasts from "@components/frames/Toasts";
+import { DialogContext, useDialogHost } from "@hooks/useDialog";
+import { useLifecycle } from "@hooks/useLifecycle";
+import { WIDEST_COLUMN } from "@utils/display";
+import RootStack from "./RootStack";
+
+const AppFrame = () => {
+  const colors = useColors();
+  const styles = useStyles();
+  const stage = useLifecycle();
+  const { ask, question, answer } = useDialogHost();
+
+  return (
+    <DeviceRoot style={styles.window}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar
+          barStyle={colors === palettes.dark ? "light-content" : "dark-content"}
+        />
+        <DialogContext value={ask}>
+          <View style={styles.column} aria-hidden={Boolean(question)}>
+            {stage !== "loading" && (
+              <NavigationContainer
+                theme={{
+                  ...DefaultTheme,
+                  colors: { ...DefaultTheme.colors, background: colors.page },
+                }}
+                documentTitle={{ enabled: false }}
+              >
+                <RootStack isFirstRun={stage === "firstRun"} />
+              </NavigationContainer>
+            )}
+            <Toasts />
+          </View>
+        </DialogContext>
+        {question && <Dialog question={question} onAnswer={answer} />}
+        <TapShield />
+      </SafeAreaProvider>
+    </DeviceRoot>
+  );
+};
+
+export default AppFrame;
+
+const useStyles = themedStyles((colors) => ({
+  window: { flex: 1, backgroundColor: colors.backdrop },
+  column: {
+    flex: 1,
+    width: "100%",
+    maxWidth: WIDEST_COLUMN,
+    alignSelf: "center",
+    overflow: "hidden",
+    backgroundColor: colors.page,
+  },
+}));
