@@ -26,9 +26,18 @@ const worklets = () => ({
   },
 });
 
+// The core only defines things. Saying so lets each part load with the first screen that uses it.
+const pureCore = () => ({
+  name: "pure-core",
+  transform: {
+    filter: { id: /\/src\/core\// },
+    handler: () => ({ moduleSideEffects: false }),
+  },
+});
+
 export default defineConfig({
   root: "web",
-  plugins: [rnw(), worklets()],
+  plugins: [rnw(), worklets(), pureCore()],
   resolve: { alias, extensions: [".web.jsx"] },
   optimizeDeps: { rolldownOptions: { plugins: [worklets()] } },
   server: { host: "127.0.0.1" },

@@ -9,7 +9,7 @@ import {
   enlargeText,
 } from "./layoutChecks";
 
-/** Each screen is how the app starts, what is pressed, and some text that shows once it is there. */
+/** Each screen is how the app starts, what is pressed (or a function of the app), and some text that shows once it is there. */
 export const testScreens = (screens) => {
   for (const [name, [start, presses, text]] of Object.entries(screens)) {
     test(`${name} passes axe, and holds at 320 wide and 200% text`, async ({
@@ -19,7 +19,9 @@ export const testScreens = (screens) => {
       const visit = async (size, suffix = "") => {
         await page.setViewportSize(SIZES[size]);
         await app.start(start);
-        await pressAll(app, ...presses);
+        await (Array.isArray(presses)
+          ? pressAll(app, ...presses)
+          : presses(app));
         await app.see(text);
         // A sheet or a page may still be sliding in.
         if (/sheet|welcome/.test(name)) await page.waitForTimeout(900);
