@@ -44,15 +44,11 @@ const SCREENS = {
   compare: [FULL, ["Trips", "Compare"], "same points"],
   "trip-edit": [
     FULL,
-    [...TOKYO, "Edit trip", "Currency: Sky Miles Club"],
+    [...TOKYO, "Edit trip", "Pay with: Sky Miles Club"],
     "Hôtel Étoile",
   ],
   "trip-result": [FULL, TOKYO, "Bookable"],
-  "what-moves": [
-    FULL,
-    [...TOKYO, "Try a one-off bonus", "What moves the month"],
-    "Inflation doubled",
-  ],
+  "what-moves": [FULL, [...TOKYO, "What moves the month"], "Inflation doubled"],
   "month-table": [FULL, [...TOKYO, "Month by month"], "18,245 short"],
   workings: [FULL, [...TOKYO, "How this was worked out"], "Assumptions"],
   "workings-row": [FULL, [...TOKYO, "Award inflation"], "Assumptions"],
@@ -67,13 +63,13 @@ const SCREENS = {
   settings: [FULL, ["Settings"], "Reminders need the phone app."],
   paywall: [FREE, ["Burn Order"], "sandbox"],
   "burn-order": [FULL, ["Burn Order"], "Ahead of"],
-  "transfer-paths": [FULL, ["Transfer Paths"], "Direct cost"],
+  "transfer-paths": [FULL, ["Transfer Paths"], "The whole price"],
   "link-edit": [
     FULL,
     ["Transfer Paths", "Hôtel Étoile to Sky Miles Club"],
     "Points sent",
   ],
-  "second-opinion": [FULL, [...TOKYO, "Second Opinion"], "On these numbers"],
+  "second-opinion": [FULL, [...TOKYO, "Second Opinion"], "What waiting costs"],
 };
 
 testScreens(SCREENS);

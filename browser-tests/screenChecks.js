@@ -9,10 +9,18 @@ import {
   enlargeText,
 } from "./layoutChecks";
 
+const expectAccessible = async (page) => {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) =>
+    ["serious", "critical"].includes(impact),
+  );
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+};
+
 /** Each screen is how the app starts, what is pressed (or a function of the app), and some text that shows once it is there. */
 export const testScreens = (screens) => {
   for (const [name, [start, presses, text]] of Object.entries(screens)) {
-    test(`${name} passes axe, and holds at 320 wide and 200% text`, async ({
+    test(`${name} passes axe by day and by night, and holds at 320 wide and 200% text`, async ({
       app,
       page,
     }) => {
@@ -30,13 +38,15 @@ export const testScreens = (screens) => {
       };
 
       await visit(375);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const serious = violations.filter(({ impact }) =>
-        ["serious", "critical"].includes(impact),
+      await expectAccessible(page);
+      await page.emulateMedia({ colorScheme: "dark" });
+      await expect(page.locator("#root > *").first()).toHaveCSS(
+        "background-color",
+        "rgb(0, 0, 0)",
       );
-      expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual(
-        [],
-      );
+      await expectAccessible(page);
+      await keepPicture(page, `screen-${name}-375-dark`);
+      await page.emulateMedia({ colorScheme: "light" });
 
       await visit(320);
       await enlargeText(page);

@@ -36,6 +36,9 @@ for (const [name, { says, ...start }] of Object.entries(PLAN_STATES)) {
     if (!ASKS_FIRST.includes(name))
       await expect(page.getByRole("slider")).toBeInViewport({ ratio: 1 });
     await expect(app.control("Back")).toBeInViewport();
+    await page.emulateMedia({ colorScheme: "dark" });
+    await keepPicture(page, `state-${name}-375-dark`);
+    await page.emulateMedia({ colorScheme: "light" });
     await checkSizes("");
 
     await enlargeText(page);

@@ -80,7 +80,7 @@ export const journeys = {
       app,
       /^Pay cash$/,
       "A point buys 0.625¢ here, less than the 1.5¢",
-      "tie at a cash price of $650.00",
+      "Cash is the cheaper way below $650.00",
     );
   },
 
@@ -195,10 +195,10 @@ export const journeys = {
       app,
       "Not reachable within 60 months",
       "Points beat cash",
-      "Counts on the same points as Lisbon.",
+      "Together they need 960,000 today, and you have 40,000: 920,000 short.",
     );
     await pressAll(app, "Tokyo", "Second Opinion");
-    await app.see("Waiting until Jan 2028 costs $130.50.");
+    await app.see("Waiting until Jan 2028 costs $130.50, in two parts.");
     await pressAll(app, "Back", "Back", "Log");
     await app.see("Oslo");
     await pressAll(app, "Currencies", "Burn Order");
@@ -216,7 +216,7 @@ export const journeys = {
       "Actual booking month": "May 2027",
       "Actual award price": "45,000",
     });
-    await app.press("Save");
+    await pressAll(app, "Save", "Record it");
     await seeAll(
       app,
       /^Wrong$/,
@@ -234,7 +234,7 @@ export const journeys = {
       await app.type("US dollars per 1 EUR", "1,085");
       await app.see("€620.00 = $672.70");
       await app.press("Save");
-      await app.see("This trip's is $672.70.");
+      await app.see("The cash price is €620.00 ($672.70).");
       await app.press("Back");
       await addTrip(app, { "Cash currency": "EUR" });
       await app.seeValue("US dollars per 1 EUR", "1.085");

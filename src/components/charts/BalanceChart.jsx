@@ -13,7 +13,7 @@ import ChartCard, { chartWidth } from "./ChartCard";
 const MOST_DOTS = 40;
 
 /** `updates` are in order, and span more than one day. */
-const BalanceChart = ({ updates }) => {
+const BalanceChart = ({ updates, formatDate = formatDay }) => {
   const colors = useColors();
   const column = useColumn();
   const width = chartWidth(column);
@@ -35,11 +35,12 @@ const BalanceChart = ({ updates }) => {
     y(balance),
   ]);
   const ends = [first, last].map(({ date }) => ({
-    text: formatDay(date),
+    text: formatDate(date),
     at: x(Date.parse(date)),
   }));
   const layout = {
     plot,
+    isCut: axis.isCut,
     type,
     pointLabels: pointLabels(axis, type),
     timeLabels: timeLabels([ends], {

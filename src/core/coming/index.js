@@ -1,4 +1,3 @@
-export { putPriceChange } from "../trips/tripEdits";
 export { putComing, tryComing } from "./comingEdits";
 export { comingForm, priceBefore, validValues } from "./comingForm";
 export { listComing } from "./comingWords";

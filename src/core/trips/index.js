@@ -1,4 +1,10 @@
-export { dropTrip, putTrip } from "./tripEdits";
+export {
+  countLinks,
+  dropTrip,
+  orderTrips,
+  putPriceChange,
+  putTrip,
+} from "./tripEdits";
 export {
   changedTripFields,
   INFLATION_HINT,

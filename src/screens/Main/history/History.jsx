@@ -1,5 +1,6 @@
 import { HistoryIcon } from "@assets/icons";
 import StyledText from "@components/StyledText";
+import BalanceChart from "@components/charts/BalanceChart";
 import Foldout from "@components/Foldout";
 import Page from "@components/frames/Page";
 import PageList from "@components/frames/PageList";
@@ -42,6 +43,14 @@ const History = () => {
       <TroubleNotice />
       {shown.length > 0 && (
         <>
+          {shown.length > 1 && (
+            <BalanceChart
+              updates={shown
+                .map(({ month, balance }) => ({ date: month, balance }))
+                .reverse()}
+              formatDate={formatMonth}
+            />
+          )}
           <StyledText look="muted">
             Each month adds up the latest balance of every currency by its end.
             Every month is valued at today's cents per point.

@@ -1,3 +1,0 @@
-import { ratioSides as sidesOf } from "./ratio";
-
-export const ratioSides = (ratio) => sidesOf({ ratio });
