@@ -1,4 +1,13 @@
-import { refusal, writeBalanceTable } from "@core";
+import { addTable, refusal, SHEET_BYTES, writeBalanceTable } from "@core";
+import { saving } from "../slices/recordsSlice";
+
+export const importBalances = saving(addTable);
+
+/** Resolves to the chosen file's text, or to null when the user cancels. */
+export const chooseSheet =
+  () =>
+  (dispatch, getState, { files }) =>
+    files.chooseFile(SHEET_BYTES);
 
 export const balancesFile =
   () =>
