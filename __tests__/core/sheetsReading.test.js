@@ -221,6 +221,17 @@ test("other columns are not mistaken for ours", () => {
   ).toEqual([{ name: "A", balance: 500 }]);
 });
 
+test("a column shown with decimals is still whole points", () => {
+  const { rows } = read("Name;Points", "A;900.0", "B;0,00", "C;31.000,00");
+  expect(rows.map(({ balance }) => balance)).toEqual([900, 0, 31000]);
+});
+
+test("the expiry date is told from the points that expire", () => {
+  expect(
+    read("Name,Points,Points expiring,Expiry date", "A,9,5,2027-03-01").rows,
+  ).toEqual([{ name: "A", balance: 9, expiryDate: "2027-03-01" }]);
+});
+
 test("a second table may have its columns in another order", () => {
   expect(read("Airline,Miles", "A,5", "", "Points,Hotel", "6,B").rows).toEqual([
     { name: "A", balance: 5 },
@@ -255,6 +266,11 @@ test.each([
     "only money",
     "Programme,Balance\nBanks\nA,$5",
     "Row 3 is “A · $5”. Its balance: “$” marks money",
+  ],
+  [
+    "dates as numbers",
+    "Name,Points,Date\nA,1,46332",
+    "Format its column as dates",
   ],
   ["two balances", "Programme,Points,Miles\nA,1,2", "“Points” and “Miles”"],
   [

@@ -14,6 +14,8 @@ const dayOn = (year, month, day) =>
 const readCell = (text) => {
   if (text.length > LONGEST_DATE)
     return { problem: "That is too long to be a date." };
+  if (/^\d{5}(?:\.\d+)?$/.test(text))
+    return { problem: `“${text}” is a number. Format its column as dates.` };
   const [, first, mark, second, last] = IN_FIGURES.exec(plainText(text)) ?? [];
   const mayStartWithYear =
     mark === "-" && first.length === 2 && last.length === 2;

@@ -62,7 +62,9 @@ const readEntry = (cells, header, separator) => {
       reason: "Its balance is in scientific notation. Write it in full.",
     };
 
-  const { value, problem } = readNumber(cell("balance"), "points");
+  // Typed, "900.00" may lack a digit. In a sheet it is the column's format.
+  const whole = cell("balance").replace(/^(\d{1,3})[.,]00?$/, "$1");
+  const { value, problem } = readNumber(whole, "points");
   const balanceIssue = problem ?? issueWith(field.points, value);
   if (balanceIssue) return { reason: `Its balance: ${balanceIssue}` };
   const nameIssue = issueWith(NAME, name);

@@ -29,6 +29,7 @@ const HEADINGS = {
     "month",
   ),
   expiryDate: anyOf(
+    `(?:next )?${EXPIRY} (?:date|on)`,
     `(?:(?:next|date of|${UNITS}) )?${EXPIRY}(?: (?:date|on|at))?|(?:valid|good) (?:until|till|through|thru|to)|use by|ablauf(?:datum)?|verfall(?:sdatum)?|gultig bis|caducidad`,
   ),
   owner: anyOf(
