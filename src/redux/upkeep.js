@@ -52,11 +52,14 @@ const hasExpiryDate = ({ records }) =>
     ["fixed", "inactivity"].includes(expiryType),
   ) || records.expectedChanges.some(({ kind }) => kind === "expire");
 
+const wantsMonthly = ({ records }) => Boolean(records.settings.monthlyReminder);
+
 const reminderInputs = (state) => [
   state.records.currencies,
   state.records.balanceUpdates,
   state.records.expectedChanges,
   selectDollarSign(state),
+  wantsMonthly(state),
   state.clock.today,
   state.clock.zoneOffset,
   state.reminders.permission,
@@ -86,7 +89,10 @@ export const makeUpkeep = (services) => {
 
   when(
     (now, before) =>
-      before.records.isLoaded && !hasExpiryDate(before) && hasExpiryDate(now),
+      before.records.isLoaded &&
+      [hasExpiryDate, wantsMonthly].some(
+        (wants) => !wants(before) && wants(now),
+      ),
     askPermission,
   );
   when(

@@ -1,4 +1,4 @@
-import { shiftDays } from "../dates/calendar";
+import { monthOf, shiftDays, shiftMonths } from "../dates/calendar";
 import { formatDay } from "../dates/format";
 import { countOf, formatUsd } from "../numbers/format";
 import { readHoldings } from "./holding";
@@ -6,6 +6,8 @@ import { readHoldings } from "./holding";
 export const REMINDER_HOUR = 9;
 
 const DAYS_AHEAD = [30, 7, 0];
+// A phone cannot repeat a reminder by the month, so each is set ahead.
+const MONTHS_AHEAD = 6;
 // Android's limit on pending notifications, which is under that of iOS.
 const MOST_PENDING = 50;
 
@@ -19,16 +21,16 @@ const remindersFor = (currency, deadline, dollarSign) => {
   const { id, kind, points, costUsd, date, lastSafeDate } = deadline;
   return DAYS_AHEAD.map((days) => ({
     id: `${id ?? currency.id}:${days}`,
+    currencyId: currency.id,
     day: shiftDays(lastSafeDate, -days),
     title: `${currency.name}: last safe date ${days ? `in ${days} days` : "is today"}`,
     body: `${countOf(points, "point")}, worth ${formatUsd(costUsd, dollarSign)}, will expire on ${formatDay(date)}. ${ADVICE[kind]} ${formatDay(lastSafeDate)}.`,
   }));
 };
 
-/** The soonest reminders still to come, for each rule and each batch. `hour` is the local hour on `today`. */
-export const planReminders = ({ records, today, hour, dollarSign }) =>
-  readHoldings({ records, today })
-    .flatMap(({ currency, deadlines: { rule, batches, isExpired } }) =>
+const expiryReminders = (records, today, dollarSign) =>
+  readHoldings({ records, today }).flatMap(
+    ({ currency, deadlines: { rule, batches, isExpired } }) =>
       isExpired
         ? []
         : [rule, ...batches]
@@ -36,7 +38,30 @@ export const planReminders = ({ records, today, hour, dollarSign }) =>
             .flatMap((deadline) =>
               remindersFor(currency, deadline, dollarSign),
             ),
-    )
+  );
+
+const monthlyReminders = ({ settings, currencies }, today) =>
+  settings.monthlyReminder && currencies.length
+    ? Array.from({ length: MONTHS_AHEAD + 1 }, (_, months) => {
+        const day = shiftMonths(`${monthOf(today)}-01`, months);
+        return {
+          id: `monthly:${day}`,
+          day,
+          title: "Time to update your balances",
+          body: "Fresh balances keep your booking months right.",
+        };
+      })
+    : [];
+
+/**
+ * The soonest reminders still to come, as `{ id, day, title, body, currencyId? }`. A monthly one
+ * has no currency. `hour` is the local hour on `today`.
+ */
+export const planReminders = ({ records, today, hour, dollarSign }) =>
+  [
+    ...expiryReminders(records, today, dollarSign),
+    ...monthlyReminders(records, today),
+  ]
     .filter(({ day }) => day > today || (day === today && hour < REMINDER_HOUR))
     .sort((a, b) => (a.day + a.id < b.day + b.id ? -1 : 1))
     .slice(0, MOST_PENDING);

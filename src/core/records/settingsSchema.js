@@ -13,6 +13,7 @@ const cachedRate = record({
 export const settingsSchema = record({
   disclaimerAccepted: field.flag,
   dollarSign: optional(field.oneOf(DOLLAR_SIGNS)),
+  monthlyReminder: optional(field.flag),
   // One rate a currency. Format 1 also allows a lone rate outside a list.
   fxCache: optional(
     v.pipe(

@@ -13,6 +13,7 @@ const noting = (task) => () => async (dispatch, getState, services) => {
 
 export const checkPermission = noting(async ({ reminders }) => ({
   permission: await reminders.readPermission(),
+  canHibernate: reminders.canHibernate,
 }));
 
 export const askPermission = noting(async ({ reminders }) => ({
@@ -26,28 +27,43 @@ export const turnOnReminders = noting(async ({ reminders }) => {
   return { permission };
 });
 
+export const openPhoneSettings = noting(async ({ reminders }) => {
+  await reminders.openSettings();
+  return {};
+});
+
+export const watchReminderTaps =
+  (onTap) =>
+  (dispatch, getState, { reminders }) =>
+    reminders.onTap(onTap);
+
 export const scheduleReminders = noting(
   async ({ reminders, readClock }, state) => {
     const { records } = state;
     const hasGaps = ["currencies", "balanceUpdates", "expectedChanges"].some(
       (name) => records.troubles[name],
     );
-    const isSupported = state.reminders.permission !== "unavailable";
+    const { permission } = state.reminders;
     // Reminders for records that failed to load are the only trace of them, so they stay.
-    if (hasGaps || !isSupported) return {};
-    const wanted = planReminders({
-      ...readClock(),
-      records,
-      dollarSign: selectDollarSign(state),
-    });
-    await reminders.replaceAll(wanted);
+    if (hasGaps || permission === "unavailable") return {};
+    const dollarSign = selectDollarSign(state);
+    // iOS rejects scheduling without permission. What was set before is cleared, or it would go out of date.
+    await reminders.replaceAll(
+      permission === "allowed"
+        ? planReminders({ ...readClock(), records, dollarSign })
+        : [],
+    );
     return { hasFailed: false };
   },
 );
 
 const remindersSlice = createSlice({
   name: "reminders",
-  initialState: { permission: "unknown", hasFailed: false },
+  initialState: {
+    permission: "unknown",
+    canHibernate: false,
+    hasFailed: false,
+  },
   reducers: {
     remindersChanged: (state, { payload }) => ({ ...state, ...payload }),
   },

@@ -20,8 +20,9 @@ import {
   selectSubscriptionText,
 } from "@redux/selectors";
 import { saveSettings } from "@redux/thunks/settingsThunks";
+import SheetRows from "../sheets/SheetRows";
 import TroubleNotice from "../storage/TroubleNotice";
-import ReminderStatus from "./ReminderStatus";
+import ReminderSettings from "./ReminderSettings";
 
 const SIGN_OPTIONS = DOLLAR_SIGNS.map((sign) => ({ value: sign, label: sign }));
 
@@ -66,8 +67,11 @@ const Settings = ({ navigation }) => {
             Every figure is in US dollars. This changes only the sign.
           </StyledText>
         </Section>
-        <Section title="Expiry reminders">
-          <ReminderStatus />
+        <Section title="Reminders">
+          <ReminderSettings />
+        </Section>
+        <Section title="Spreadsheets">
+          <SheetRows />
         </Section>
         <Section title="Your data">
           <StyledText look="muted">
