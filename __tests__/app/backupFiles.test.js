@@ -1,4 +1,5 @@
-import { device, fileSystem, picker, share } from "../support/device";
+import { device, isAndroid } from "../support/device";
+import { fileSystem, picker, share } from "../support/fileStandIns";
 import { app } from "../support/nativeApp";
 import { asBackup, example, fullExample } from "../support/records";
 
@@ -7,35 +8,49 @@ beforeEach(async () => {
   await app.press("Settings");
 });
 
-test("export writes to the cache folder and shares that file, which an erase removes", async () => {
-  const text = await app.download("Export backup");
-  const path = expect.stringMatching(
-    /^\/cache\/exports\/travel-points-2027-01-06\.json$/,
-  );
-  expect(fileSystem.writeFile).toHaveBeenCalledWith(path, text, "utf8");
+const FILE = "file:///cache/exports/travel-points-2027-01-06.json";
+
+const exportBy = async (way) => {
+  await app.press("Export backup");
+  if (isAndroid) await app.press(way);
+};
+
+const seeNothingClaimed = async () => {
+  await app.seeNo(/exported/i);
+  await app.see("No backup on record yet");
+};
+
+test("export shares a file from the cache folder, which an erase removes", async () => {
+  await exportBy("Share");
   expect(share.open).toHaveBeenCalledWith({
-    url: `file://${fileSystem.writeFile.mock.calls[0][0]}`,
+    url: FILE,
     type: "application/json",
     failOnCancel: false,
   });
-  expect(JSON.parse(text)).toMatchObject({
+  expect(JSON.parse(device.exported[0])).toMatchObject({
     app: "travel-points-tracker",
     version: 2,
     ...example(),
   });
-  await app.see(/^Exported$/);
 
   await app.press("Erase all data");
   await app.press("Erase everything");
   expect(device.files).toEqual({});
 });
 
+test("an export that is known to be out is told, and becomes the last backup", async () => {
+  await app.download("Export backup");
+  await app.see(/^Exported$/);
+  await app.see("Last backup: 6 Jan 2027");
+});
+
 test("cancelling the share sheet or the picker is neither an error nor a success", async () => {
-  share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
-  await app.press("Export backup");
+  device.cancelsExport = true;
+  await exportBy("Share");
   await app.press("Import backup");
   expect(picker.pick).toHaveBeenCalledWith();
-  await app.seeNo(/exported|imported|Replace/i);
+  await seeNothingClaimed();
+  await app.seeNo(/imported|Replace/i);
 });
 
 test.each([
@@ -43,10 +58,54 @@ test.each([
   ["sharing", share.open],
 ])("a failure in %s the file is shown", async (name, call) => {
   call.mockRejectedValueOnce(new Error("ENOSPC: no space left"));
-  await app.press("Export backup");
+  await exportBy("Share");
   await app.see("Not exported");
   await app.see("no space left");
 });
+
+if (isAndroid) {
+  test("a share is not reported, whatever the other app answers", async () => {
+    await exportBy("Share");
+    expect(device.exported).toHaveLength(1);
+    await seeNothingClaimed();
+  });
+
+  test("saving suggests the file's name and type", async () => {
+    await exportBy("Save to a file");
+    expect(picker.saveDocuments).toHaveBeenCalledWith({
+      sourceUris: [FILE],
+      fileName: "travel-points-2027-01-06.json",
+      mimeType: "application/json",
+    });
+  });
+
+  test.each(["Cancel", "Save to a file"])(
+    "backing out after “%s” is neither an error nor a success",
+    async (way) => {
+      device.cancelsExport = true;
+      await exportBy(way);
+      expect(share.open).not.toHaveBeenCalled();
+      await seeNothingClaimed();
+    },
+  );
+
+  test("a save that resolves with an error is no backup", async () => {
+    picker.saveDocuments.mockResolvedValueOnce([
+      { uri: "content://documents/8", error: "No data was copied" },
+    ]);
+    await exportBy("Save to a file");
+    await app.see("It may not have been saved in full (No data was copied)");
+    await app.press("OK");
+    await seeNothingClaimed();
+  });
+
+  test("a save that fails says why", async () => {
+    picker.saveDocuments.mockRejectedValueOnce(new Error("drive is full"));
+    await exportBy("Save to a file");
+    await app.see("Not exported");
+    await app.see("drive is full");
+  });
+}
 
 test("import reads a local copy by its decoded path, then removes it", async () => {
   await app.upload("Import backup", asBackup(fullExample()));

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { pressAll } from "../journeys/steps";
-import { device } from "../support/device";
+import { device, isAndroid } from "../support/device";
 import { app, settle } from "../support/nativeApp";
 import { example, fullExample } from "../support/records";
 
@@ -107,7 +107,9 @@ test("Manage opens the store's subscription page", async () => {
   await openPaywall();
   await app.press("Manage");
   expect(Linking.openURL).toHaveBeenCalledWith(
-    "https://apps.apple.com/account/subscriptions",
+    isAndroid
+      ? "https://play.google.com/store/account/subscriptions"
+      : "https://apps.apple.com/account/subscriptions",
   );
 });
 
@@ -152,4 +154,45 @@ test("a subscription that billing withdraws early ended that day", async () => {
   mockCalls.restore = async () => null;
   await openPaywall({ pro: true });
   await app.see("Pro ended on 6 Jan 2027.");
+});
+
+const monthlyUntil = (expiresAt) => async () => ({
+  isPro: true,
+  plan: "monthly",
+  expiresAt,
+});
+
+test("a pending purchase unlocks Pro once the store approves it", async () => {
+  mockCalls.purchase = failing("pending");
+  await openPaywall();
+  await app.press("Choose monthly");
+  mockCalls.restore = monthlyUntil("2027-02-07T12:00:00Z");
+  await app.returnToForeground("2027-01-07T12:00:00Z");
+  await app.see("You have Pro, on the monthly plan, until 7 Feb 2027.");
+});
+
+test("a plan that renewed while the app was closed carries on, and hides nothing", async () => {
+  mockCalls.restore = monthlyUntil("2027-02-06T12:00:00Z");
+  await app.start({ data: fullExample() });
+  mockCalls.restore = monthlyUntil("2027-03-06T12:00:00Z");
+  await app.restart("2027-02-10T12:00:00Z");
+  await app.seeStored("entitlement", { expiresAt: "2027-03-06T12:00:00Z" });
+  await app.press("Trips");
+  await app.seeNo("hidden");
+  await app.press("Settings");
+  await app.see("until 6 Mar 2027");
+});
+
+test("Restore brings back a purchase made on another phone", async () => {
+  await openPaywall();
+  mockCalls.restore = monthlyUntil("2027-01-20T12:00:00Z");
+  await app.press("Restore");
+  await app.see("You have Pro, on the monthly plan, until 20 Jan 2027.");
+});
+
+test("a store page that will not open is told", async () => {
+  await openPaywall();
+  Linking.openURL.mockRejectedValueOnce(new Error("No Activity found"));
+  await app.press("Manage");
+  await app.see("Billing could not be reached");
 });

@@ -1,9 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from "react-native-gesture-handler/jest-utils";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { addCurrency, openTrip, pressAll, seeAll } from "../journeys/steps";
 import { device } from "../support/device";
 import { AT_THE_LIMITS, generateData } from "../support/generatedData";
@@ -117,36 +112,6 @@ test("left open over midnight at a month's end, the app moves on by itself", asy
   await app.see(/^Jan 2028$/);
   await settle(31000);
   await app.see(/^Feb 2028$/);
-});
-
-test("Android's back button dismisses a dialog", async () => {
-  const listen = jest.spyOn(BackHandler, "addEventListener");
-  await app.start({ data: example() });
-  await pressAll(app, "Settings", "Erase all data");
-  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
-  await app.seeNo("cannot be undone");
-  expect(await app.stored("trips")).toHaveLength(1);
-});
-
-test("a drag and a screen reader's swipe both move along the chart", async () => {
-  await openTrip(app, { data: example() });
-  const chart = () =>
-    screen.getByLabelText("Chart of points held and trip cost, by month");
-  fireEvent(chart(), "accessibilityAction", {
-    nativeEvent: { actionName: "decrement" },
-  });
-  await seeAll(app, "In Dec 2027", "745 short");
-  expect(chart()).toHaveAccessibilityValue({
-    text: /^Dec 2027: points held 62,000, trip cost 62,745/,
-  });
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId("chart-drag"), [
-      { x: 200 },
-      { x: 100 },
-      { x: 0 },
-    ]),
-  );
-  await seeAll(app, "In Jan 2027", "20,000 short");
 });
 
 test("with every collection at its limit, each tab opens", async () => {

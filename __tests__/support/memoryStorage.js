@@ -18,6 +18,8 @@ export const memoryStorage = (initial = {}) => {
     };
   const read = (key) => storage.entries[key] ?? null;
   const write = (entries) => {
+    if (Object.values(entries).some((value) => typeof value !== "string"))
+      throw new TypeError("Only text can be stored");
     Object.assign(storage.entries, entries);
   };
   return Object.assign(storage, {

@@ -8,7 +8,7 @@ import {
 } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import App from "../../App";
-import { device, resetDevice } from "./device";
+import { device, isAndroid, resetDevice } from "./device";
 import { asStored, NOW } from "./records";
 
 const PRESSABLE = /^(button|tab|radio|switch)$/;
@@ -28,13 +28,16 @@ const launch = async (now) => {
   await settle();
 };
 
+// The sheet's input reads which view a focus event came from.
+const FOCUS = { nativeEvent: { target: 1 } };
+
 let focused;
 
 const field = (label) => screen.getByLabelText(label);
 
 const leaveField = () => {
   if (screen.root?.findAll((node) => node === focused).length)
-    fireEvent(focused, "blur");
+    fireEvent(focused, "blur", FOCUS);
   focused = null;
 };
 
@@ -43,7 +46,7 @@ const enterField = async (label) => {
     leaveField();
     await settle(0);
     focused = field(label);
-    fireEvent(focused, "focus");
+    fireEvent(focused, "focus", FOCUS);
   }
   return focused;
 };
@@ -74,9 +77,10 @@ export const app = {
     prepare?.();
     await launch(now);
   },
-  restart: async (now) => {
+  restart: async (now, whileClosed) => {
     await app.leaveApp();
     screen.unmount();
+    whileClosed?.();
     await launch(now);
   },
   press: async (name, role = PRESSABLE) => {
@@ -113,7 +117,7 @@ export const app = {
     await settle();
   },
   leave: async (label) => {
-    fireEvent(field(label), "blur");
+    fireEvent(field(label), "blur", FOCUS);
     focused = null;
     await settle();
   },
@@ -130,7 +134,8 @@ export const app = {
     expect(await app.stored(key)).toMatchObject(part),
   download: async (name) => {
     await app.press(name);
-    return device.shared.pop();
+    if (isAndroid) await app.press("Save to a file");
+    return device.exported.pop();
   },
   upload: async (name, text) => {
     device.pickable = text;
@@ -144,15 +149,19 @@ export const app = {
   expect,
 };
 
+// The sheet passes Reanimated lists that only a browser needs, and no view here has a native handle.
+const HARMLESS =
+  /Dependencies should only be used on the web|scrollable node handle id/;
+
 let complaints;
 
 beforeEach(() => {
   jest.useFakeTimers();
   complaints = [];
   for (const level of ["error", "warn"]) {
-    jest
-      .spyOn(console, level)
-      .mockImplementation((...words) => complaints.push(words));
+    jest.spyOn(console, level).mockImplementation((...words) => {
+      if (!HARMLESS.test(words[0])) complaints.push(words);
+    });
   }
 });
 

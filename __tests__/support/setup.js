@@ -10,15 +10,20 @@ jest.mock(
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
-jest.mock("@gorhom/bottom-sheet", () => ({
-  __esModule: true,
-  ...require("@gorhom/bottom-sheet/mock"),
-}));
 jest.mock(
   "@react-native-async-storage/async-storage",
   () => require("./device").asyncStorage,
 );
-jest.mock("@notifee/react-native", () => require("./device").notifeeModule);
-jest.mock("@dr.pogodin/react-native-fs", () => require("./device").fileSystem);
-jest.mock("react-native-share", () => require("./device").share);
-jest.mock("@react-native-documents/picker", () => require("./device").picker);
+jest.mock("@notifee/react-native", () => {
+  require("./notifeeStandIn").installNotifee();
+  return jest.requireActual("@notifee/react-native");
+});
+jest.mock(
+  "@dr.pogodin/react-native-fs",
+  () => require("./fileStandIns").fileSystem,
+);
+jest.mock("react-native-share", () => require("./fileStandIns").share);
+jest.mock(
+  "@react-native-documents/picker",
+  () => require("./fileStandIns").picker,
+);
