@@ -1,13 +1,13 @@
 // The journeys name days. Other zones have tests of their own.
 process.env.TZ = "UTC";
 
-const onPhone = (platform, folder) => ({
+const onPhone = (platform, skipped) => ({
   displayName: platform,
   preset: "@react-native/jest-preset",
   haste: { defaultPlatform: platform, platforms: ["android", "ios", "native"] },
   resolver: "react-native-reanimated/jest/resolver",
-  testMatch: [`<rootDir>/${folder}/**/*.test.js`],
-  testPathIgnorePatterns: platform === "ios" ? ["\\.android\\.test"] : [],
+  testMatch: ["<rootDir>/__tests__/**/*.test.js"],
+  testPathIgnorePatterns: skipped,
   // The source, which is what Metro bundles.
   moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
   transform: { "\\.(jsx?|mjs|tsx?)$": "babel-jest" },
@@ -19,8 +19,11 @@ const onPhone = (platform, folder) => ({
 });
 
 module.exports = {
-  // The core and storage are the same on both phones.
-  projects: [onPhone("ios", "__tests__"), onPhone("android", "__tests__/app")],
+  projects: [
+    onPhone("ios", ["\\.android\\.test"]),
+    // The core and stored data are the same on both phones.
+    onPhone("android", ["__tests__/(core|storage)/", "FromFormatOne"]),
+  ],
   // A screen's first test also pays for compiling its libraries.
   testTimeout: 180000,
 };
