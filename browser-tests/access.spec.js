@@ -61,7 +61,7 @@ const SCREENS = {
   log: [FULL, ["Log"], "Month test"],
   outcome: [FULL, ["Log", "Record outcome"], "I paid cash"],
   settings: [FULL, ["Settings"], "Reminders need the phone app."],
-  paywall: [FREE, ["Burn Order"], "sandbox"],
+  paywall: [FREE, ["Settings", "Subscription"], "sandbox"],
   "burn-order": [FULL, ["Burn Order"], "Ahead of"],
   "transfer-paths": [FULL, ["Transfer Paths"], "The whole price"],
   "link-edit": [

@@ -17,7 +17,9 @@ export const test = base.extend({
     context.on("request", (request) => {
       const isOwnFile =
         request.method() === "GET" &&
-        /^\/(assets\/[\w.-]+|blank)?$/.test(request.url().replace(baseURL, ""));
+        /^\/(assets\/[\w.-]+|blank|\?[\w=&:,%.-]+)?$/.test(
+          request.url().replace(baseURL, ""),
+        );
       if (!isOwnFile) complaints.push(`Request to ${request.url()}`);
     });
     page.on("websocket", (socket) =>

@@ -60,7 +60,7 @@ export const driveApp = (page) => {
       await writeStored(page, asStored(stored));
       await page.goto("/");
     },
-    restart: () => page.reload(),
+    restart: () => page.goto("/"),
     press: (name, role) => control(name, role && [role]).click(),
     pressTwice: async (name) => {
       const point = await pointOf(name);

@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useRef, useState } from "react";
 import { StatusBar, View } from "react-native";
 import {
   initialWindowMetrics,
@@ -13,6 +14,7 @@ import Toasts from "@components/frames/Toasts";
 import { DialogContext, useDialogHost } from "@hooks/useDialog";
 import { useLifecycle } from "@hooks/useLifecycle";
 import { WIDEST_COLUMN } from "@utils/display";
+import { isBrowserBack, linking } from "./addresses";
 import RootStack from "./RootStack";
 
 const AppFrame = () => {
@@ -20,6 +22,17 @@ const AppFrame = () => {
   const styles = useStyles();
   const stage = useLifecycle();
   const { ask, question, answer } = useDialogHost();
+
+  const dismissDialog = useRef(null);
+  dismissDialog.current = question && answer;
+  // The browser's Back closes an open dialog, and not the screen under it.
+  const [screenListeners] = useState({
+    beforeRemove: (event) => {
+      if (!dismissDialog.current || !isBrowserBack()) return;
+      event.preventDefault();
+      dismissDialog.current();
+    },
+  });
 
   return (
     <DeviceRoot style={styles.window}>
@@ -35,9 +48,13 @@ const AppFrame = () => {
                   ...DefaultTheme,
                   colors: { ...DefaultTheme.colors, background: colors.page },
                 }}
+                linking={linking}
                 documentTitle={{ enabled: false }}
               >
-                <RootStack isFirstRun={stage === "firstRun"} />
+                <RootStack
+                  isFirstRun={stage === "firstRun"}
+                  screenListeners={screenListeners}
+                />
               </NavigationContainer>
             )}
             <Toasts />

@@ -7,8 +7,8 @@ import { screenSetup } from "./screenSetup";
 
 const Stack = createNativeStackNavigator();
 
-const RootStack = ({ isFirstRun }) => (
-  <Stack.Navigator {...screenSetup}>
+const RootStack = ({ isFirstRun, screenListeners }) => (
+  <Stack.Navigator {...screenSetup} screenListeners={screenListeners}>
     {isFirstRun ? (
       <Stack.Screen name={routes.welcome} component={Welcome} />
     ) : (

@@ -77,6 +77,7 @@ const priceFields = ({ price, today }) => ({
  */
 export const comingForm = ({
   change = {},
+  kind = "arrive",
   currencyId,
   tripId = "",
   tripOf,
@@ -84,7 +85,7 @@ export const comingForm = ({
   today,
 }) => ({
   defaults: {
-    kind: change.kind ?? "arrive",
+    kind: change.kind ?? kind,
     currencyId: change.currencyId ?? currencyId,
     tripId,
     changePoints: writeNumber(change.points, "points"),
@@ -93,16 +94,16 @@ export const comingForm = ({
     date: dayText(change.date),
     label: change.label ?? "",
   },
-  schema: v.lazy(({ kind, date, ...typed }) => {
+  schema: v.lazy((typed) => {
     const trip = tripOf(typed.tripId);
     return v.object(
-      kind === "price" && trip
+      typed.kind === "price" && trip
         ? {
             tripId: v.string(),
             ...priceFields({
               today,
               price: priceBefore(trip, {
-                dateText: date,
+                dateText: typed.date,
                 oldDate: change.date,
                 today,
               }),
@@ -112,7 +113,7 @@ export const comingForm = ({
             kind: v.string(),
             currencyId: v.string(),
             ...pointsFields({
-              kind,
+              kind: typed.kind,
               today,
               balance: balanceOf(typed.currencyId),
             }),

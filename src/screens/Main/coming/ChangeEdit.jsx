@@ -54,6 +54,7 @@ const ChangeEdit = ({ route }) => {
 
   const definition = comingForm({
     change,
+    kind: POINTS_KINDS.find(({ value }) => value === route.params.kind)?.value,
     currencyId,
     tripId,
     today,

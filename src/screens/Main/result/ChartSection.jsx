@@ -23,13 +23,15 @@ const ChartSection = ({ plan, onOpenMonth, onOpenWorkings, onAddComing }) => {
         />
       </ChartCard>
       <WrappingRow style={styles.buttons}>
-        <Button
-          look="small"
-          label="Add what is coming"
-          Icon={AddIcon}
-          onPress={onAddComing}
-          style={styles.button}
-        />
+        {onAddComing && (
+          <Button
+            look="small"
+            label="Add what is coming"
+            Icon={AddIcon}
+            onPress={onAddComing}
+            style={styles.button}
+          />
+        )}
         {framed < HORIZON_MONTHS && (
           <Button
             look="small"

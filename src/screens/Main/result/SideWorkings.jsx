@@ -1,5 +1,6 @@
 import {
   cautiousPlan,
+  HORIZON_MONTHS,
   monthName,
   monthWorkings,
   planWhatIf,
@@ -11,7 +12,12 @@ import ReadOnlyWorkings from "./ReadOnlyWorkings";
 
 /** The workings of one `month` of a trip's chart, or of a what-if. */
 const SideWorkings = ({ route }) => {
-  const { tripId, month, whatIfId } = route.params;
+  const { tripId, whatIfId } = route.params;
+  // From an address it is text, and may be anything.
+  const month = Math.max(
+    0,
+    Math.min(HORIZON_MONTHS, parseInt(route.params.month, 10) || 0),
+  );
 
   const renderMonth = (plan) => (
     <ReadOnlyWorkings
