@@ -1,3 +1,4 @@
+import { addUpdate, pressAll } from "../journeys/steps";
 import { device, isAndroid } from "../support/device";
 import { fileSystem, picker, share } from "../support/fileStandIns";
 import { app } from "../support/nativeApp";
@@ -163,3 +164,46 @@ test.each([
     expect(await app.stored("trips")).toEqual(example().trips);
   },
 );
+
+describe("the import question", () => {
+  const OLDER = "This backup is older than your data.";
+  const madeAt = (exportedAt) => asBackup({ ...example(), exportedAt });
+
+  test("dates the backup, and warns of a change made since, even that day", async () => {
+    const backup = await app.download("Export backup");
+    await app.upload("Import backup", backup);
+    await app.see("It was made on 6 Jan 2027.");
+    await app.seeNo(OLDER);
+
+    await pressAll(app, "Cancel", "Currencies", "Sky Miles Club");
+    await addUpdate(app, "41000", "6 Jan 2027");
+    await app.restart("2027-02-01T12:00:00Z");
+    await app.press("Settings");
+    await app.upload("Import backup", backup);
+    await app.see(OLDER);
+    await app.see("the latest on 6 Jan 2027, will be lost.");
+  });
+
+  test("goes by when the records were made, where no change is noted", async () => {
+    await app.upload("Import backup", madeAt("2026-10-01T12:00:00Z"));
+    await app.see(OLDER);
+  });
+
+  test("takes imported data to be as old as its backup", async () => {
+    await app.upload("Import backup", madeAt("2026-12-20T12:00:00Z"));
+    await app.press("Replace my data");
+    await app.upload("Import backup", madeAt("2026-12-21T12:00:00Z"));
+    await app.see("It was made on 21 Dec 2026.");
+    await app.seeNo(OLDER);
+    await app.press("Cancel");
+    await app.upload("Import backup", madeAt("2026-12-19T12:00:00Z"));
+    await app.see("the latest on 20 Dec 2026");
+  });
+
+  test("says so when the backup's date cannot be read", async () => {
+    await app.upload("Import backup", madeAt("last week"));
+    await app.see("It does not say when it was made.");
+    await app.press("Replace my data");
+    await app.see("Backup imported");
+  });
+});

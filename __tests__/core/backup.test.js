@@ -45,7 +45,7 @@ test.each(
     }),
   }),
 )("the format 1 backup reads the same %s", (name, text) =>
-  expect(readBackup(text)).toEqual({ data: FORMAT_ONE_BACKUP }),
+  expect(readBackup(text).data).toEqual(FORMAT_ONE_BACKUP),
 );
 
 test("a lone cached rate is read as a list of one", () => {
@@ -151,7 +151,7 @@ test("generated data comes back from its export unchanged", () =>
   fc.assert(
     fc.property(fc.nat(), (seed) => {
       const data = generateData(USUAL, seed);
-      expect(readBackup(writeBackup(data, NOW))).toEqual({ data });
+      expect(readBackup(writeBackup(data, NOW)).data).toEqual(data);
     }),
     { numRuns: 20 },
   ));

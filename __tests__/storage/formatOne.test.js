@@ -292,6 +292,6 @@ describe("at every limit", () => {
     expect(counts(imported)).toEqual(LIMITS);
     const exported = writeBackup(imported, NOW);
     expect(bytesIn(exported)).toBeLessThanOrEqual(8e6);
-    expect(readBackup(exported)).toEqual({ data: imported });
+    expect(readBackup(exported).data).toEqual(imported);
   });
 });

@@ -77,7 +77,7 @@ test("at every limit the app opens, saves and exports, and its export imports, r
   const current = JSON.parse(JSON.stringify(userData(store)));
   const exported = writeBackup(current, NOW);
   expect(current.balanceUpdates[0].balance).toBe(1e9);
-  expect(readBackup(exported)).toEqual({ data: current });
+  expect(readBackup(exported).data).toEqual(current);
   expect(
     readBackup(JSON.stringify(JSON.parse(exported), null, 4)).problem,
   ).toBeUndefined();

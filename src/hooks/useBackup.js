@@ -1,5 +1,5 @@
 import { useDispatch, useStore } from "react-redux";
-import { tellContents, tellExportGaps } from "@core";
+import { tellContents, tellExportGaps, tellImport } from "@core";
 import {
   chooseBackup,
   makeBackupFile,
@@ -42,12 +42,15 @@ export const useBackup = () => {
       tell("Not imported", `${error.message} Nothing was changed.`),
     );
     if (!backup) return;
+    const { records, storage } = store.getState();
     const agreed = await confirm({
       title: "Replace everything with this backup?",
-      message: `The backup has ${tellContents(backup)}.\n\nIt replaces your ${tellContents(selectRecords(store.getState()))}, and your settings.`,
+      message: tellImport(backup, records, storage.notes.lastChangedAt),
       action: "Replace my data",
     });
-    if (agreed) await save(replaceEverything, backup, "Backup imported");
+    const { data, exportedAt } = backup;
+    if (agreed)
+      await save(replaceEverything, { ...data, exportedAt }, "Backup imported");
   };
 
   const eraseAll = async () => {

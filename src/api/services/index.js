@@ -14,7 +14,12 @@ import { openWindows } from "./windows";
 export const connectServices = (
   storage = createAsyncStorage(DATABASE_NAME),
 ) => ({
-  repository: openRepository({ storage, windows: openWindows(), newId }),
+  repository: openRepository({
+    storage,
+    windows: openWindows(),
+    newId,
+    readClock,
+  }),
   billing: openBilling({ storage, readClock }),
   reminders: openReminders(),
   files,

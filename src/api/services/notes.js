@@ -7,10 +7,17 @@ import { NOTE_PREFIX } from "./storedKeys";
  *
  * - `backedUpOn`: the day of the last export.
  * - `changedOn`: the day of the first change since then.
+ * - `lastChangedAt`: the moment of the user's latest change. After an import, when that backup was made.
  * - `putOffOn`: the day on which a suggested backup was last declined.
  * - A collection's name: set from when a save replaces what failed to load, until that is dismissed.
  */
-const NAMES = ["backedUpOn", "changedOn", "putOffOn", ...USER_COLLECTIONS];
+const NAMES = [
+  "backedUpOn",
+  "changedOn",
+  "lastChangedAt",
+  "putOffOn",
+  ...USER_COLLECTIONS,
+];
 
 export const notesSetTo = (text, names) =>
   Object.fromEntries(names.map((name) => [name, text]));

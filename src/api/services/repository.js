@@ -19,7 +19,7 @@ const holdsRecords = (name) => Array.isArray(COLLECTIONS[name].empty);
  * The stored collections. Every save starts from what is stored now, and lands
  * as one batch or not at all. Listeners hear of a change only once it has landed.
  */
-export const openRepository = ({ storage, windows, newId }) => {
+export const openRepository = ({ storage, windows, newId, readClock }) => {
   const next = inTurn();
   const exclusively = (task) => next(() => windows.alone(task));
 
@@ -178,12 +178,14 @@ export const openRepository = ({ storage, windows, newId }) => {
         refuseUnreadable(Object.keys(edited), changed, overUnreadable);
         if (!changed.length) return;
 
-        const isFirstChange =
-          !inBackground && !notes.changedOn && changed.some(holdsRecords);
+        const isUsersChange = !inBackground && changed.some(holdsRecords);
         await commit(
           Object.fromEntries(changes),
           {
-            ...(isFirstChange && { changedOn: today }),
+            ...(isUsersChange && {
+              changedOn: notes.changedOn || today,
+              lastChangedAt: readClock().now,
+            }),
             ...notesSetTo("replaced", faulty.filter(isUsers)),
             ...withNotes,
           },

@@ -1,5 +1,7 @@
+import * as v from "valibot";
 import { FORMAT_VERSION, USER_COLLECTIONS } from "./collections";
 import { parseJson, writeDocument } from "./documents";
+import { moment } from "./fields";
 import { isKnownFormat, migrate } from "./migrate";
 
 const APP_NAME = "travel-points-tracker";
@@ -42,7 +44,7 @@ const whyNotJson = (text) => {
     : NOT_A_BACKUP;
 };
 
-/** A backup file's text as `{ data }`, the collections by name, or its first `{ problem }`. */
+/** A backup file's text as `{ data, exportedAt? }`, where `data` is the collections by name, or its first `{ problem }`. */
 export const readBackup = (text) => {
   // Trimming also drops a byte-order mark.
   const json = text.trim();
@@ -61,5 +63,6 @@ export const readBackup = (text) => {
     if (document.problem) return { problem: document.problem };
     data[name] = document.value;
   }
-  return { data };
+  const { exportedAt } = backup;
+  return v.is(moment, exportedAt) ? { data, exportedAt } : { data };
 };

@@ -12,6 +12,7 @@ export { DOLLAR_SIGNS } from "./settingsSchema";
 export {
   tellContents,
   tellExportGaps,
+  tellImport,
   tellLosses,
   tellMissing,
   tellTroubles,

@@ -1,3 +1,5 @@
+import { dayOf } from "../dates/calendar";
+import { formatDay } from "../dates/format";
 import { countOf } from "../numbers/format";
 import { COLLECTION_NAMES, COLLECTIONS } from "./collections";
 
@@ -95,3 +97,30 @@ export const tellContents = (data) =>
       countOf(data.verdicts.length, "verdict"),
     ].filter(Boolean),
   );
+
+const dayText = (moment) => formatDay(dayOf(new Date(moment)));
+
+// Data from before changes were noted still shows when its records were made.
+const lastChangeTime = ({ currencies, trips, verdicts }, lastChangedAt) =>
+  Date.parse(lastChangedAt) ||
+  [...currencies, ...trips, ...verdicts].reduce(
+    (latest, { createdAt }) => Math.max(latest, Date.parse(createdAt)),
+    0,
+  );
+
+/** What importing a backup over `records` does, led by a warning when it is older than they are. */
+export const tellImport = ({ data, exportedAt }, records, lastChangedAt) => {
+  const changedAt = lastChangeTime(records, lastChangedAt);
+  const isOlder = changedAt > Date.parse(exportedAt);
+  const made = exportedAt
+    ? `It was made on ${dayText(exportedAt)}.`
+    : "It does not say when it was made.";
+  return [
+    isOlder &&
+      `This backup is older than your data. The changes that you have made since, the latest on ${dayText(changedAt)}, will be lost.`,
+    `The backup has ${tellContents(data)}. ${made}`,
+    `It replaces your ${tellContents(records)}, and your settings.`,
+  ]
+    .filter(Boolean)
+    .join("\n\n");
+};

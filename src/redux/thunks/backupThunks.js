@@ -35,15 +35,15 @@ export const putOffBackup =
   (dispatch, getState, { readClock, repository }) =>
     repository.note({ putOffOn: readClock().today });
 
-/** Resolves to the chosen backup's collections, or to null when the user cancels. */
+/** Resolves to the chosen backup's `{ data, exportedAt? }`, or to null when the user cancels. */
 export const chooseBackup =
   () =>
   async (dispatch, getState, { files }) => {
     const text = await files.chooseFile(LIMITS.backupBytes);
     if (text === null) return null;
-    const { data, problem } = readBackup(text);
+    const { problem, ...backup } = readBackup(text);
     if (problem) throw refusal(problem);
-    return data;
+    return backup;
   };
 
 export const findDamaged =

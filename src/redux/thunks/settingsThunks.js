@@ -8,8 +8,14 @@ export const saveSettings = saving((data, change) => ({
 const storeBackup = saving((data, backup) => backup);
 
 // What has just come from a backup needs no other.
-export const replaceEverything = (backup, options) =>
-  storeBackup(backup, { ...options, withNotes: { changedOn: "" } });
+export const replaceEverything = (
+  { exportedAt = "", ...collections },
+  options,
+) =>
+  storeBackup(collections, {
+    ...options,
+    withNotes: { changedOn: "", lastChangedAt: exportedAt },
+  });
 
 export const dismissLosses =
   (damaged) =>
