@@ -179,6 +179,8 @@ export const journeys = {
     app,
   ) => {
     await openTrip(app, { data: example(WITH_A_RISE) });
+    await app.see("Sky Miles Club: Was this a one-off?");
+    await app.press("Answer");
     await app.see("Sky Miles Club was 63,000 points higher");
     await app.press("No, it was regular earning");
     await app.seeNo("points higher");
@@ -205,6 +207,17 @@ export const journeys = {
         (await app.stored("balanceUpdates")).map(({ balance }) => balance),
       )
       .toEqual([50000, 54000, 30000]);
+  },
+
+  "Currency Edit takes the amount of a one-off": async (app) => {
+    await openCurrency(app);
+    await app.press("Edit currency");
+    await app.type("Current balance", "15000");
+    await pressAll(app, "Save", "Yes, and I know the amount");
+    await app.type("Amount of the one-off", "25,000");
+    await app.press("Save");
+    // (15,000 − 36,000 + 25,000) ÷ 2
+    await seeAll(app, "25,000 spent, added back", /^2,000$/);
   },
 
   "a balance dated 2032 is set aside, and hides no later save": async (app) => {

@@ -16,6 +16,8 @@ const routes = {
   verdictWorkings: "VerdictWorkings",
   balanceImport: "BalanceImport",
   updateAll: "UpdateAll",
+  example: "Example",
+  exampleWorkings: "ExampleWorkings",
   changeEdit: "ChangeEdit",
   bookingEdit: "BookingEdit",
   outcomeEdit: "OutcomeEdit",

@@ -12,6 +12,7 @@ export * from "./sheets/index";
 export * from "./subscription/index";
 export * from "./transfers/index";
 export * from "./trips/index";
+export * from "./updateAll/index";
 export * from "./verdicts/index";
 export * from "./wording/index";
 export { SOURCES } from "./assumptionRows";

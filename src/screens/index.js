@@ -34,6 +34,10 @@ export const pushedScreens = {
   ),
   [routes.balanceImport]: loadLate(() => import("./Main/sheets/BalanceImport")),
   [routes.updateAll]: loadLate(() => import("./Main/updateAll/UpdateAll")),
+  [routes.example]: loadLate(() => import("./Main/example/ExampleResult")),
+  [routes.exampleWorkings]: loadLate(
+    () => import("./Main/example/ExampleWorkings"),
+  ),
   [routes.changeEdit]: loadLate(() => import("./Main/coming/ChangeEdit")),
   [routes.bookingEdit]: loadLate(() => import("./Main/log/BookingEdit")),
   [routes.outcomeEdit]: loadLate(() => import("./Main/log/OutcomeEdit")),

@@ -1,5 +1,6 @@
 import { formatDay, formatMonth } from "../dates/format";
 import { countOf, formatPoints, formatUsd } from "../numbers/format";
+import { programmeAgainstNoExpiry } from "../programmes/listedRule";
 import { rateStartsOn } from "./earningRate";
 import { findOddChanges } from "./oddChanges";
 
@@ -96,6 +97,7 @@ export const openQuestions = (description, { forResult }) => {
     setAside: setAside[0],
     odd: isTooOld ? undefined : odd,
     expired: deadlines.isExpired ? deadlines.rule : deadlines.passed[0],
+    listed: programmeAgainstNoExpiry(description),
     overdue: movements.overdue[0],
     checksBatches:
       Boolean(currency.batchesUnchecked) && deadlines.batches.length > 0,

@@ -22,3 +22,14 @@ export const batchesOf = ({ records, currencyId, facts }) => {
     return cut < points ? [{ id, date, points: points - cut, label }] : [];
   });
 };
+
+/** Whether the rule is unknown only because the user has yet to add the batches. */
+export const awaitsBatches = (currency) =>
+  Boolean(currency.awaitsBatches) && currency.expiryType === "unknown";
+
+/** The change to a currency whose batches are all in: nothing else expires. */
+export const BATCHES_ARE_IN = {
+  expiryType: "none",
+  awaitsBatches: undefined,
+  noExpiryConfirmed: true,
+};

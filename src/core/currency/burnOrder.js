@@ -3,11 +3,11 @@ import { formatCents, formatPercent, formatUsd } from "../numbers/format";
 import { batchFact, expiresIn } from "./currencyWords";
 import { readHoldings } from "./holding";
 
-const SOON_DAYS = 90;
+export const SOON_DAYS = 90;
 
 const isSoon = (deadline) => deadline?.daysLeft <= SOON_DAYS;
 
-const urgency = ({ deadlines: { next } }) =>
+export const urgency = ({ deadlines: { next } }) =>
   isSoon(next) ? next.daysLeft : SOON_DAYS + 1;
 
 // Lower goes first. A later rule only breaks a tie in the ones before it.

@@ -11,15 +11,16 @@ const amendCurrency = (data, id, fields) => ({
 });
 
 /** A field that the user changes is no longer a starting estimate. */
-const withoutStaleMarks = (old, fields) =>
-  old.estimated && !fields.estimated
-    ? {
-        ...fields,
-        estimated: old.estimated.filter(
-          (name) => !(name in fields) || fields[name] === old[name],
-        ),
-      }
-    : fields;
+const withoutStaleMarks = (old, fields) => {
+  if (!old.estimated || fields.estimated) return fields;
+  const isChanged = (name) => name in fields && fields[name] !== old[name];
+  const isStale = (name) =>
+    isChanged(name) || (name === "expiryType" && isChanged("inactivityMonths"));
+  return {
+    ...fields,
+    estimated: old.estimated.filter((name) => !isStale(name)),
+  };
+};
 
 /**
  * Adds a currency, or changes the given fields of one. A `balance` is stored as
@@ -63,6 +64,14 @@ const SPENT_RULES = {
   inactivity: { lastActivityDate: undefined },
 };
 
+// An update that counted as activity would keep the old clock running.
+const withoutActivity = (updates, currencyId) =>
+  updates.map((update) =>
+    update.currencyId === currencyId && update.countsAsActivity
+      ? { ...update, countsAsActivity: undefined }
+      : update,
+  );
+
 /**
  * Records that expired points are gone: the batch with `batchId`, or else the
  * whole balance. The update is flagged, so the earning rate is left as it was.
@@ -90,9 +99,13 @@ export const writeOffExpired = (data, { id, batchId }, context) => {
     balance: facts.balance - lost.points,
     isRedemption: true,
   };
+  const balanceUpdates =
+    lost.kind === "inactivity"
+      ? withoutActivity(data.balanceUpdates, id)
+      : data.balanceUpdates;
   return {
     ...storeDrafts(
-      data,
+      { ...data, balanceUpdates },
       { currencyId: id, drafts: [draft], change: SPENT_RULES[lost.kind] },
       context,
     ),

@@ -9,9 +9,12 @@ import {
   typedName,
   typedNumber,
 } from "../forms/typedFields";
-import { STARTING_DRIFT_PCT } from "../limits";
 import { writeNumber } from "../numbers/readNumber";
+import { findProgramme } from "../programmes/findProgramme";
+import { doesExpire, programmeOf } from "../programmes/listedRule";
+import { startingFields } from "../programmes/startingFields";
 import { latestTrueDay } from "./balances";
+import { ESTIMATE_FLAGS, sortOutName, startingDrift } from "./formEstimates";
 
 const FIRST_KIND = "airline";
 
@@ -20,13 +23,6 @@ const RULE_FIELDS = {
   inactivityMonths: "inactivity",
   lastActivityDate: "inactivity",
 };
-
-const startingDrift = (kind) =>
-  writeNumber(STARTING_DRIFT_PCT[kind], "decimal");
-
-/** The texts that follow a change of kind: a new currency's drift, until the user types one. */
-export const driftForKind = ({ driftIsEstimate }, kind) =>
-  driftIsEstimate ? { annualDriftPct: startingDrift(kind) } : {};
 
 /** `others` are the rest of the user's currencies. */
 export const currencyForm = ({ currency, balance, others = [], today }) => {
@@ -45,7 +41,11 @@ export const currencyForm = ({ currency, balance, others = [], today }) => {
       annualDriftPct: currency
         ? writeNumber(stored.annualDriftPct, "decimal")
         : startingDrift(FIRST_KIND),
+      programme: (currency && programmeOf(currency)?.name) ?? "",
+      cppIsEstimate: false,
       driftIsEstimate: !currency,
+      ruleIsEstimate: false,
+      oneOffPoints: "",
       expiryType: stored.expiryType ?? "unknown",
       expiryDate: dayText(stored.expiryDate),
       inactivityMonths: writeNumber(stored.inactivityMonths, "decimal"),
@@ -64,7 +64,11 @@ export const currencyForm = ({ currency, balance, others = [], today }) => {
         rateEstimate: orBlank(typedNumber("rateEstimate")),
         cppCents: typedNumber("cppCents"),
         annualDriftPct: typedNumber("annualDriftPct"),
+        programme: v.string(),
+        cppIsEstimate: v.boolean(),
         driftIsEstimate: v.boolean(),
+        ruleIsEstimate: v.boolean(),
+        oneOffPoints: orBlank(typedNumber("oneOffPoints")),
         expiryType: v.string(),
         expiryDate: ofRule("expiryDate", typedDay),
         inactivityMonths: ofRule(
@@ -77,6 +81,7 @@ export const currencyForm = ({ currency, balance, others = [], today }) => {
         ),
       });
     }),
+    sortOut: currency ? undefined : sortOutName,
     doubts: {
       name: doubtSameName(others, "currency"),
       cppCents: doubtCents,
@@ -86,13 +91,34 @@ export const currencyForm = ({ currency, balance, others = [], today }) => {
   };
 };
 
+/** What a new currency keeps about where its figures came from. */
+const originOf = (values) => {
+  const listed = findProgramme(values.programme);
+  const { programme, estimatesMonth, awaitsBatches } = startingFields(listed);
+  const estimated = Object.keys(ESTIMATE_FLAGS).filter(
+    (name) => values[ESTIMATE_FLAGS[name]],
+  );
+  return {
+    ...(estimated.length > 0 && { estimated }),
+    ...(listed && { programme, estimatesMonth }),
+    ...(awaitsBatches && { awaitsBatches }),
+  };
+};
+
+const FORM_ONLY = [
+  ...Object.values(ESTIMATE_FLAGS),
+  "programme",
+  "oneOffPoints",
+];
+
 /**
  * What `putCurrency` takes for a submitted form: all of a new currency, or what
  * was changed in the one with this `id`, whose balance was `shownBalance`.
  */
 export const currencyInput = ({ id, shownBalance, values, changes }) => {
-  const { driftIsEstimate, ...fields } = id ? changes : values;
+  const fields = id ? changes : values;
   const isWorthSaving = ([name, value]) => {
+    if (FORM_ONLY.includes(name)) return false;
     // A balance that was only respelled is no new update.
     if (name === "balance") return value !== shownBalance;
     // A rule that is switched off keeps its details.
@@ -100,9 +126,13 @@ export const currencyInput = ({ id, shownBalance, values, changes }) => {
       name in RULE_FIELDS && RULE_FIELDS[name] !== values.expiryType;
     return value !== undefined || !isHidden;
   };
+  // The form showed the listed rule, so choosing None is an answer to it.
+  const overrulesList =
+    fields.expiryType === "none" && doesExpire(findProgramme(values.programme));
   return {
     ...Object.fromEntries(Object.entries(fields).filter(isWorthSaving)),
-    ...(driftIsEstimate && { estimated: ["annualDriftPct"] }),
+    ...(!id && originOf(values)),
+    ...(overrulesList && { noExpiryConfirmed: true }),
     id,
   };
 };

@@ -6,9 +6,10 @@ import {
   formatPoints,
   formatUsd,
 } from "../numbers/format";
+import { awaitsBatches } from "./batches";
 import { SAFE_DATE_LABELS } from "./expiry";
 
-const STALE_AFTER_DAYS = 60;
+export const STALE_AFTER_DAYS = 60;
 
 export const valueTrend = (driftPct) =>
   driftPct === 0
@@ -53,9 +54,12 @@ const ruleBadge = ({ currency, balance, lastActivityDate, deadlines }) => {
   if (isUnset) {
     const lacksActivity =
       currency.expiryType === "inactivity" && !lastActivityDate;
+    const ofRule = awaitsBatches(currency)
+      ? "Add expiry batches"
+      : "Set expiry rule";
     return {
       badge: "unset",
-      text: lacksActivity ? "Set last activity" : "Set expiry rule",
+      text: lacksActivity ? "Set last activity" : ofRule,
     };
   }
   const ofRest = batches.length ? "No other expiry" : "No expiry";
@@ -152,7 +156,7 @@ export const tellCurrency = (description) => {
     safeDate: rule && !isExpired ? tellSafeDate(rule) : null,
     holding: worthHolding
       ? {
-          reason: valueTrend(currency.annualDriftPct),
+          reason: `${valueTrend(currency.annualDriftPct)} Waiting takes nothing from what they are worth.`,
           against: factAgainstHolding(description),
         }
       : null,

@@ -14,9 +14,14 @@ import { readHolding } from "./holding";
 
 export const keepsItsValue = ({ annualDriftPct }) => annualDriftPct <= 0;
 
-const findMonthlyLoss = ({ cppCents, annualDriftPct }, balance, dollarSign) => {
+export const monthlyLossOf = ({ cppCents, annualDriftPct }, balance) => {
   const shareLost = 1 - (1 - annualDriftPct / 100) ** (1 / 12);
-  const value = worthInDollars(balance, cppCents * shareLost);
+  return worthInDollars(balance, cppCents * shareLost);
+};
+
+const findMonthlyLoss = (currency, balance, dollarSign) => {
+  const { cppCents, annualDriftPct } = currency;
+  const value = monthlyLossOf(currency, balance);
   return {
     value,
     row: {

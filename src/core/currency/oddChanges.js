@@ -63,16 +63,19 @@ export const findOddChanges = keptWhileFrozen((ordered) =>
 
 const ANSWERS = {
   oneOff: () => ({ isRedemption: true, oneOffPoints: undefined }),
-  // The amount is typed next.
-  amount: () => ({ isRedemption: true }),
+  // Without an amount, it is typed next.
+  amount: ({ points, oneOff }, amount) => ({
+    isRedemption: true,
+    ...(amount && { oneOffPoints: points + oneOff < 0 ? -amount : amount }),
+  }),
   // This holds only while the change stays the same.
-  ordinary: (points) => ({ confirmedChange: points }),
+  ordinary: ({ points }) => ({ confirmedChange: points }),
 };
 
 /** The fields that keep the user's `choice` on an odd change's update. */
-export const answerTo = ({ update, points }, choice) => ({
-  id: update.id,
-  ...ANSWERS[choice](points),
+export const answerTo = (odd, choice, amount) => ({
+  id: odd.update.id,
+  ...ANSWERS[choice](odd, amount),
 });
 
 const countedOf = (updates, today) => splitByClock(updates, today).counted;

@@ -23,6 +23,8 @@ export const currencySchema = record({
   // The listed programme that those estimates came from, and the list's month.
   programme: optional(field.nameUpTo(40)),
   estimatesMonth: optional(field.month),
+  // Its points expire in batches, and the user has not said that they are all in.
+  awaitsBatches: optional(field.flag),
   // The user has said that these points do not expire, whatever the list says.
   noExpiryConfirmed: optional(field.flag),
   // A spend was recorded since its batches were last checked.

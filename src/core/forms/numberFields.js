@@ -31,6 +31,17 @@ const NUMBER_FIELDS = {
   bonusPoints: POINTS,
   earnRateOverride: POINTS,
   rateEstimate: POINTS,
+  cardSpendUsd: { ...PRICE, rule: field.taxesCash },
+  pointsPerDollar: {
+    kind: "decimal",
+    rule: v.pipe(
+      v.number(),
+      v.check(
+        (points) => points > 0 && points <= 100,
+        "Must be more than 0, and at most 100.",
+      ),
+    ),
+  },
   oneOffPoints: AWARD,
   changePoints: AWARD,
   pointsForgone: POINTS,

@@ -1,8 +1,6 @@
 import { STARTING_DRIFT_PCT } from "../limits";
 import list from "./programmes.json";
 
-export const ESTIMATES_MONTH = list.asOf;
-
 const UNLISTED = { kind: "airline", cppCents: 1, expiry: "unknown" };
 
 /**
@@ -18,6 +16,7 @@ export const startingFields = (programme) => {
     annualDriftPct: STARTING_DRIFT_PCT[kind],
     expiryType: hasRule ? expiry : "unknown",
     ...(inactivityMonths && { inactivityMonths }),
+    ...(expiry === "batches" && { awaitsBatches: true }),
     estimated: [
       "cppCents",
       "annualDriftPct",
@@ -25,7 +24,7 @@ export const startingFields = (programme) => {
     ],
     ...(programme && {
       programme: programme.name,
-      estimatesMonth: ESTIMATES_MONTH,
+      estimatesMonth: list.asOf,
     }),
   };
 };

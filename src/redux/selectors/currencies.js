@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import {
   burnOrder,
+  currencyOverview,
   describeCurrency,
   monthlyHistory,
   visibleHistory,
@@ -33,6 +34,12 @@ export const selectDescription = createSelector(
   ],
   (records, today, dollarSign, currencyId) =>
     describeCurrency({ records, currencyId, today, dollarSign }),
+);
+
+export const selectOverview = createSelector(
+  [selectBalanceRecords, selectToday, selectDollarSign],
+  (records, today, dollarSign) =>
+    currencyOverview({ records, today, dollarSign }),
 );
 
 export const selectHistory = createSelector(

@@ -3,6 +3,7 @@ import {
   dropExpectedChange,
   dropUpdate,
   markActivity,
+  putBalances,
   putCurrency,
   putExpectedChange,
   putUpdate,
@@ -16,6 +17,7 @@ export const removeCurrency = saving(dropCurrency);
 export const logActivity = saving(markActivity);
 export const confirmExpired = saving(writeOffExpired);
 export const saveUpdate = saving(withRegrading(putUpdate));
+export const saveBalances = saving(putBalances);
 export const removeUpdate = saving(withRegrading(dropUpdate));
 export const saveExpectedChange = saving(putExpectedChange);
 export const removeExpectedChange = saving(dropExpectedChange);

@@ -1,9 +1,8 @@
-import Button from "@components/Button";
-import Notice from "@components/cards/Notice";
 import { tellStaleness } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
 import BalanceQuestions from "./BalanceQuestions";
+import ShortNotice from "./ShortNotice";
 
 /** What is doubtful about a balance that a result depends on. `onOpenSheet` is `open` of `useBalanceSheet`. */
 const BalanceNotices = ({ currencyId, onOpenSheet }) => {
@@ -18,16 +17,11 @@ const BalanceNotices = ({ currencyId, onOpenSheet }) => {
         onOpenSheet={onOpenSheet}
       />
       {staleness && (
-        <Notice
-          tone="warning"
+        <ShortNotice
           text={`${description.currency.name}: ${staleness}`}
-        >
-          <Button
-            look="small"
-            label="Update balance"
-            onPress={() => onOpenSheet({ currencyId })}
-          />
-        </Notice>
+          action="Update balance"
+          onPress={() => onOpenSheet({ currencyId })}
+        />
       )}
     </>
   );

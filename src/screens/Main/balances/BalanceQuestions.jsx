@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import routes from "@config/routes";
 import {
+  listedRuleFields,
   openQuestions,
   tellBatchCheck,
   tellExpired,
+  tellListedRule,
   tellOverdueChange,
   tellSetAside,
 } from "@core";
@@ -22,10 +24,10 @@ const BalanceQuestions = ({ description, forResult = false, onOpenSheet }) => {
   const save = useSave();
   const { currency, dollarSign } = description;
   const { id: currencyId, name } = currency;
-  const { setAside, odd, expired, overdue, checksBatches } = openQuestions(
-    description,
-    { forResult },
-  );
+  const { setAside, odd, expired, overdue, listed, checksBatches } =
+    openQuestions(description, { forResult });
+
+  const foldsUnder = forResult ? name : undefined;
 
   const openChange = (changeId) =>
     navigation.navigate(routes.changeEdit, { currencyId, changeId });
@@ -47,6 +49,7 @@ const BalanceQuestions = ({ description, forResult = false, onOpenSheet }) => {
       {setAside && (
         <QuestionNotice
           {...tellSetAside(setAside, name)}
+          foldsUnder={foldsUnder}
           answers={{
             "Check this update": () =>
               onOpenSheet({ currencyId, update: setAside }),
@@ -57,6 +60,7 @@ const BalanceQuestions = ({ description, forResult = false, onOpenSheet }) => {
         <QuestionNotice
           {...tellExpired(expired, name, dollarSign)}
           tone="danger"
+          foldsUnder={foldsUnder}
           answers={{
             "They are gone": handleGone,
             [expired.kind === "batch"
@@ -65,16 +69,33 @@ const BalanceQuestions = ({ description, forResult = false, onOpenSheet }) => {
           }}
         />
       )}
+      {listed && (
+        <QuestionNotice
+          {...tellListedRule(listed, name)}
+          foldsUnder={foldsUnder}
+          answers={{
+            "Use that rule": () =>
+              save(saveCurrency, {
+                id: currencyId,
+                ...listedRuleFields(listed, currency),
+              }),
+            "Mine do not expire": () =>
+              save(saveCurrency, { id: currencyId, noExpiryConfirmed: true }),
+          }}
+        />
+      )}
       {odd && (
         <OddChangeNotice
           description={description}
           odd={odd}
+          foldsUnder={foldsUnder}
           onOpenSheet={onOpenSheet}
         />
       )}
       {overdue && (
         <QuestionNotice
           {...tellOverdueChange(overdue, name)}
+          foldsUnder={foldsUnder}
           answers={{
             "Record it": () => onOpenSheet({ currencyId, change: overdue }),
             "Move it": () => openChange(overdue.id),
@@ -86,6 +107,7 @@ const BalanceQuestions = ({ description, forResult = false, onOpenSheet }) => {
       {checksBatches && (
         <QuestionNotice
           {...tellBatchCheck(name)}
+          foldsUnder={foldsUnder}
           answers={{
             "Check the next batch": () =>
               openChange(description.deadlines.batches[0].id),

@@ -48,7 +48,6 @@ const BalanceSheet = ({ currencyId, update, change, onOpen, onClosed }) => {
     };
     const reply = await askAboutOddChange(withDraft(allUpdates, draft), {
       draftId: draft.id,
-      takesAmount: true,
     });
     if (!reply) return;
     const { answer, choice } = reply;
@@ -89,7 +88,7 @@ const BalanceSheet = ({ currencyId, update, change, onOpen, onClosed }) => {
       return;
     const reply = await askAboutOddChange(
       updates.filter((other) => other.id !== id),
-      { takesAmount: true, dismiss: "Decide later" },
+      { dismiss: "Decide later" },
     );
     const isAnswered =
       reply?.answer &&

@@ -4,7 +4,7 @@ import { saveUpdate } from "@redux/thunks/currencyThunks";
 import QuestionNotice from "./QuestionNotice";
 import { useUpdateQuestions } from "./useUpdateQuestions";
 
-const OddChangeNotice = ({ description, odd, onOpenSheet }) => {
+const OddChangeNotice = ({ description, odd, foldsUnder, onOpenSheet }) => {
   const save = useSave();
   const { askAboutMatch } = useUpdateQuestions(description);
   const { id: currencyId, name } = description.currency;
@@ -24,6 +24,7 @@ const OddChangeNotice = ({ description, odd, onOpenSheet }) => {
     <QuestionNotice
       title={title}
       text={message}
+      foldsUnder={foldsUnder}
       answers={Object.fromEntries(
         choices.map(({ label, value }) => [label, () => handleChoice(value)]),
       )}

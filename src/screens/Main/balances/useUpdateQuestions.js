@@ -21,17 +21,19 @@ export const useUpdateQuestions = (description) => {
   /** Resolves to `{ answer, choice, odd }`, or to `{}` when the updates as they will be raise nothing new. */
   const askAboutOddChange = async (
     after,
-    { draftId, takesAmount, dismiss },
+    { draftId, amount, dismiss } = {},
   ) => {
     const odd = newOddChange({ updates, after, draftId, today });
     if (!odd) return {};
+    if (amount) return { odd, answer: answerTo(odd, "amount", amount) };
     const { choices, ...question } = tellOddChange(odd, currency.name);
     const choice = await ask({
       ...question,
       dismiss,
-      choices: choices
-        .filter(({ value }) => takesAmount || value !== "amount")
-        .map((each, at) => ({ ...each, look: at ? "quiet" : "primary" })),
+      choices: choices.map((each, at) => ({
+        ...each,
+        look: at ? "quiet" : "primary",
+      })),
     });
     return choice && { odd, choice, answer: answerTo(odd, choice) };
   };
@@ -49,11 +51,16 @@ export const useUpdateQuestions = (description) => {
       : { closesChangeId: isIt ? match.id : undefined };
   };
 
-  /** Both questions, for a form with no field for the amount. Resolves to what `putUpdate` takes beside the draft. */
-  const askAboutDraft = async (draft) => {
+  /**
+   * Both questions. Resolves to what `putUpdate` takes beside the draft, or to `{ needsAmount }`.
+   * The `amount`, once it is typed, answers the first.
+   */
+  const askAboutDraft = async (draft, amount) => {
     const reply = await askAboutOddChange(withDraft(updates, draft), {
       draftId: draft.id,
+      amount,
     });
+    if (reply?.choice === "amount") return { needsAmount: true };
     const closing =
       reply && (await askAboutMatch(withAnswer(draft, reply.answer)));
     return closing && { answer: reply.answer, ...closing };

@@ -1,41 +1,44 @@
+import { StyleSheet, View } from "react-native";
 import { PointsIcon } from "@assets/icons";
 import Button from "@components/Button";
 import FloatingAddButton from "@components/FloatingAddButton";
 import Page from "@components/frames/Page";
 import PageList from "@components/frames/PageList";
+import StyledText from "@components/StyledText";
 import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
-import { selectCurrencies } from "@redux/selectors";
+import { selectOverview } from "@redux/selectors";
 import BackupSuggestion from "../storage/BackupSuggestion";
 import StoredEmptyState from "../storage/StoredEmptyState";
 import TroubleNotice from "../storage/TroubleNotice";
-import { useProLink } from "../subscription/useProLink";
 import CurrencyRow from "./CurrencyRow";
+import NextSteps from "./NextSteps";
+import { useAddedRowInView } from "./useAddedRowInView";
 
-const renderRow = ({ item }) => <CurrencyRow currencyId={item.id} />;
+const ROWS_ON_A_SCREEN = 9;
+
+const idOf = ({ currency }) => currency.id;
+const renderRow = ({ item }) => <CurrencyRow currencyId={idOf(item)} />;
 
 const Currencies = ({ navigation }) => {
-  const currencies = useFocusedSelector(selectCurrencies);
-  const { open, Lock } = useProLink();
+  const { holdings, value, loss } = useFocusedSelector(selectOverview);
+  const scrolling = useAddedRowInView(holdings);
 
   const header = (
     <>
       <TroubleNotice />
       <BackupSuggestion />
-      {currencies.length > 0 && (
-        <WrappingRow>
+      {holdings.length > 1 && (
+        <WrappingRow spread>
+          <View style={styles.totals}>
+            <StyledText look="section">{value}</StyledText>
+            <StyledText look="muted">{loss}</StyledText>
+          </View>
           <Button
             look="small"
-            label="Burn Order"
-            Icon={Lock}
-            onPress={() => open(routes.burnOrder)}
-          />
-          <Button
-            look="small"
-            label="Transfer Paths"
-            Icon={Lock}
-            onPress={() => open(routes.transferPaths)}
+            label="Update all"
+            onPress={() => navigation.navigate(routes.updateAll)}
           />
         </WrappingRow>
       )}
@@ -45,9 +48,13 @@ const Currencies = ({ navigation }) => {
   return (
     <Page title="Currencies" isTab>
       <PageList
-        data={currencies}
+        {...scrolling}
+        data={holdings}
+        keyExtractor={idOf}
         renderItem={renderRow}
+        initialNumToRender={ROWS_ON_A_SCREEN}
         header={header}
+        footer={<NextSteps count={holdings.length} />}
         empty={
           <StoredEmptyState
             from={["currencies"]}
@@ -66,3 +73,5 @@ const Currencies = ({ navigation }) => {
 };
 
 export default Currencies;
+
+const styles = StyleSheet.create({ totals: { flexShrink: 1 } });

@@ -93,7 +93,7 @@ const CurrencyDetail = ({ navigation, route }) => {
           <StatTile
             label="Value"
             value={formatCents(currency.cppCents)}
-            caption="a point"
+            caption="what one point is worth"
             onPress={() => openRow("cppCents")}
           />
         </SideBySide>

@@ -1,17 +1,8 @@
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import FormField from "@components/fields/FormField";
-import DayField from "@components/fields/DayField";
-import Segments from "@components/fields/Segments";
 import TextField from "@components/fields/TextField";
 import routes from "@config/routes";
-import {
-  currencyForm,
-  currencyInput,
-  draftForTypedBalance,
-  driftForKind,
-  formatDay,
-} from "@core";
+import { currencyForm, currencyInput, draftForTypedBalance } from "@core";
 import { useEditor } from "@hooks/useEditor";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import {
@@ -22,25 +13,17 @@ import {
 import { removeCurrency, saveCurrency } from "@redux/thunks/currencyThunks";
 import { useUpdateQuestions } from "../balances/useUpdateQuestions";
 import FormPage from "../forms/FormPage";
-
-const KINDS = [
-  { value: "airline", label: "Airline" },
-  { value: "hotel", label: "Hotel" },
-  { value: "bank", label: "Bank" },
-];
-
-const EXPIRY_RULES = [
-  { value: "unknown", label: "Not sure" },
-  { value: "none", label: "None" },
-  { value: "fixed", label: "Fixed date" },
-  { value: "inactivity", label: "Inactivity" },
-];
+import ProgrammeCredits from "./ProgrammeCredits";
+import ProgrammeSuggestions from "./ProgrammeSuggestions";
+import StartingEstimates from "./StartingEstimates";
+import ValueAndRuleFields from "./ValueAndRuleFields";
 
 const CurrencyEdit = ({ navigation, route }) => {
   const id = route.params?.currencyId;
   const description = useFocusedSelector(selectDescription, id);
-  const { currency, balance, earning, lastActivityDate } = description ?? {};
+  const { currency, balance, earning } = description ?? {};
   const [shownBalance] = useState(balance);
+  const [asksAmount, setAsksAmount] = useState(false);
   const others = useFocusedSelector(selectCurrencies).filter(
     (other) => other.id !== id,
   );
@@ -55,20 +38,14 @@ const CurrencyEdit = ({ navigation, route }) => {
         description && "balance" in input
           ? await askAboutDraft(
               draftForTypedBalance(description.updates, input.balance, today),
+              values.oneOffPoints,
             )
           : {};
-      if (replies) await saveAndLeave(saveCurrency, { ...input, ...replies });
+      if (replies?.needsAmount) setAsksAmount(true);
+      else if (replies)
+        await saveAndLeave(saveCurrency, { ...input, ...replies });
     },
   );
-  const expiryType = useWatch({ control: form.control, name: "expiryType" });
-  const updateIsLastActivity =
-    lastActivityDate && lastActivityDate !== currency.lastActivityDate;
-
-  const handleKind = (kind) => form.fill(driftForKind(form.getValues(), kind));
-
-  const handleDrift = (text, previous) => {
-    if (text !== previous) form.setValue("driftIsEstimate", false);
-  };
 
   const removal = currency && {
     label: "Delete currency",
@@ -78,6 +55,10 @@ const CurrencyEdit = ({ navigation, route }) => {
     onConfirm: () =>
       saveAndLeave(removeCurrency, { id }, () => navigation.popTo(routes.tabs)),
   };
+
+  const fields = (
+    <ValueAndRuleFields form={form} description={description} today={today} />
+  );
 
   return (
     <FormPage
@@ -90,24 +71,28 @@ const CurrencyEdit = ({ navigation, route }) => {
         form={form}
         name="name"
         label="Name"
-        placeholder="Programme"
+        placeholder="Airline, hotel or card programme"
         autoCapitalize="words"
       />
-      <FormField
-        as={Segments}
-        form={form}
-        name="kind"
-        label="Kind"
-        options={KINDS}
-        onChange={handleKind}
-      />
+      {!id && <ProgrammeSuggestions form={form} />}
       <FormField
         form={form}
         name="balance"
         label="Current balance"
         unit="points"
         changeFrom={shownBalance}
+        onFocus={form.sortOut}
       />
+      {asksAmount && (
+        <FormField
+          form={form}
+          name="oneOffPoints"
+          label="Amount of the one-off"
+          unit="points"
+          hint="The rest of the change counts as earning."
+          autoFocus
+        />
+      )}
       {earning?.rate === null && (
         <FormField
           form={form}
@@ -117,60 +102,12 @@ const CurrencyEdit = ({ navigation, route }) => {
           hint="Used until your updates show a rate. Leave it empty for no estimate."
         />
       )}
-      <FormField
-        form={form}
-        name="cppCents"
-        label="Cents per point"
-        unit="¢"
-        hint="What one point is worth to you, such as 1.3. Travel sites publish a valuation for each programme."
-      />
-      <FormField
-        form={form}
-        name="annualDriftPct"
-        label="Annual drift"
-        unit="% a year"
-        hint="The value that a point loses. It starts as a rough estimate; negative means that it gains."
-        onChange={handleDrift}
-      />
-      <FormField
-        as={Segments}
-        form={form}
-        name="expiryType"
-        label="Expiry rule"
-        options={EXPIRY_RULES}
-      />
-      {expiryType === "fixed" && (
-        <FormField
-          as={DayField}
-          form={form}
-          name="expiryDate"
-          label="Expiry date"
-          today={today}
-        />
+      {id ? (
+        fields
+      ) : (
+        <StartingEstimates form={form}>{fields}</StartingEstimates>
       )}
-      {expiryType === "inactivity" && (
-        <>
-          <FormField
-            form={form}
-            name="inactivityMonths"
-            label="Months of inactivity"
-            unit="months"
-          />
-          <FormField
-            as={DayField}
-            form={form}
-            name="lastActivityDate"
-            label="Last activity date"
-            hint={
-              updateIsLastActivity
-                ? `Your update of ${formatDay(lastActivityDate)} counts as activity too. The later date is used.`
-                : "The last day you earned or spent. Leave it empty if you do not know."
-            }
-            today={today}
-            latest={today}
-          />
-        </>
-      )}
+      <ProgrammeCredits form={form} />
     </FormPage>
   );
 };

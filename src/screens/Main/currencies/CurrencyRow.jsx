@@ -6,7 +6,7 @@ import Pill from "@components/cards/Pill";
 import StyledText from "@components/StyledText";
 import WrappingRow from "@components/WrappingRow";
 import routes from "@config/routes";
-import { tellCurrency } from "@core";
+import { tellCurrencyRow } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
 import ExpiryBadges from "./ExpiryBadges";
@@ -15,24 +15,29 @@ const CurrencyRow = ({ currencyId }) => {
   const navigation = useNavigation();
   const description = useFocusedSelector(selectDescription, currencyId);
   if (!description) return null;
-  const { balance, loss, badges, holding } = tellCurrency(description);
+  const { balance, age, loss, badges, isWorthHolding } =
+    tellCurrencyRow(description);
 
   return (
     <Card
+      style={styles.card}
       onPress={() => navigation.navigate(routes.currencyDetail, { currencyId })}
     >
-      <WrappingRow spread>
-        <StyledText look="title" style={styles.name}>
+      <WrappingRow style={styles.line}>
+        <StyledText look="title" style={styles.start}>
           {description.currency.name}
         </StyledText>
-        <StyledText look={description.deadlines.isExpired ? "lead" : "section"}>
+        <StyledText look="caption">{age}</StyledText>
+        <StyledText look={description.deadlines.isExpired ? "lead" : "title"}>
           {balance}
         </StyledText>
       </WrappingRow>
-      <StyledText look="muted">{loss.line}</StyledText>
-      <WrappingRow>
+      <WrappingRow style={styles.line}>
+        <StyledText look="caption" style={styles.start}>
+          {loss}
+        </StyledText>
         <ExpiryBadges badges={badges} />
-        {holding && <Pill text="Worth holding" tone="good" />}
+        {isWorthHolding && <Pill text="Worth holding" tone="good" />}
       </WrappingRow>
     </Card>
   );
@@ -40,4 +45,8 @@ const CurrencyRow = ({ currencyId }) => {
 
 export default memo(CurrencyRow);
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: 1, paddingVertical: 7, paddingHorizontal: 12 },
+  line: { minHeight: 22 },
+  start: { flexGrow: 1, flexShrink: 1 },
+});

@@ -6,8 +6,9 @@ import Section from "@components/Section";
 import SideBySide from "@components/SideBySide";
 import StyledText from "@components/StyledText";
 import WrappingRow from "@components/WrappingRow";
-import { formatDay, formatUsd } from "@core";
+import { awaitsBatches, CONFIRM_THE_RULE, formatDay, formatUsd } from "@core";
 import LogActivityButton from "../balances/LogActivityButton";
+import BatchRequest from "./BatchRequest";
 import ExpiryBadges from "./ExpiryBadges";
 
 /** The expiry rule's dates and cost. Batches have their own rows, under what is coming. */
@@ -57,7 +58,13 @@ const ExpiryPanel = ({
           />
         </>
       )}
-      {isUnset && (
+      {isUnset && awaitsBatches(currency) && (
+        <BatchRequest
+          currencyId={currency.id}
+          hasBatches={deadlines.batches.length > 0}
+        />
+      )}
+      {isUnset && !awaitsBatches(currency) && (
         <>
           <StyledText>
             {lacksRule
@@ -70,6 +77,9 @@ const ExpiryPanel = ({
             onPress={onEdit}
           />
         </>
+      )}
+      {currency.estimated?.includes("expiryType") && (
+        <StyledText look="caption">{`This rule is a starting estimate. ${CONFIRM_THE_RULE}`}</StyledText>
       )}
       <LogActivityButton currencyId={currency.id} />
     </Section>

@@ -1,0 +1,9 @@
+export { putBalances } from "./balanceBatch";
+export {
+  answeredDraft,
+  balanceText,
+  readEntries,
+  readEntry,
+  readReplyAmount,
+} from "./typedBalances";
+export { expiriesToActOn, tellMove } from "./whatMoved";
