@@ -58,7 +58,7 @@ test("the earning rate says what part each update played", () => {
     "Flagged: 50,000 not earned, taken out",
     "Flagged: 6,000 spent, added back",
     "First update used",
-    "Flagged. Left out: not between the first and the last",
+    "A one-off, outside the dates that the rate is measured over",
     "Left out: over 12 months old",
   ]);
 });

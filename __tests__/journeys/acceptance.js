@@ -127,7 +127,7 @@ export const journeys = {
     await seeAll(
       app,
       "Expires in 16 days",
-      "Reset: Due in 2 days",
+      "Earn or spend: Due in 2 days",
       /^\$600\.00$/,
     );
   },

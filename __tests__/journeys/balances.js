@@ -125,7 +125,13 @@ export const journeys = {
     await backFill(app);
     await app.press(SPENT);
     await finishBackFill(app);
-    await app.see(/^1,667$/);
+    await seeAll(app, /^1,667$/, "Your earning rate may be too low.");
+    await app.press("Add the amount");
+    await app.see("shows in your balance of 6 Oct 2026");
+    await app.type(AMOUNT, "25000");
+    await app.press("Save");
+    await app.see(/^2,000$/);
+    await app.seeNo("may be too low");
   },
 
   "a back-filled drop takes its amount": async (app) => {
@@ -218,6 +224,32 @@ export const journeys = {
     await app.press("Save");
     // (15,000 − 36,000 + 25,000) ÷ 2
     await seeAll(app, "25,000 spent, added back", /^2,000$/);
+  },
+
+  "a statement that fills a gap takes the one-off with it": async (app) => {
+    await openCurrency(app, {
+      balanceUpdates: [
+        anUpdate("2026-08-06", 34000),
+        anUpdate("2026-10-06", 13000, {
+          isRedemption: true,
+          oneOffPoints: -25000,
+        }),
+        anUpdate(TODAY, 19000),
+      ],
+    });
+    await addUpdate(app, "11000", "6 Sep 2026");
+    await seeAll(app, "11,000 on 6 Sep 2026", /^2,000$/);
+    await app.seeNo("points lower");
+  },
+
+  "a backdated change counts from the update before its date": async (app) => {
+    await openCurrency(app);
+    await app.press("Update balance");
+    await app.type("Date", "20 Dec 2026");
+    await app.see("It was 38,000 on 6 Dec 2026.");
+    await typeAll(app, { "New balance": "+750", Date: "20 Nov 2026" });
+    await app.press("Save");
+    await app.see("36,750 on 20 Nov 2026");
   },
 
   "a balance dated 2032 is set aside, and hides no later save": async (app) => {

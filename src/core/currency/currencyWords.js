@@ -85,7 +85,7 @@ const tellSafeDate = ({ kind, lastSafeDate, daysToAct }) => ({
   label: SAFE_DATE_LABELS[kind],
   value: formatDay(lastSafeDate),
   caption: dueText(daysToAct),
-  pill: `${kind === "fixed" ? "Use or extend" : "Reset"}: ${dueText(daysToAct)}`,
+  pill: `${kind === "fixed" ? "Use or extend" : "Earn or spend"}: ${dueText(daysToAct)}`,
 });
 
 const tellRate = ({ answer: { earningRate }, estimate, earning }) => {

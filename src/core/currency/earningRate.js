@@ -24,7 +24,7 @@ const USES = {
     `Last update used${oneOff ? `. ${USES.flagged(oneOff)}` : ""}`,
   between: () => "Between the first and the last",
   waiting: () => "Counts once there is a rate",
-  outside: () => "Flagged. Left out: not between the first and the last",
+  outside: () => "A one-off, outside the dates that the rate is measured over",
   flagged: (oneOff) =>
     oneOff < 0
       ? `Flagged: ${formatPoints(-oneOff)} spent, added back`
@@ -32,6 +32,23 @@ const USES = {
 };
 
 export const describeUse = ({ use, oneOff }) => USES[use](oneOff);
+
+/** The newest one-off inside the rate that has no amount, as its `update`, and `text` on what that costs. */
+export const tellMissingAmounts = ({ entries }) => {
+  const lacking = entries.filter(
+    ({ use, update }) => use === "flagged" && !hasAmount(update),
+  );
+  if (!lacking.length) return null;
+  const [{ update }] = lacking;
+  const subject =
+    lacking.length === 1
+      ? `The one-off of ${formatDay(update.date)} has no amount, so what you earned alongside it`
+      : `${countOf(lacking.length, "one-off")} have no amount, so what you earned alongside them`;
+  return {
+    update,
+    text: `Your earning rate may be too low. ${subject} is left out too.`,
+  };
+};
 
 const whyUnknown = (first, last, hasOthers) => {
   if (first === last) {
@@ -80,7 +97,9 @@ const measureRate = (first, last, entries) => {
         result: formatPoints(perMonth),
         unit: "points a month",
         note:
-          perMonth < 0 ? "A falling balance counts as a rate of 0." : undefined,
+          perMonth < 0
+            ? "A falling balance counts as a rate of 0."
+            : tellMissingAmounts({ entries })?.text,
         updates: entries,
       },
     ],

@@ -20,7 +20,7 @@ export {
 export { currencyForm, currencyInput } from "./currencyForm";
 export { tellCurrency, tellStaleness } from "./currencyWords";
 export { describeCurrency } from "./describeCurrency";
-export { describeUse } from "./earningRate";
+export { describeUse, tellMissingAmounts } from "./earningRate";
 export { dropExpectedChange, putExpectedChange } from "./expectedChangeEdits";
 export { matchingChange } from "./expectedChanges";
 export {
@@ -32,6 +32,7 @@ export {
 } from "./formEstimates";
 export { monthlyHistory } from "./history";
 export { answerTo, newOddChange, newOneOff, withAnswer } from "./oddChanges";
+export { withOneOffsInPlace } from "./oneOffPlaces";
 export { currencyOverview, tellCurrencyRow } from "./overview";
 export { planReminders, REMINDER_HOUR } from "./reminders";
 export { dropUpdate, putUpdate } from "./updateEdits";

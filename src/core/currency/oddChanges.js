@@ -61,6 +61,24 @@ export const findOddChanges = keptWhileFrozen((ordered) =>
   stepsOf(ordered).filter(isOdd).reverse(),
 );
 
+/** Whether the change of the ordered update `at` is odd, with `update` in its place. */
+export const isOddAt = (ordered, at, update = ordered[at]) => {
+  const from = Math.max(0, at - NEIGHBOURS - 1);
+  const nearby = ordered.slice(from, at + NEIGHBOURS + 1);
+  nearby[at - from] = update;
+  const steps = stepsOf(nearby);
+  return isOdd(steps[at - from - 1], at - from - 1, steps);
+};
+
+/** The whole change of the ordered update `at`, by the month. */
+export const paceAt = (ordered, at) => {
+  const [before, update] = ordered.slice(at - 1, at + 1);
+  return (
+    (update.balance - before.balance) /
+    Math.max(1, monthsOf({ before, update }))
+  );
+};
+
 const ANSWERS = {
   oneOff: () => ({ isRedemption: true, oneOffPoints: undefined }),
   // Without an amount, it is typed next.

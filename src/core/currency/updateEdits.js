@@ -4,6 +4,7 @@ import { refusal } from "../refusal";
 import { inOrder, latestUpdate } from "./balances";
 import { dropExpectedChange } from "./expectedChangeEdits";
 import { newOneOff, withAnswer } from "./oddChanges";
+import { withOneOffsInPlace } from "./oneOffPlaces";
 
 /** Stores new updates, and keeps the currency's own balance equal to its latest one. */
 const withUpdates = (data, currencyId, balanceUpdates, today, change) => {
@@ -24,14 +25,21 @@ const storeDraft = (updates, { id, ...fields }, { newId, now }) =>
     ? amend(updates, id, "update", fields)
     : [...updates, { id: newId(), ...fields, enteredAt: now }];
 
-/** Stores drafts of a currency's updates, with a `change` to the currency itself. */
-export const storeDrafts = (data, { currencyId, drafts, change }, context) =>
+/** Stores a draft and the answers that follow it, with a `change` to the currency itself. */
+export const storeDrafts = (
+  data,
+  { currencyId, drafts: [draft, ...answers], change },
+  context,
+) =>
   withUpdates(
     data,
     currencyId,
-    drafts.reduce(
-      (updates, draft) => storeDraft(updates, draft, context),
-      data.balanceUpdates,
+    answers.reduce(
+      (updates, answer) => storeDraft(updates, answer, context),
+      withOneOffsInPlace(
+        data.balanceUpdates,
+        storeDraft(data.balanceUpdates, draft, context),
+      ),
     ),
     context.today,
     change,
@@ -72,7 +80,10 @@ export const dropUpdate = (data, { id }, { today }) => {
   return withUpdates(
     data,
     currencyId,
-    without(data.balanceUpdates, (update) => update.id === id),
+    withOneOffsInPlace(
+      data.balanceUpdates,
+      without(data.balanceUpdates, (update) => update.id === id),
+    ),
     today,
   );
 };

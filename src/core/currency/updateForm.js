@@ -19,29 +19,45 @@ const directionOfPoints = (points) => (points < 0 ? "spend" : "arrive");
 /**
  * The balance sheet, for a described currency: a new update, one that records an
  * expected `change`, or the correction of `update`. Beside the form it gives the
- * latest `day` that can be typed, the balance that `+750` changes, the field's
- * `hint`, and `directionOf(typed)`: which way the one-off went.
+ * latest `day` that can be typed, `directionOf(typed)`: which way the one-off went,
+ * and `balanceField(dateText)`: its `hint`, and the balance that `+750` changes.
  */
 export const updateForm = ({ description, update, change }) => {
-  const { updates, balance, balanceDate, today } = description;
+  const { updates, balance, today } = description;
   const day = entryDay(updates, today);
-  const changeFrom = update ? undefined : balance;
   const amount = update?.oneOffPoints;
 
-  const balanceBefore = (date) => {
+  const updateBefore = (dateText) => {
+    const date = readDay(dateText).value ?? day;
     const at = updates.findIndex(({ id }) => id === update?.id);
-    if (at >= 0 && date === update.date) return updates[at - 1]?.balance;
+    if (at >= 0 && date === update.date) return updates[at - 1];
     return updates
       .filter((other) => other.date <= date && other.id !== update?.id)
-      .pop()?.balance;
+      .pop();
+  };
+
+  // Before the first update there is nothing for a change to count from.
+  const changeFrom = (dateText) => {
+    if (update) return undefined;
+    return updates.length ? updateBefore(dateText)?.balance : balance;
+  };
+
+  const balanceField = (dateText) => {
+    const earlier = !update && updateBefore(dateText);
+    return {
+      changeFrom: changeFrom(dateText),
+      hint: earlier
+        ? `It was ${formatPoints(earlier.balance)} on ${formatDay(earlier.date)}. You can also type a change, such as +750.`
+        : undefined,
+    };
   };
 
   // Until the user says, a one-off went the way that the balance did.
   const directionOf = (typed) =>
     typed.direction ||
     directionOfPoints(
-      readField("balance", typed.balance, undefined, changeFrom).value -
-        balanceBefore(readDay(typed.date).value ?? day),
+      readField("balance", typed.balance, undefined, changeFrom(typed.date))
+        .value - updateBefore(typed.date)?.balance,
     );
 
   const signedAmount = (typed) =>
@@ -68,7 +84,7 @@ export const updateForm = ({ description, update, change }) => {
     },
     schema: v.lazy((typed) =>
       v.object({
-        balance: typedBalance(changeFrom),
+        balance: typedBalance(changeFrom(typed.date)),
         date: typedDayUpTo(day),
         isRedemption: v.boolean(),
         oneOffPoints: typed.isRedemption ? signedAmount(typed) : unused,
@@ -81,11 +97,7 @@ export const updateForm = ({ description, update, change }) => {
     doubts: { date: doubtFarDate(today) },
     together: [["isRedemption", "oneOffPoints", "direction"]],
     day,
-    changeFrom,
-    hint:
-      !update && balanceDate
-        ? `It was ${formatPoints(balance)} on ${formatDay(balanceDate)}. You can also type a change, such as +750.`
-        : undefined,
+    balanceField,
     directionOf,
   };
 };

@@ -1,11 +1,10 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import Button from "@components/Button";
-import DayField from "@components/fields/DayField";
 import FormField from "@components/fields/FormField";
-import SheetInput from "@components/fields/SheetInput";
 import Toggle from "@components/fields/Toggle";
 import Sheet from "@components/frames/Sheet";
+import StyledText from "@components/StyledText";
 import {
   formatDay,
   formatPoints,
@@ -20,10 +19,18 @@ import { useSave } from "@hooks/useSave";
 import { useTypedForm } from "@hooks/useTypedForm";
 import { selectDescription } from "@redux/selectors";
 import { removeUpdate, saveUpdate } from "@redux/thunks/currencyThunks";
+import BalanceAndDateFields from "./BalanceAndDateFields";
 import OneOffFields from "./OneOffFields";
 import { useUpdateQuestions } from "./useUpdateQuestions";
 
-const BalanceSheet = ({ currencyId, update, change, onOpen, onClosed }) => {
+const BalanceSheet = ({
+  currencyId,
+  update,
+  asksAmount,
+  change,
+  onOpen,
+  onClosed,
+}) => {
   const current = useFocusedSelector(selectDescription, currencyId);
   const [opened] = useState(current);
   // Another window may delete the currency. A save then says so.
@@ -37,7 +44,11 @@ const BalanceSheet = ({ currencyId, update, change, onOpen, onClosed }) => {
 
   const closeOrAskAmount = ({ choice, odd, answer }) =>
     choice === "amount"
-      ? onOpen({ currencyId, update: { ...odd.update, ...answer } })
+      ? onOpen({
+          currencyId,
+          update: { ...odd.update, ...answer },
+          asksAmount: true,
+        })
       : onClosed();
 
   const handleValid = async (values, changes) => {
@@ -106,24 +117,10 @@ const BalanceSheet = ({ currencyId, update, change, onOpen, onClosed }) => {
       onLeave={handleLeave}
       onClosed={onClosed}
     >
-      <FormField
-        form={form}
-        name="balance"
-        label="New balance"
-        unit="points"
-        hint={definition.hint}
-        changeFrom={definition.changeFrom}
-        Input={SheetInput}
-      />
-      <FormField
-        as={DayField}
-        form={form}
-        name="date"
-        label="Date"
-        today={definition.day}
-        latest={definition.day}
-        Input={SheetInput}
-      />
+      {asksAmount && (
+        <StyledText look="muted">{`The one-off shows in your balance of ${formatDay(update.date)}, so its amount goes on that update, below.`}</StyledText>
+      )}
+      <BalanceAndDateFields form={form} definition={definition} />
       <OneOffFields form={form} directionOf={definition.directionOf} />
       {currency.expiryType === "inactivity" && (
         <FormField

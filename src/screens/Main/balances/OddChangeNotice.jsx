@@ -17,7 +17,11 @@ const OddChangeNotice = ({ description, odd, foldsUnder, onOpenSheet }) => {
       closing &&
       (await save(saveUpdate, { ...answer, ...closing, currencyId }));
     if (isSaved && choice === "amount")
-      onOpenSheet({ currencyId, update: { ...odd.update, ...answer } });
+      onOpenSheet({
+        currencyId,
+        update: { ...odd.update, ...answer },
+        asksAmount: true,
+      });
   };
 
   return (

@@ -7,6 +7,7 @@ import {
   tellOddChange,
   withAnswer,
   withDraft,
+  withOneOffsInPlace,
 } from "@core";
 import { useDialog } from "@hooks/useDialog";
 
@@ -23,7 +24,12 @@ export const useUpdateQuestions = (description) => {
     after,
     { draftId, amount, dismiss } = {},
   ) => {
-    const odd = newOddChange({ updates, after, draftId, today });
+    const odd = newOddChange({
+      updates,
+      after: withOneOffsInPlace(updates, after),
+      draftId,
+      today,
+    });
     if (!odd) return {};
     if (amount) return { odd, answer: answerTo(odd, "amount", amount) };
     const { choices, ...question } = tellOddChange(odd, currency.name);

@@ -18,6 +18,7 @@ import {
   formatDay,
   formatPoints,
   tellCurrency,
+  tellMissingAmounts,
 } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
@@ -36,6 +37,7 @@ const CurrencyDetail = ({ navigation, route }) => {
 
   const { currency, earning, estimate, updates } = description;
   const words = tellCurrency(description);
+  const lacking = tellMissingAmounts(earning);
   const openRow = (rowId) =>
     navigation.navigate(routes.currencyWorkings, { currencyId, rowId });
   const openEdit = () =>
@@ -105,6 +107,15 @@ const CurrencyDetail = ({ navigation, route }) => {
                 estimate === null ? "Add an estimate" : "Change the estimate"
               }
               onPress={openEdit}
+            />
+          </Notice>
+        )}
+        {lacking && (
+          <Notice text={lacking.text}>
+            <Button
+              look="small"
+              label="Add the amount"
+              onPress={() => open({ update: lacking.update, asksAmount: true })}
             />
           </Notice>
         )}

@@ -54,7 +54,7 @@ const NextSteps = ({ count }) => {
           <MenuRow
             label="Transfer Paths"
             name="Transfer Paths"
-            detail="What moving points between programmes gives"
+            detail="Move points between programmes"
             Icon={Lock}
             onPress={() => open(routes.transferPaths)}
           />

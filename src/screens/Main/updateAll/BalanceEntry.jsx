@@ -6,6 +6,7 @@ import NumberField from "@components/fields/NumberField";
 import StyledText from "@components/StyledText";
 import TouchTarget from "@components/TouchTarget";
 import { balanceText, numberField, readEntry } from "@core";
+import { useColumn } from "@utils/useColumn";
 
 /** One row of Update all. Its `text` is undefined while it is skipped. `inputs` holds each row's field by its place. */
 const BalanceEntry = ({
@@ -21,6 +22,7 @@ const BalanceEntry = ({
   onNext,
 }) => {
   const { id, name } = currency;
+  const { fitsPairs } = useColumn();
   const {
     status,
     balance,
@@ -34,15 +36,18 @@ const BalanceEntry = ({
     inputs.set(at, input);
   };
 
-  // A sign on its own starts a change, in place of the balance that was filled in.
+  // A sign on its own starts a change, in place of the balance that was filled in. Large text leaves
+  // no room for the keys.
   const accessory = (
     <>
-      <ExtraKeys
-        keys={numberField("balance").changeKeys}
-        label={name}
-        value={text ?? ""}
-        onChange={handleChange}
-      />
+      {fitsPairs && (
+        <ExtraKeys
+          keys={numberField("balance").changeKeys}
+          label={name}
+          value={text ?? ""}
+          onChange={handleChange}
+        />
+      )}
       <TouchTarget
         role="switch"
         aria-label={`Same for ${name}`}
@@ -50,11 +55,7 @@ const BalanceEntry = ({
         onPress={() => handleChange(isSame ? undefined : balanceText(facts))}
         style={styles.same}
       >
-        <Pill
-          look="label"
-          text={isSame ? "✓ Same" : "Same"}
-          tone={isSame ? "good" : "plain"}
-        />
+        <Pill look="label" text="Same" tone={isSame ? "good" : "plain"} />
       </TouchTarget>
     </>
   );
