@@ -103,6 +103,7 @@ export const journeys = {
     app,
   ) => {
     await openTrip(app, { data: example({ expectedChanges: [BONUS] }) });
+    await app.press("Answer");
     await app.see("20,000 points (Card bonus) to arrive in Dec 2026");
     await app.press("Record it");
     await app.type("New balance", "60000");

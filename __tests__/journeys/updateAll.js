@@ -138,7 +138,7 @@ export const journeys = {
     await app.press("Save");
     await app.see("Nothing to save yet");
     await app.press("OK");
-    await typeAll(app, { "Inn Club": "9.5", "Sky Miles Club": "39000" });
+    await typeAll(app, { "Inn Club": "9.5", "Sky Miles Club": "39,000" });
     await app.press("Save");
     await app.see("Points are whole numbers");
     await pressAll(app, "Back", "Keep editing");
