@@ -62,7 +62,7 @@ test("each what-if changes one input", () => {
     ["2,500 a month", 9],
     ["0% a year", 10],
     ["10% a year", 14],
-    ["72,000 points", 19],
+    ["72,000 points; the cost leaves out the jump itself", 19],
   ]);
 });
 

@@ -98,7 +98,7 @@ export const journeys = {
     // 30,000 + 2,000 × 18 first passes the price, 64,556.
     await app.see(/^Jul 2028$/);
     await pressAll(app, "Save", "Back", "Trips", "Tokyo");
-    await app.see("have 10,000 expiring by Apr 2027");
+    await app.see("have 10,000 expiring by 15 Mar 2027");
   },
 
   "a spend that the points cannot cover says so": async (app) => {

@@ -41,7 +41,6 @@ export const journeys = {
       await addLink(app, bank);
       await app.press("Save");
     }
-    await pressAll(app, "First Bank · 1 to 1", "Second Bank · 1 to 1");
     await pressAll(
       app,
       "Add what is coming",
@@ -87,7 +86,9 @@ export const journeys = {
       await app.see(
         "Together they need 80,000 today, and you have 40,000: 40,000 short.",
       );
-      await pressAll(app, "Put them in order", "Lisbon first", "Compare");
+      await app.press("Put them in order");
+      await app.see("Lisbon in Jan 2027, then Tokyo in Dec 2028.");
+      await pressAll(app, "Lisbon first", "Compare");
       // 20,000 + 2,000 × 23 first passes the price, 65,882.
       await seeAll(app, "From Dec 2028", "Booked after Lisbon.");
       await app.seeNo("Together they need");

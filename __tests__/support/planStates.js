@@ -239,7 +239,7 @@ export const PLAN_STATES = {
       ],
     }),
     says: [
-      "Book from Jun 2027, and by 30 Sep 2027, before you spend 15,000 points.",
+      "Book from Jun 2027, and by 30 Sep 2027, before your planned spend of 15,000 points leaves too few.",
       "Card bonus: +30,000",
       "Target: Nov 2027",
     ],

@@ -16,3 +16,4 @@ export { default as AddIcon } from "lucide-react-native/icons/plus";
 export { default as SettingsIcon } from "lucide-react-native/icons/settings";
 export { default as WarningIcon } from "lucide-react-native/icons/triangle-alert";
 export { default as CloseIcon } from "lucide-react-native/icons/x";
+export { default as DeleteIcon } from "lucide-react-native/icons/trash-2";

@@ -1,2 +1,2 @@
-export { compareRow, tellWindow } from "./compare";
+export { compareRow, tellOrder, tellWindow } from "./compare";
 export { sharedPoints } from "./sharedPoints";

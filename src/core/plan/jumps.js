@@ -28,6 +28,7 @@ const bonusJump = (source, months) => {
       t,
       kind: "bonusEnd",
       account,
+      link,
       line: "transfers",
       size,
       lastDay: link.bonusUntil,

@@ -33,8 +33,8 @@ const plannedByMonth = ({ changes = NOTHING }, today, bookings) => {
   const planned = [];
   const plan = (t, entry) => (planned[t] ??= []).push(entry);
   // This month's change is not in the balance yet, so it counts from the next.
-  for (const { month, points, ...change } of [...changes].sort(inPostingOrder))
-    plan(Math.max(1, monthsApart(today, month)), {
+  for (const { points, ...change } of [...changes].sort(inPostingOrder))
+    plan(Math.max(1, monthsApart(today, change.month)), {
       ...change,
       points: change.kind === "spend" ? -points : points,
     });

@@ -19,7 +19,8 @@ const isStillToCome = ({ kind, month }, today) => {
 };
 
 const accountOf = (records, currency, today) => {
-  const { id, name, cppCents, expiryType, inactivityMonths } = currency;
+  const { id, name, cppCents, annualDriftPct, expiryType, inactivityMonths } =
+    currency;
   const facts = readBalanceFacts({ records, currency, today });
   const changes = ofCurrency(records.expectedChanges, id)
     .filter((change) => isStillToCome(change, today))
@@ -31,6 +32,7 @@ const accountOf = (records, currency, today) => {
     balanceDate: facts.balanceDate,
     rate: rateOf(currency, facts),
     cppCents,
+    annualDriftPct,
     expiryDate:
       expiryDateOf({ ...currency, lastActivityDate: facts.lastActivityDate }) ??
       undefined,

@@ -28,6 +28,7 @@ const account = record({
   balanceDate: optional(field.day, null),
   rate: v.nullable(field.workedPoints),
   cppCents: field.cppCents,
+  annualDriftPct: v.optional(field.driftPct),
   expiryDate: v.optional(field.day),
   inactivityMonths: optional(field.inactivityMonths),
   batches: expected({ date: field.day }),

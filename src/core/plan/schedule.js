@@ -2,6 +2,26 @@ import { fundBooking } from "./funding";
 import { lapsesIn, project } from "./projection";
 import { accountIn } from "./scenario";
 
+/** Ledger `entries` by currency, with those of one more booking and its transfers. */
+export const withBooking = (
+  entries,
+  { name, currencyId },
+  { t, price, transfers },
+) => {
+  const booked = new Map(entries);
+  const enter = (id, kind, points) =>
+    booked.set(id, [
+      ...(booked.get(id) ?? []),
+      { t, kind, points, label: name },
+    ]);
+  for (const { account, sent, received } of transfers) {
+    enter(account.id, "send", -sent);
+    enter(currencyId, "receive", received);
+  }
+  enter(currencyId, "book", -price);
+  return booked;
+};
+
 /**
  * Books the earlier trips in turn, each in its own earliest month by its own terms.
  *
@@ -28,19 +48,12 @@ export const scheduleEarlierTrips = (scenario) => {
       return { ...schedule, firstMonth: Infinity, blockedBy: terms.name };
 
     const { t, price } = month;
-    const enter = (currencyId, kind, points) =>
-      schedule.entries.set(currencyId, [
-        ...(schedule.entries.get(currencyId) ?? []),
-        { t, kind, points, label: terms.name },
-      ]);
-    for (const { account, sent, received } of fundBooking(
-      projection.sources,
-      month,
-    )) {
-      enter(account.id, "send", -sent);
-      enter(terms.currencyId, "receive", received);
-    }
-    enter(terms.currencyId, "book", -price);
+    const transfers = fundBooking(projection.sources, month);
+    schedule.entries = withBooking(schedule.entries, terms, {
+      t,
+      price,
+      transfers,
+    });
     schedule.booked.push({ name: terms.name, t, price });
     schedule.firstMonth = t;
   }

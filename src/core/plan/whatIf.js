@@ -9,14 +9,23 @@ const rerun = ({ scenario, dollarSign }, { trip, ...change }) =>
     { dollarSign },
   );
 
-const earningAt = ({ rate }, label, factor) => {
-  if (!rate) return [];
-  const rateOverride = roundNearest(rate * factor);
+/** Every programme that the plan draws on earns more, or less, together. */
+const earningAt = (plan, label, factor) => {
+  const scaled = (rate) => rate && roundNearest(rate * factor);
+  const rates = [plan.rate, ...plan.sources.map(({ account }) => account.rate)];
+  const total = rates.reduce((sum, rate) => sum + (scaled(rate) ?? 0), 0);
+  if (!rates.some(Boolean)) return [];
   return {
     id: `earning-${factor * 100}`,
     label,
-    detail: `${formatPoints(rateOverride)} a month`,
-    change: { trip: { rateOverride } },
+    detail: `${formatPoints(total)} a month${plan.sources.length ? " in all" : ""}`,
+    change: {
+      accounts: plan.scenario.accounts.map((account) => ({
+        ...account,
+        rate: scaled(account.rate),
+      })),
+      trip: { rateOverride: scaled(plan.trip.rateOverride) },
+    },
   };
 };
 
@@ -36,7 +45,7 @@ const overnightRise = ({ steps: [now, ...priceChanges] }) => {
   return {
     id: "overnight",
     label: "Price up 20% overnight",
-    detail: countOf(awardPoints, "point"),
+    detail: `${countOf(awardPoints, "point")}; the cost leaves out the jump itself`,
     change: { trip: { awardPoints, priceChanges } },
   };
 };

@@ -138,6 +138,10 @@ export const tellPaths = ({ records, today, dollarSign }, plan) => {
     held: topUp
       ? `${held}, so the top-up is ${formatPoints(topUp)}.`
       : `${held}, so no top-up is needed.`,
+    caveat:
+      plan.sources.length > 1 || plan.scenario.earlierTrips
+        ? "Each path is priced on its own, today, before any other trip. The trip's result has the combined plan."
+        : null,
     paths: linksInto(records, plan.currencyId)
       .map((link) => {
         const source = describeCurrency({

@@ -136,19 +136,28 @@ export const countLinks = (data, { tripId, linkIds, isCounted }) => {
   };
 };
 
-/** Books each of these trips after the one before it. */
-export const orderTrips = (data, { tripIds }) => ({
-  trips: data.trips.map((trip) => {
+/** Books each of these trips after the one before it. Trips that came before or after any of them still do. */
+export const orderTrips = ({ trips }, { tripIds }) => {
+  const isOrdered = (id) => tripIds.includes(id);
+  const afterOf = (trip) => {
     const at = tripIds.indexOf(trip.id);
-    if (at < 0) return trip;
-    const outside = tripsBefore(data.trips, trip).some(({ id }) =>
-      tripIds.includes(id),
-    )
-      ? undefined
-      : trip.afterTripId;
-    return { ...trip, afterTripId: at ? tripIds[at - 1] : outside };
-  }),
-});
+    if (at > 0) return tripIds[at - 1];
+    if (at < 0)
+      return isOrdered(trip.afterTripId)
+        ? tripIds[tripIds.length - 1]
+        : trip.afterTripId;
+    const before = tripsBefore(trips, trip);
+    const firstOrdered = before.findIndex(({ id }) => isOrdered(id));
+    return before[(firstOrdered < 0 ? before.length : firstOrdered) - 1]?.id;
+  };
+  return {
+    trips: trips.map((trip) =>
+      afterOf(trip) === trip.afterTripId
+        ? trip
+        : { ...trip, afterTripId: afterOf(trip) },
+    ),
+  };
+};
 
 /** The same list when nothing matches, so that trips that failed to load are left alone. */
 const amendWhere = (trips, matches, change) =>

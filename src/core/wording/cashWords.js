@@ -41,7 +41,7 @@ export const tellCash = ({ cash, trip, booking, months, dollarSign }) => {
     rowId: "breakEven",
     text: sentences(
       `The cash price is ${price(cash.cashUsd, trip.cashPrice)}.`,
-      `Cash is the cheaper way below ${price(cash.breakEvenCashUsd, abroad?.breakEven)}.`,
+      `Cash ${cash.cashIsCheaper ? "is the cheaper way" : "would be cheaper only"} below ${price(cash.breakEvenCashUsd, abroad?.breakEven)}.`,
       pointsForgone &&
         `That counts the ${countOf(pointsForgone, "point")} that paying would earn.`,
       cash.awardPoints !== months[0].price &&

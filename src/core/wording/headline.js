@@ -103,7 +103,7 @@ export const cashFigures = ({ cash, dollarSign }) =>
           rowId: "verdict",
           label: "Verdict",
           value: "Pay cash",
-          caption: `${formatUsd(cash.cashUsd, dollarSign)}, and keep the points`,
+          caption: `It costs ${formatUsd(cash.cashUsd, dollarSign)}`,
         },
         {
           rowId: "cashSaves",

@@ -5,7 +5,7 @@ export { cashFigures, pointsFigures } from "./headline";
 export { tellHolding } from "./holding";
 export { monthTeller } from "./monthWords";
 export { monthName } from "./phrases";
-export { tellOverrides, tellRateSource } from "./rateWords";
+export { tellBalanceAge, tellOverrides, tellRateSource } from "./rateWords";
 export { tellResult } from "./resultFacts";
 export { secondOpinion } from "./secondOpinion";
 export { planTotals, summarisePlan } from "./summary";

@@ -1,4 +1,4 @@
-import { formatMonth } from "../dates/format";
+import { formatDay, formatMonth } from "../dates/format";
 import { HORIZON_MONTHS } from "../limits";
 import {
   countOf,
@@ -9,7 +9,7 @@ import {
 import { rateForAYear } from "../plan/horizons";
 import { jumpsOf } from "../plan/jumps";
 import { lapseEffect } from "../plan/lapseEffect";
-import { listed, monthName, pointsOf } from "./phrases";
+import { listed, monthName } from "./phrases";
 
 export const sourceNames = (sources) =>
   listed(sources.map(({ account }) => account.name));
@@ -35,17 +35,23 @@ const shortText = (plan) => {
   const total = (kind, tell) => {
     const ofKind = jumps.filter((jump) => jump.kind === kind);
     const points = ofKind.reduce((sum, jump) => sum + Math.abs(jump.points), 0);
+    const { month, date } = ofKind[ofKind.length - 1] ?? {};
     return (
       points &&
-      tell(formatPoints(points), monthName(plan, ofKind[ofKind.length - 1].t))
+      tell(formatPoints(points), date ? formatDay(date) : formatMonth(month))
     );
   };
+  const earned = sources.reduce(
+    (sum, { account }) => sum + (account.rate ?? 0),
+    rate ?? 0,
+  );
   const parts = [
     `are ${countOf(-months[0].gap, "point")} short today`,
-    rate !== null && `earn ${formatPoints(rate)} a month`,
-    total("arrive", (points, month) => `expect ${points} more by ${month}`),
-    total("spend", (points, month) => `plan to use ${points} by ${month}`),
-    total("expire", (points, month) => `have ${points} expiring by ${month}`),
+    rate !== null &&
+      `earn ${formatPoints(earned)} a month${earned === rate ? "" : " across your programmes"}`,
+    total("arrive", (points, when) => `expect ${points} more by ${when}`),
+    total("spend", (points, when) => `plan to use ${points} by ${when}`),
+    total("expire", (points, when) => `have ${points} expiring by ${when}`),
   ];
   const counted = [
     lapseEffect(plan).hasExpired && "the expired points",
@@ -70,14 +76,20 @@ export const todayFact = (plan) => {
   };
 };
 
-export const cashFact = ({
-  cash: { redemptionCents, pointCents },
-  booking,
-}) => ({
-  id: "cash",
-  rowId: "verdict",
-  text: `A point buys ${formatCentsBeside(redemptionCents, pointCents)} here, less than the ${formatCentsBeside(pointCents, redemptionCents)} ${booking?.transfers.length ? "it costs you with transfers" : "you value it at"}.`,
-});
+export const cashFact = (plan) => {
+  const { redemptionCents, pointCents } = plan.cash;
+  const cost = plan.booking?.transfers.length
+    ? "it costs you with transfers"
+    : "you value it at";
+  const condition = lapseEffect(plan).lapses.length
+    ? ", as long as the points do not lapse"
+    : "";
+  return {
+    id: "cash",
+    rowId: "verdict",
+    text: `A point buys ${formatCentsBeside(redemptionCents, pointCents)} here, less than the ${formatCentsBeside(pointCents, redemptionCents)} ${cost}${condition}.`,
+  };
+};
 
 export const yearRateFact = (plan) => {
   const needed = rateForAYear(plan);
@@ -85,7 +97,7 @@ export const yearRateFact = (plan) => {
     needed && {
       id: "yearRate",
       rowId: "rateForAYear",
-      text: `Earning ${formatPoints(needed.rate)} a month would book it within a year${ifAlive(plan, needed.t)}.`,
+      text: `Earning ${formatPoints(needed.rate)} a month ${plan.sources.length ? `in ${plan.account.name} ` : ""}would book it within a year${ifAlive(plan, needed.t)}.`,
     }
   );
 };
@@ -139,17 +151,6 @@ export const targetFact = (plan) =>
     title: `Target month: book by ${formatMonth(plan.trip.targetMonth)}`,
     text: targetText(plan),
   };
-
-/** Planned spends and earlier bookings that the points cannot cover. */
-export const shortSpendFacts = (plan) =>
-  jumpsOf(plan)
-    .filter(({ short }) => short)
-    .map(({ t, label, account, short }, at) => ({
-      id: `shortSpend${at}`,
-      month: t,
-      isWarning: true,
-      text: `${label ?? "Your planned spend"} in ${monthName(plan, t)} is ${pointsOf(plan, account, short)} short, so the balance stops at 0.`,
-    }));
 
 export const idleSourceFacts = ({ sources }) =>
   sources

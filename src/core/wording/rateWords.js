@@ -1,3 +1,6 @@
+import { tellStaleness } from "../currency/currencyWords";
+import { daysBetween } from "../dates/calendar";
+import { formatDay } from "../dates/format";
 import { formatCents, formatPercent, formatPoints } from "../numbers/format";
 
 const OVERRIDES = {
@@ -33,3 +36,18 @@ export const tellRateSource = ({ origins: { fields, rateEstimate }, rate }) => {
     ? `Your updates show ${formatPoints(rate)} a month, which has taken over from your estimate of ${formatPoints(rateEstimate)}.`
     : null;
 };
+
+/** A month or two without an update moves the answer too, well before the balance counts as stale. */
+export const tellBalanceAge = ({
+  account: { balanceDate },
+  today,
+  rate,
+  booking,
+}) =>
+  rate > 0 &&
+  booking?.t !== 0 &&
+  balanceDate &&
+  daysBetween(balanceDate, today) >= 28 &&
+  !tellStaleness({ balanceDate, today })
+    ? `This starts from your balance of ${formatDay(balanceDate)}. What you have earned since counts once you update it.`
+    : null;

@@ -1,9 +1,9 @@
 import { cautiousPlan } from "../plan/cautiousPlan";
+import { datedFacts } from "./datedFacts";
 import { expiryFacts } from "./expiryFacts";
 import {
   cashFact,
   idleSourceFacts,
-  shortSpendFacts,
   targetFact,
   todayFact,
   yearRateFact,
@@ -34,10 +34,12 @@ export const tellResult = (plan) => {
       ? [...deadlines, ...expiry.urgent]
       : [...expiry.urgent, ...deadlines]
   ).filter(Boolean);
+  const dated = datedFacts(plan);
   const today = todayFact(plan);
   const candidates = [
     plan.cash.cashIsCheaper && cashFact(plan),
     ...pressing,
+    ...dated.filter(({ isPressing }) => isPressing),
     !plan.cash.cashIsCheaper && today,
     overtaking,
     yearRateFact(plan),
@@ -51,7 +53,7 @@ export const tellResult = (plan) => {
       ...candidates.slice(room).filter((fact) => fact !== today),
       reopening,
       targetFact(plan),
-      ...shortSpendFacts(plan),
+      ...dated.filter(({ isPressing }) => !isPressing),
       ...idleSourceFacts(plan),
       ...expiry.others,
     ].filter(Boolean),

@@ -16,6 +16,7 @@ import { CONFIRM_WITH_PROGRAMME } from "./disclaimer";
 import { tellHalves } from "./halves";
 import { tellHolding } from "./holding";
 import { listed, monthName, pointsOf, sentences } from "./phrases";
+import { sourceNames } from "./progressFacts";
 import { tellResult } from "./resultFacts";
 import { CANNOT_UNDO, tellTransfers } from "./transferWords";
 
@@ -40,7 +41,7 @@ const monthAnswer = (plan) => {
   const { hasExpired } = lapseEffect(plan);
   if (!booking)
     return `${trip.name} is out of reach on points for the next ${HORIZON_MONTHS} months${hasExpired ? ", even if your expired points are restored" : ""}.`;
-  const can = `You can book ${trip.name} with points ${whenText(plan)}`;
+  const can = `You can book ${trip.name} with points ${whenText(plan)}${booking.transfers.length ? `, by transferring from ${sourceNames(booking.transfers)}` : ""}`;
   if (!answer.lapsesFirst) return `${can}.`;
   const without = lapsed.booking
     ? `it is ${monthName(plan, lapsed.booking.t)}, and the wait ${effectText(plan, lapsed.booking.waitingCostUsd)}`
@@ -50,11 +51,22 @@ const monthAnswer = (plan) => {
   return `${can}, but only if the points are ${hasExpired ? "restored" : "kept alive"}. ${hasExpired ? "If they are gone" : "If they lapse"}, ${without}.`;
 };
 
+const deadlineText = (plan) => {
+  const closing = tellResult(plan).lead.find(
+    ({ id }) => id === "closing" || id === "untilLapse",
+  );
+  return (
+    closing?.deadline &&
+    `The last day for that is ${formatDay(closing.deadline)}${closing.id === "untilLapse" ? ", unless the points are kept alive" : ""}.`
+  );
+};
+
 const theAnswer = (plan) =>
   sentences(
     plan.cash.cashIsCheaper &&
       `Cash is the cheaper way to pay for ${plan.trip.name}, by ${formatUsd(plan.cash.cashSavesUsd, plan.dollarSign)}.`,
     monthAnswer(plan),
+    deadlineText(plan),
     plan.recommendation === "hold" && "Your points are worth holding.",
   );
 
@@ -82,12 +94,18 @@ const changesText = (plan) => {
   return changes.length > 0 && `That allows for ${listed(changes)}.`;
 };
 
+const sendText = ({ account, link, sent, received }) =>
+  `${formatPoints(sent)} from ${account.name}${received === sent ? "" : ` (${link.bonusPct ? `with its ${formatPercent(link.bonusPct)} bonus, ` : ""}that brings ${formatPoints(received)})`}`;
+
+const sourceText = ({ account: { name, balance, rate } }) =>
+  `${name} (${formatPoints(balance)}${rate ? `, earning ${formatPoints(rate)} a month` : ""})`;
+
 const transfersText = (plan) => {
   const transfers = tellTransfers(plan);
   if (!transfers) return null;
   const { feesUsd } = plan.booking;
   return sentences(
-    `To book, you would send ${listed(transfers.sends.map(({ label }) => label))}${feesUsd ? `, with ${formatUsd(feesUsd, plan.dollarSign)} in fees` : ""}.`,
+    `To book, you would send ${listed(plan.booking.transfers.map(sendText))}${feesUsd ? `, with ${formatUsd(feesUsd, plan.dollarSign)} in fees` : ""}.`,
     ...transfers.remarks.slice(1),
     CANNOT_UNDO,
   );
@@ -100,7 +118,7 @@ const theReasons = (plan) => {
     sentences(
       `It costs ${countOf(months[0].price, "point")} today. You hold ${formatPoints(account.balance)} in ${account.name}${rate === null ? "" : `, and earn ${formatPoints(rate)} a month`}.`,
       plan.sources.length > 0 &&
-        `You can also transfer from ${listed(plan.sources.map((source) => `${source.account.name} (${formatPoints(source.account.balance)})`))}.`,
+        `You can also transfer from ${listed(plan.sources.map(sourceText))}.`,
       tellStaleness({ ...account, today }),
       changesText(plan),
       toReach &&
@@ -112,7 +130,7 @@ const theReasons = (plan) => {
       !plan.cash.cashIsCheaper &&
         (plan.cash.isTie
           ? "So the two are level."
-          : "So points are the better value."),
+          : `So points ${plan.booking ? "are" : "would be"} the better value${plan.booking ? "" : ", if you had enough"}.`),
     ),
     holding &&
       sentences(
@@ -140,7 +158,7 @@ const theCost = (plan) => {
   );
 };
 
-const supposing = (plan, { id, arrival }, changed) => {
+const supposing = ({ id, arrival, detail }, changed) => {
   if (arrival)
     return [
       `the ${formatPoints(arrival.points)} points that you expect${arrival.label ? ` (${arrival.label})` : ""}`,
@@ -151,12 +169,12 @@ const supposing = (plan, { id, arrival }, changed) => {
       "the award price",
       `If it jumped 20%, to ${formatPoints(changed.months[0].price)}`,
     ];
-  return changed.rate === plan.rate
+  return id.startsWith("inflation")
     ? [
         "award inflation",
         `At ${formatPercent(changed.trip.awardInflationPct)} a year`,
       ]
-    : ["your earning rate", `At ${formatPoints(changed.rate)} a month`];
+    : ["your earning rate", `At ${detail}`];
 };
 
 /** The what-if that moves the month furthest. */
@@ -176,7 +194,7 @@ const theAssumption = (plan) => {
     return plan.booking
       ? "No single estimate moves this: the month holds even if the price jumps 20%."
       : "No single estimate changes this: a little more earning, or a flat price, would not be enough.";
-  const [subject, condition] = supposing(plan, most.whatIf, most.changed);
+  const [subject, condition] = supposing(most.whatIf, most.changed);
   const { booking, reach } = most.changed;
   const result = booking
     ? `you could book ${whenText(most.changed)}`
@@ -200,8 +218,7 @@ const theNextStep = (plan) => {
       "Type what you earn a month on the trip's result, or add an older balance.",
     reach === "waits_on_trip" &&
       `Start with ${plan.schedule.blockedBy}, or stop booking it first.`,
-    cash.cashIsCheaper &&
-      "Paying cash needs no wait, and leaves your points for another trip.",
+    cash.cashIsCheaper && "Paying cash needs no wait.",
     ...facts.map(({ title, text }) => (title ? `${title}. ${text}` : text)),
     !hasDeadline &&
       booking &&

@@ -31,6 +31,17 @@ export const planTotals = (plan) => {
   ];
 };
 
+/** Read from the scenario, so that a saved verdict says it too. */
+const overridesText = ({ trip, account }) => {
+  const overridden = [
+    trip.rateOverride !== undefined && "earning rate",
+    trip.cppCents !== account.cppCents && "point value",
+    trip.annualDriftPct !== (account.annualDriftPct ?? trip.annualDriftPct) &&
+      "drift",
+  ].filter(Boolean);
+  return overridden.length > 0 && `Uses this trip's own ${listed(overridden)}.`;
+};
+
 /** A plan in a few words, for lists and the log, with the same `conditions` as its result. */
 export const summarisePlan = (plan) => {
   const { booking, schedule, months, cash, dollarSign } = plan;
@@ -38,7 +49,8 @@ export const summarisePlan = (plan) => {
   const facts = [...lead, ...notes];
   const { label, kind } = labelVerdict(plan);
   const [deadline] = facts.flatMap((fact) => fact.deadline ?? []).sort();
-  const { held, price } = months[0];
+  // After an earlier trip, what counts is what that trip leaves.
+  const { held, price } = months[plan.firstMonth] ?? months[0];
   return {
     totals: planTotals(plan),
     recommendation: plan.recommendation,
@@ -53,11 +65,12 @@ export const summarisePlan = (plan) => {
       schedule.booked.length > 0 &&
         `Booked after ${listed(schedule.booked.map(({ name }) => name))}.`,
       ...facts.map((fact) => fact.short),
+      overridesText(plan),
     ].filter(Boolean),
-    deadline: deadline && formatDay(deadline),
+    nextDate: deadline && `Next date to watch: ${formatDay(deadline)}`,
     progress: {
       share: Math.min(1, held / price),
-      text: `${formatPoints(held)} of ${formatPoints(price)} points`,
+      text: `${formatPoints(held)} of ${formatPoints(price)} points${schedule.booked.length && !schedule.blockedBy ? " left by then" : ""}`,
     },
   };
 };

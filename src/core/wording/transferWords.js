@@ -43,7 +43,7 @@ export const tellTransfers = (plan) => {
       detail: `Brings ${formatPoints(transfer.received)}${transfer.feeUsd ? `, for a fee of ${formatUsd(transfer.feeUsd, dollarSign)}` : ""}. Leaves ${formatPoints(transfer.left)} there.`,
     })),
     remarks: [
-      `With your own ${formatPoints(booking.own)}, that books it and leaves ${formatPoints(left)} in ${account.name}.`,
+      `${booking.own ? `With your own ${formatPoints(booking.own)}, that` : "That"} books it and leaves ${formatPoints(left)} in ${account.name}.`,
       ownPointsText(plan),
       ifLapsedText(plan),
     ].filter(Boolean),

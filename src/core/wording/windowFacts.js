@@ -10,7 +10,7 @@ const closingReason = (plan, jump) => {
       price: () => `the price rises to ${formatPoints(jump.awardPoints)}`,
       bonusEnd: () => `the transfer bonus from ${jump.account.name} ends`,
       expire: () => `a batch of ${points()} expires`,
-      spend: () => `you spend ${points()}`,
+      spend: () => `your planned spend of ${points()} leaves too few`,
     }[jump.kind]?.() ?? `${jump.label} takes ${points()}`
   );
 };
@@ -20,7 +20,10 @@ const spanText = (plan, day) => {
   // A deadline is a fact; for points worth holding, or a trip cheaper in cash, it is no instruction.
   if (plan.worthHolding || plan.cash.cashIsCheaper)
     return `Bookable ${from ? `from ${from} ` : ""}until ${day}`;
-  return from ? `Book from ${from}, and by ${day}` : `Book by ${day}`;
+  if (!from) return `Book by ${day}`;
+  return day.endsWith(from)
+    ? `Book in ${from}, by ${day}`
+    : `Book from ${from}, and by ${day}`;
 };
 
 const closingFact = (plan, closing, rise) => {

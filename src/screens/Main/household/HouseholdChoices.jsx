@@ -9,7 +9,7 @@ import { findById, linksInto, tellLink } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { useSave } from "@hooks/useSave";
 import { selectIsPro, selectPlanInput } from "@redux/selectors";
-import { saveTrip } from "@redux/thunks/tripThunks";
+import { saveTrip, saveTripOrder } from "@redux/thunks/tripThunks";
 import CountLinkToggle from "./CountLinkToggle";
 
 const NO_TRIP = { id: "", name: "No other trip" };
@@ -22,6 +22,10 @@ const HouseholdChoices = ({ tripId }) => {
   const isPro = useFocusedSelector(selectIsPro);
   const trip = findById(records.trips, tripId);
   if (!isPro || !trip) return null;
+
+  const earlier = findById(records.trips, trip.afterTripId);
+  const neighbour =
+    earlier ?? records.trips.find(({ afterTripId }) => afterTripId === tripId);
 
   const renderLink = (link) => (
     <CountLinkToggle
@@ -52,6 +56,7 @@ const HouseholdChoices = ({ tripId }) => {
             onPress={() =>
               navigation.navigate(routes.linkEdit, {
                 toCurrencyId: trip.currencyId,
+                tripId,
               })
             }
           />
@@ -66,11 +71,28 @@ const HouseholdChoices = ({ tripId }) => {
               NO_TRIP,
               ...records.trips.filter((other) => other !== trip),
             ]}
-            value={findById(records.trips, trip.afterTripId)?.id ?? NO_TRIP.id}
+            value={earlier?.id ?? NO_TRIP.id}
             onChange={(id) =>
               save(saveTrip, { id: tripId, afterTripId: id || undefined })
             }
           />
+          {neighbour && (
+            <Button
+              look="small"
+              label={`Swap with ${neighbour.name}`}
+              onPress={() =>
+                save(
+                  saveTripOrder,
+                  {
+                    tripIds: earlier
+                      ? [tripId, earlier.id]
+                      : [neighbour.id, tripId],
+                  },
+                  "Trips swapped",
+                )
+              }
+            />
+          )}
         </Foldout>
       )}
     </>

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback } from "react";
 import { View } from "react-native";
 import { EditIcon } from "@assets/icons";
+import Button from "@components/Button";
+import Notice from "@components/cards/Notice";
 import Foldout from "@components/Foldout";
 import Page from "@components/frames/Page";
 import PageScroll from "@components/frames/PageScroll";
@@ -10,6 +12,7 @@ import StyledText from "@components/StyledText";
 import routes from "@config/routes";
 import {
   CONFIRM_WITH_PROGRAMME,
+  tellBalanceAge,
   tellHolding,
   tellRateSource,
   tellResult,
@@ -19,6 +22,7 @@ import { useBalanceSheet } from "../balances/useBalanceSheet";
 import ComingList from "../coming/ComingList";
 import HouseholdChoices from "../household/HouseholdChoices";
 import HouseholdNotices from "../household/HouseholdNotices";
+import SharedPointsNotices from "../household/SharedPointsNotices";
 import TransferList from "../household/TransferList";
 import VerdictButtons from "../log/VerdictButtons";
 import TroubleNotice from "../storage/TroubleNotice";
@@ -45,6 +49,7 @@ const ResultPage = ({ tripId, plan }) => {
   const { lead, notes } = tellResult(plan);
   const holding = tellHolding(plan);
   const rateSource = tellRateSource(plan);
+  const balanceAge = tellBalanceAge(plan);
   const needsRate = reach === "needs_rate";
 
   return (
@@ -80,6 +85,12 @@ const ResultPage = ({ tripId, plan }) => {
           }
         />
         {rateSource && <StyledText look="muted">{rateSource}</StyledText>}
+        {balanceAge && (
+          <Notice tone="plain" text={balanceAge}>
+            <Button look="small" label="Update balance" onPress={openSheet} />
+          </Notice>
+        )}
+        <SharedPointsNotices tripId={tripId} />
         <ResultNotes notes={notes} onOpen={open} />
         {!needsRate && rate === null && <RatePrompt plan={plan} />}
         <TransferList plan={plan} onOpenRow={openRow} />

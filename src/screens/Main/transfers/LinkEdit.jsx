@@ -16,7 +16,7 @@ import FormPage from "../forms/FormPage";
 import LinkTerms from "./LinkTerms";
 
 const LinkEdit = ({ route }) => {
-  const { linkId: id, toCurrencyId } = route.params ?? {};
+  const { linkId: id, toCurrencyId, tripId } = route.params ?? {};
   const link = useFocusedSelector(selectLink, id);
   const currencies = useFocusedSelector(selectCurrencies);
   const links = useFocusedSelector(selectLinks);
@@ -26,7 +26,7 @@ const LinkEdit = ({ route }) => {
     (values, changes) =>
       saveAndLeave(
         saveLink,
-        id ? { ...changes, id } : values,
+        id ? { ...changes, id } : { ...values, tripId },
         undefined,
         "Link saved",
       ),

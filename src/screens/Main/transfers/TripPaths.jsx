@@ -47,6 +47,7 @@ const TripPaths = ({ trip }) => {
   return (
     <Section title={trip.name}>
       <StyledText>{told.held}</StyledText>
+      {told.caveat && <StyledText look="muted">{told.caveat}</StyledText>}
       <ShowMoreList
         items={told.paths}
         count={4}

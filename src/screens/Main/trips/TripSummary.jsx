@@ -52,6 +52,9 @@ const TripSummary = ({ trip }) => {
           {summary.conditions.length > 0 && (
             <StyledText look="label">{summary.conditions.join(" ")}</StyledText>
           )}
+          {summary.nextDate && !summary.conditions.length && (
+            <StyledText look="label">{summary.nextDate}</StyledText>
+          )}
           {holding && (
             <StyledText look="caption">
               {`Worth holding. ${holding.reason} ${holding.against}`.trim()}
