@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { AccessibilityInfo, Linking } from "react-native";
 import { pressAll } from "../journeys/steps";
 import { device, isAndroid } from "../support/device";
 import { app, settle } from "../support/nativeApp";
@@ -41,6 +41,9 @@ test.each([
     await openPaywall();
     await app.press("Choose monthly");
     await app.see(message);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining(message),
+    );
     await app.see("You are on the free plan.");
     mockCalls = {};
     await app.press("Choose monthly");

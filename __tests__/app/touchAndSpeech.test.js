@@ -98,6 +98,7 @@ test("a screen reader hears a field's error, a failed save and a toast", async (
   await app.type("New balance", "41000");
   device.storage.failWhen = ({ kind }) => kind === "write";
   await app.press("Save");
+  expect(spoken().pop()).toMatch(/^Not saved\n.*disk is full/);
 
   device.storage.failWhen = () => false;
   await pressAll(app, "OK", "Save");

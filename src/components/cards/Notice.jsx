@@ -1,10 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { tones, useColors } from "@assets/theme";
+import { useAnnouncement } from "@utils/useAnnouncement";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
 
 const Notice = ({ title, text, tone = "info", role, onPress, children }) => {
   const colors = useColors();
+  useAnnouncement(
+    ["alert", "status"].includes(role) &&
+      [title, text].filter(Boolean).join("\n"),
+  );
   const Box = onPress ? TouchTarget : View;
   const { fill, wash } = tones[tone];
   // Blue fills belong to inputs and to the answer, so news that is neither good nor bad is grey.

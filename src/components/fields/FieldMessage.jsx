@@ -1,13 +1,9 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useAnnouncement } from "@utils/useAnnouncement";
 import StyledText from "../StyledText";
 
 /** The error and the hint under the field of this `label`. */
 const FieldMessage = ({ label, error, hint }) => {
-  // Phones ignore the alert role on text, which is what a browser announces.
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
-  }, [label, error]);
+  useAnnouncement(error && `${label}: ${error}`);
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { ScrollView } from "react-native";
 import { themedStyles } from "@assets/theme";
+import { useAnnouncement } from "@utils/useAnnouncement";
 import Button from "../Button";
 import StyledText from "../StyledText";
 import Overlay from "./Overlay";
@@ -10,6 +11,7 @@ const Dialog = ({
   onAnswer,
 }) => {
   const styles = useStyles();
+  useAnnouncement(`${title}\n${message}`);
   return (
     <Overlay label={title} onDismiss={() => onAnswer()}>
       <Scrim style={styles.scrim}>

@@ -1,16 +1,13 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { themedStyles } from "@assets/theme";
+import { useAnnouncement } from "@utils/useAnnouncement";
 import StyledText from "../StyledText";
 
-// A phone's screen reader does not read out a view for appearing; a browser's reads the alert.
 const ToastText = ({ text, isVisible }) => {
   const styles = useStyles();
-  useEffect(() => {
-    if (isVisible && text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text, isVisible]);
+  useAnnouncement(isVisible && text);
   return (
     <View style={styles.toast} aria-hidden={!isVisible}>
       <StyledText look="label" role="alert" style={styles.text}>
