@@ -1,5 +1,4 @@
-import { dayOf } from "../dates/calendar";
-import { formatDay } from "../dates/format";
+import { formatMoment } from "../dates/format";
 import { countOf } from "../numbers/format";
 import { COLLECTION_NAMES, COLLECTIONS } from "./collections";
 
@@ -98,8 +97,6 @@ export const tellContents = (data) =>
     ].filter(Boolean),
   );
 
-const dayText = (moment) => formatDay(dayOf(new Date(moment)));
-
 // Data from before changes were noted still shows when its records were made.
 const lastChangeTime = ({ currencies, trips, verdicts }, lastChangedAt) =>
   Date.parse(lastChangedAt) ||
@@ -113,11 +110,11 @@ export const tellImport = ({ data, exportedAt }, records, lastChangedAt) => {
   const changedAt = lastChangeTime(records, lastChangedAt);
   const isOlder = changedAt > Date.parse(exportedAt);
   const made = exportedAt
-    ? `It was made on ${dayText(exportedAt)}.`
+    ? `It was made on ${formatMoment(exportedAt)}.`
     : "It does not say when it was made.";
   return [
     isOlder &&
-      `This backup is older than your data. The changes that you have made since, the latest on ${dayText(changedAt)}, will be lost.`,
+      `This backup is older than your data. The changes that you have made since, the latest on ${formatMoment(changedAt)}, will be lost.`,
     `The backup has ${tellContents(data)}. ${made}`,
     `It replaces your ${tellContents(records)}, and your settings.`,
   ]

@@ -1,7 +1,9 @@
 import { tellStaleness } from "../currency/currencyWords";
+import { tellMissingAmounts } from "../currency/earningRate";
 import { daysBetween } from "../dates/calendar";
 import { formatDay } from "../dates/format";
 import { formatCents, formatPercent, formatPoints } from "../numbers/format";
+import { sentences } from "./phrases";
 
 const OVERRIDES = {
   earningRate: ({ rate }, own, { earning }) =>
@@ -27,14 +29,23 @@ export const tellOverrides = (plan) =>
     };
   });
 
-/** Whether the rate is still the user's estimate, or has taken over from one. Null when there is nothing to say. */
-export const tellRateSource = ({ origins: { fields, rateEstimate }, rate }) => {
+/** Whether the rate is still the user's estimate, has taken over from one, or may be too low. Null when there is nothing to say. */
+export const tellRateSource = ({
+  origins: { fields, rateEstimate, earning },
+  rate,
+}) => {
   const { source } = fields.earningRate;
   if (source === "guess")
     return `${formatPoints(rate)} a month is your estimate. Once two balance updates are 28 days apart, their rate takes over.`;
-  return source === "derived" && rateEstimate !== null && rateEstimate !== rate
-    ? `Your updates show ${formatPoints(rate)} a month, which has taken over from your estimate of ${formatPoints(rateEstimate)}.`
-    : null;
+  if (source !== "derived") return null;
+  return (
+    sentences(
+      rateEstimate !== null &&
+        rateEstimate !== rate &&
+        `Your updates show ${formatPoints(rate)} a month, which has taken over from your estimate of ${formatPoints(rateEstimate)}.`,
+      tellMissingAmounts(earning)?.text,
+    ) || null
+  );
 };
 
 /** A month or two without an update moves the answer too, well before the balance counts as stale. */
