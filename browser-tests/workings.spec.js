@@ -4,6 +4,7 @@ import { journeys } from "../__tests__/journeys/workings";
 import { example } from "../__tests__/support/records";
 import { test, testJourneys } from "./appTest";
 import { driveApp } from "./driveApp";
+import { testScreens } from "./screenChecks";
 
 testJourneys(journeys);
 
@@ -60,4 +61,17 @@ test("an edit left by a closed tab never undoes a later one", async ({
   await app.see("Sky Miles Club");
   await expect.poll(() => notes(page)).toEqual([]);
   await app.seeStored("trips", [{ awardPoints: 70000 }]);
+});
+
+testScreens({
+  "workings-put-back": [
+    { data: example() },
+    [
+      "Trips",
+      "Tokyo",
+      "How this was worked out",
+      "Change the sign of Award inflation",
+    ],
+    "Put back 5%",
+  ],
 });

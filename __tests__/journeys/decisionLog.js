@@ -29,6 +29,32 @@ const openBooking = async (app, trip) => {
   await pressAll(app, "Save verdict", "I booked this");
 };
 
+/** 40,000 held against a price of 30,000, and 25 days from expiry. */
+export const nearExpiry = (currency) => ({
+  data: example({
+    trip: { awardPoints: 30000 },
+    currency: {
+      expiryType: "inactivity",
+      inactivityMonths: 24,
+      lastActivityDate: "2025-01-31",
+      ...currency,
+    },
+  }),
+});
+
+const bookNearExpiry = async (app, currency) => {
+  await openTrip(app, nearExpiry(currency));
+  await app.press("I booked this");
+};
+
+const seeActivity = async (app, counts) => {
+  await app.press("Save");
+  await app.see("Booking recorded");
+  const update = (await app.stored("balanceUpdates")).at(-1);
+  app.expect(update.balance).toBe(10000);
+  app.expect(Boolean(update.countsAsActivity)).toBe(counts);
+};
+
 export const WITH_TRANSFER = {
   pro: true,
   data: example({
@@ -113,7 +139,11 @@ export const journeys = {
       );
       await app.type("Actual booking month", "Mar 2027");
       await app.press("Save");
-      await app.see("Mar 2027 has not come yet");
+      await seeAll(
+        app,
+        "Mar 2027 has not come yet",
+        "That month is in the future.",
+      );
       await app.seeStored("verdicts", [{ status: "pending" }]);
       await app.press("Record it");
       await app.see(/^Right$/);
@@ -161,8 +191,10 @@ export const journeys = {
     await app.seeValue("New balance", "10,000");
     await app.type("Points paid", "32,500");
     await app.seeValue("New balance", "7,500");
-    await app.press("Save");
-    await app.see("Booking recorded");
+    await pressAll(app, "Remove this trip from my list", "Save");
+    await app.see(
+      "Booking recorded: balance updated, verdict graded, trip kept",
+    );
     await app.seeStored("verdicts", [
       {
         status: "right",
@@ -183,18 +215,20 @@ export const journeys = {
     app.expect(await app.stored("trips")).toHaveLength(1);
   },
 
-  "a typed new balance stays when the price changes, and the trip can go":
-    async (app) => {
-      await openBooking(app);
-      await app.type("New balance", "11000");
-      await app.type("Points paid", "31000");
-      await app.seeValue("New balance", "11,000");
-      await pressAll(app, "Remove this trip from my list", "Save");
-      await app.see("Name a trip to see when you can book it.");
-      await app.seeStored("currencies", [{ balance: 11000 }]);
-      await app.press("Log");
-      await seeAll(app, "Tokyo", /^Right$/);
-    },
+  "a typed new balance stays when the price changes, and the trip goes": async (
+    app,
+  ) => {
+    await openBooking(app);
+    await app.type("New balance", "11000");
+    await app.type("Points paid", "31000");
+    await app.seeValue("New balance", "11,000");
+    await app.press("Save");
+    await app.see("verdict graded, trip removed");
+    await app.see("Name a trip to see when you can book it.");
+    await app.seeStored("currencies", [{ balance: 11000 }]);
+    await app.press("Log");
+    await seeAll(app, "Tokyo", /^Right$/);
+  },
 
   "a booking offers to close the planned spend that it matches": async (
     app,
@@ -225,6 +259,33 @@ export const journeys = {
       "Delete",
     );
     await app.seeStored("verdicts", [{ status: "pending" }]);
+  },
+
+  "a booking with points counts as activity": async (app) => {
+    await bookNearExpiry(app);
+    await seeActivity(app, true);
+  },
+
+  "a booking's activity can be switched off": async (app) => {
+    await bookNearExpiry(app);
+    await app.press("Counts as activity against expiry");
+    await seeActivity(app, false);
+  },
+
+  "a booking is no activity where only earning counts, and says why": async (
+    app,
+  ) => {
+    await bookNearExpiry(app, { name: "My miles", programme: "Flying Blue" });
+    await app.see("Flying Blue counts only earning as activity.");
+    await seeActivity(app, false);
+  },
+
+  "a booking with nothing to grade or record says so": async (app) => {
+    await openTrip(app, { data: example() });
+    await app.press("I booked this");
+    await app.see("Tokyo has no open verdict, so nothing is graded.");
+    await pressAll(app, "Cash", "Remove this trip from my list", "Save");
+    await app.see("Nothing to record, so nothing changed");
   },
 
   "a booking paid in cash leaves the balance alone": async (app) => {

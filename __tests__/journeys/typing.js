@@ -76,7 +76,7 @@ export const journeys = {
       });
       await app.see("= $4,550.00");
       await app.type("Cash price", "120,500");
-      await app.press("Save");
+      await pressAll(app, "Save", "Keep KWD\u00a050.000");
       await app.see("Save verdict");
       await expectStored(app, "trips", { cashPrice: 120.5, fxToUsd: 3.25 });
     },
@@ -94,7 +94,7 @@ export const journeys = {
       });
       await app.type("US dollars per 1 GBP", "1.25");
       await seeAll(app, "£650.00 = $812.50", "£50.00 = $62.50");
-      await app.press("Save");
+      await pressAll(app, "Save", "Keep £50.00");
       await app.see("Save verdict");
       await expectStored(app, "trips", { cashPrice: 650, cashCurrency: "GBP" });
     },
@@ -111,6 +111,30 @@ export const journeys = {
       await app.press("JPY");
       await app.type("US dollars per 1 JPY", "0.0067");
       await app.see("¥130,000 = $871.00");
+    },
+
+  "an upside-down rate, and taxes left in the old currency, are asked about at Save":
+    async (app) => {
+      await openTripForm(app, {
+        cashCurrency: "GBP",
+        cashPrice: 1150,
+        taxesCash: 65,
+        fxToUsd: 1.27,
+      });
+      await typeAll(app, {
+        "Cash currency": "JPY",
+        "Cash price": "185,000",
+        "US dollars per 1 JPY": "150",
+      });
+      await app.press("Save");
+      await app.see("Is this rate the wrong way round?");
+      await app.press("Use 0.006667");
+      await app.see("£65.00 would be saved as ¥65.");
+      // £65 × 1.27 = $82.55, and ÷ 0.006667 = ¥12,381.9.
+      await app.press("Convert to ¥12,382");
+      await app.seeStored("trips", [
+        { cashPrice: 185000, taxesCash: 12382, fxToUsd: 0.006667 },
+      ]);
     },
 
   "an award price pasted with its taxes fills both fields": async (app) => {

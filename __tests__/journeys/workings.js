@@ -1,5 +1,5 @@
 import { aCurrency, aTrip, example, NOW } from "../support/records";
-import { openTrip, pressAll, seeAll } from "./steps";
+import { openTrip, pressAll, seeAll, typeAll } from "./steps";
 
 const openWorkings = async (app, data = example()) => {
   await openTrip(app, { data });
@@ -132,6 +132,58 @@ export const journeys = {
     await app.press("Reset Earning rate to 2,000");
     await app.see(/^\$130\.50$/);
     await app.seeValue("Earning rate", "2,000");
+  },
+
+  "each edited row can be put back to what it was when the screen opened":
+    async (app) => {
+      const trip = { estimated: ["awardInflationPct"], cppOverride: 2 };
+      await openWorkings(app, example({ trip }));
+      await app.see("Edits here change your real trip.");
+      await app.seeNo("Put back");
+      await typeAll(app, {
+        "Award price": "45000",
+        "Cash price": "900",
+        "Award inflation": "9",
+      });
+      await app.type("Award price", "30000");
+      await app.leave("Award price");
+      await app.press("Reset Cents per point to 1.5¢");
+      await app.seeStored("trips", [{ awardPoints: 30000, cashPrice: 900 }]);
+      await pressAll(
+        app,
+        "Put back 60,000 as Award price",
+        "Put back $1,400.00 as Cash price",
+        "Put back 5% as Award inflation",
+        "Put back 2¢ as Cents per point",
+      );
+      await app.seeStored("trips", [aTrip(trip)]);
+      await app.seeValue("Award price", "60,000");
+      await app.seeNo("Put back");
+    },
+
+  "a value that is still being typed can be put back, in a currency too":
+    async (app) => {
+      await app.start({ data: example() });
+      await pressAll(app, "Sky Miles Club", "Monthly loss");
+      await app.see("Edits here change your real currency.");
+      await app.type("Annual drift", "4");
+      await app.press("Put back 10% as Annual drift");
+      await app.seeValue("Annual drift", "10");
+      await app.press("Back");
+      await app.seeStored("currencies", [aCurrency()]);
+    },
+
+  "an exchange rate that has lost its point is asked about": async (app) => {
+    const trip = { cashCurrency: "GBP", cashPrice: 1150, fxToUsd: 1.25 };
+    await openWorkings(app, example({ trip }));
+    await app.type("US dollars per 1 GBP", "127");
+    await app.leaveApp();
+    app.expect(await app.stored("trips")).toEqual([aTrip(trip)]);
+    await app.returnToForeground(NOW);
+    await app.leave("US dollars per 1 GBP");
+    await app.see("£1,150.00 = $146,050.00");
+    await app.press("Use 1.27");
+    await app.seeStored("trips", [{ fxToUsd: 1.27 }]);
   },
 
   "a currency's own workings change the currency": async (app) => {

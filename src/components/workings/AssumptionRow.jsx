@@ -67,6 +67,15 @@ const AssumptionRow = (row) => {
           style={styles.action}
         />
       )}
+      {typing.putBackTo && (
+        <Button
+          look="small"
+          label={`Put back ${typing.putBackTo}`}
+          name={`Put back ${typing.putBackTo} as ${label}`}
+          onPress={typing.putBack}
+          style={styles.action}
+        />
+      )}
       {resetTo && (
         <Button
           look="small"

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from "react";
+import { useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { longColumn } from "@utils/display";
 import { pageContent } from "../frames/pageContent";
@@ -8,8 +8,20 @@ import WorkingsRows from "./WorkingsRows";
 
 const ROOM_ABOVE_ROW = 56;
 
-/** The core's workings under their section titles, opened at the row `rowId`. */
-const WorkingsList = ({ rows, rowId, intro, editor, onUpdateBalance }) => {
+const noRows = () => [];
+
+/**
+ * The core's workings under their section titles, opened at the row `rowId`.
+ * `readLaterRows` makes any that follow `rows`, and is not called for each key while they are out of view.
+ */
+const WorkingsList = ({
+  rows,
+  readLaterRows = noRows,
+  rowId,
+  intro,
+  editor,
+  onUpdateBalance,
+}) => {
   const scroll = useRef(null);
   const hasScrolled = useRef(false);
 
@@ -22,15 +34,7 @@ const WorkingsList = ({ rows, rowId, intro, editor, onUpdateBalance }) => {
     });
   }, []);
 
-  const [opening, rest] = useMemo(() => {
-    const secondSection = rows.findIndex(
-      ({ section }) => section !== rows[0].section,
-    );
-    return secondSection < 0
-      ? [rows, []]
-      : [rows.slice(0, secondSection), rows.slice(secondSection)];
-  }, [rows]);
-  const { drawn, onRowsLayout, onScroll } = useRowsInView(rest);
+  const { drawn, onRowsLayout, onScroll } = useRowsInView(readLaterRows);
   const shared = { rowId, onFound: handleFound, editor, onUpdateBalance };
 
   return (
@@ -41,7 +45,7 @@ const WorkingsList = ({ rows, rowId, intro, editor, onUpdateBalance }) => {
       contentContainerStyle={styles.content}
     >
       {intro && <View style={styles.intro}>{intro}</View>}
-      <WorkingsRows rows={opening} {...shared} />
+      <WorkingsRows rows={rows} {...shared} />
       <WorkingsRows rows={drawn} onTopLayout={onRowsLayout} {...shared} />
     </PageScroll>
   );

@@ -5,24 +5,24 @@ const PAUSE_MS = 400;
 
 /**
  * The rows to draw. While they are all below the screen they wait for a pause
- * in typing, so that a keystroke redraws only what can be seen.
+ * in typing, so that a keystroke works out and redraws only what can be seen.
  */
-export const useRowsInView = (rows) => {
+export const useRowsInView = (readRows) => {
   const { height } = useWindowDimensions();
   const [isInView, setIsInView] = useState(true);
   const [, redraw] = useState(null);
-  const drawn = useRef(rows);
+  const drawn = useRef(readRows);
   const position = useRef({ top: 0, scrolled: 0 });
-  if (isInView) drawn.current = rows;
+  if (isInView) drawn.current = readRows;
 
   useEffect(() => {
-    if (drawn.current === rows) return undefined;
+    if (drawn.current === readRows) return undefined;
     const timer = setTimeout(() => {
-      drawn.current = rows;
-      redraw(rows);
+      drawn.current = readRows;
+      redraw({});
     }, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [rows]);
+  }, [readRows]);
 
   const move = useCallback(
     (change) => {
@@ -40,5 +40,6 @@ export const useRowsInView = (rows) => {
     }),
     [move],
   );
-  return { drawn: drawn.current, ...handlers };
+  const readDrawn = drawn.current;
+  return { drawn: useMemo(() => readDrawn(), [readDrawn]), ...handlers };
 };

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
-import { doubtField, readField } from "@core";
+import { readField } from "@core";
 
 const withEarlier = (problem, verb, earlier) =>
   earlier.value === null ? problem : `${problem} ${verb} ${earlier.result}.`;
@@ -8,9 +8,12 @@ const withEarlier = (problem, verb, earlier) =>
 /**
  * The text of an assumption while it is edited. The figures follow a valid value at once,
  * and it is stored on leaving the field, the screen or the app. Any other text gives way
- * to the value from before the first key.
+ * to the value from before the first key. `putBackTo` is what an edited row showed when the screen opened.
  */
-export const useTyping = ({ edit, value, result, cashCurrency, editor }) => {
+export const useTyping = (row) => {
+  const { edit, value, result, resetTo, cashCurrency, editor } = row;
+  const [opened] = useState(row);
+  const [isEdited, setIsEdited] = useState(false);
   // Without a `text`, the field shows the row's own value.
   const [shown, setShown] = useState({});
   // What is typed and not yet stored: `{ text, value, problem, isNew, earlier }`.
@@ -21,6 +24,7 @@ export const useTyping = ({ edit, value, result, cashCurrency, editor }) => {
     const read = readField(edit, text, cashCurrency);
     const isNew = !read.problem && read.value !== earlier.value;
     entry.current = { ...read, text, isNew, earlier };
+    setIsEdited(true);
     editor.tryOut(edit, isNew ? read.value : undefined);
     setShown({
       text,
@@ -63,17 +67,33 @@ export const useTyping = ({ edit, value, result, cashCurrency, editor }) => {
     const leaving = AppState.addEventListener("change", (status) => {
       const typed = entry.current;
       // Nobody is there to answer a question, so a doubtful value waits in its field.
-      if (status !== "active" && typed?.isNew && !doubtField(edit, typed.value))
+      if (
+        status !== "active" &&
+        typed?.isNew &&
+        !editor.doubtOf(edit, typed.value)
+      )
         latestFinish.current();
     });
     return () => {
       leaving.remove();
       latestFinish.current();
     };
-  }, [edit]);
+  }, [edit, editor]);
+
+  const drop = () => {
+    entry.current = null;
+    end();
+  };
+  // An override made on this screen has its way back already: the reset.
+  const canPutBack =
+    isEdited &&
+    value !== opened.value &&
+    cashCurrency === opened.cashCurrency &&
+    (opened.resetTo || !resetTo);
 
   return {
     ...shown,
+    putBackTo: canPutBack ? opened.result : undefined,
     change,
     finish,
     retry: () => {
@@ -81,9 +101,13 @@ export const useTyping = ({ edit, value, result, cashCurrency, editor }) => {
       return finish();
     },
     reset: () => {
-      entry.current = null;
-      end();
+      drop();
+      setIsEdited(Boolean(opened.resetTo));
       return editor.reset(edit);
+    },
+    putBack: () => {
+      drop();
+      return editor.putBack(edit, opened);
     },
   };
 };

@@ -1,3 +1,4 @@
+export { doubtEdit } from "./priceDoubts";
 export {
   countLinks,
   dropTrip,

@@ -14,6 +14,7 @@ import { priceKind } from "../money/cashCurrencies";
 import { writeNumber } from "../numbers/readNumber";
 import { priceToday } from "../plan/price";
 import * as field from "../records/fields";
+import { doubtLeftPrices, doubtTripRate } from "./priceDoubts";
 import { pricingRules } from "./schemas";
 import { cashCode, isForeignCode, sortOutPrices } from "./typedPrices";
 
@@ -80,6 +81,10 @@ export const tripForm = ({ trip = {}, records, today }) => ({
       records.trips.filter(({ id }) => id !== trip.id),
       "trip",
     ),
+    fxToUsd: (rate, typed) =>
+      doubtTripRate(typed.values, records.settings)(rate, typed),
+    // After the rate, which it converts with.
+    cashCurrency: doubtLeftPrices(trip, records.settings),
     targetMonth: doubtFarDate(today, { yearsBack: 1 }),
   },
 });

@@ -6,54 +6,74 @@ import { monthText, orBlank, typedNumber, unused } from "../forms/typedFields";
 import { readField } from "../forms/numberFields";
 import { writeNumber } from "../numbers/readNumber";
 import { readSnapshot, takeSnapshot } from "../plan/snapshot";
+import { findProgramme } from "../programmes/findProgramme";
 import { findById, ofCurrency } from "../records/lookup";
 import { openVerdictsOf } from "./bookingEdits";
 import { doubtFutureMonth, typedOutcomeMonth } from "./outcomeForm";
 
 const pointsText = (points) => writeNumber(points, "points");
 
+/** Why a spend would not reset this currency's clock, when its listed programme says so. */
+const whyNoActivity = ({ programme, name }) => {
+  const listed = findProgramme(programme ?? name);
+  return /only earning counts/i.test(listed?.note ?? "")
+    ? `${listed.name} counts only earning as activity.`
+    : undefined;
+};
+
+/** The booking with its balances and open verdicts as they are stored now. A deleted currency stays as it was. */
+export const followRecords = (booking, records) => {
+  const follow = (account) => {
+    const currency = findById(records.currencies, account.currencyId);
+    if (!currency) return account;
+    const { today } = booking;
+    return {
+      ...account,
+      name: currency.name,
+      balance: readBalanceFacts({ records, currency, today }).balance,
+      hasClock: currency.expiryType === "inactivity",
+      whyNoActivity: whyNoActivity(currency),
+      expected: ofCurrency(records.expectedChanges, currency.id),
+    };
+  };
+  return {
+    ...booking,
+    own: follow(booking.own),
+    sources: booking.sources.map(follow),
+    verdicts: openVerdictsOf(records.verdicts, booking.tripId),
+  };
+};
+
 /**
- * What a booking draws on. `own` and each of `sources` is `{ currencyId, name, balance, balanceField, hasClock, expected }`.
+ * What a booking draws on. `own` and each of `sources` is an account: its `currencyId`, its
+ * `balanceField` and `activityField` in the form, and what `followRecords` reads about it.
  * A source adds what the plan `sent`, and its `sentField`; `received` is what they all bring.
  */
 export const describeBooking = ({ records, plan, tripId }) => {
   const { today, tripName, currencyId, priceIn } = readSnapshot(
     takeSnapshot(plan),
   );
-  const account = (id, balanceField) => {
-    const currency = findById(records.currencies, id);
-    const { balance } = readBalanceFacts({ records, currency, today });
-    const hasClock = currency.expiryType === "inactivity";
-    return {
-      currencyId: id,
-      name: currency.name,
-      balance,
-      balanceField,
-      hasClock,
-      expected: ofCurrency(records.expectedChanges, id),
-    };
-  };
   const transfers = plan.answer.transfers ?? [];
-  const own = account(currencyId, "newBalance");
-  const sources = transfers.map(({ linkId, sent }, at) => ({
-    ...account(
-      findById(records.transferLinks, linkId).fromCurrencyId,
-      `sourceBalance${at}`,
-    ),
-    sent,
-    sentField: `sent${at}`,
-  }));
-  return {
+  const booking = {
     tripId,
     tripName,
     today,
-    own,
-    sources,
+    own: {
+      currencyId,
+      balanceField: "newBalance",
+      activityField: "countsAsActivity",
+    },
+    sources: transfers.map(({ linkId, sent }, at) => ({
+      currencyId: findById(records.transferLinks, linkId).fromCurrencyId,
+      balanceField: `sourceBalance${at}`,
+      activityField: `sourceActivity${at}`,
+      sent,
+      sentField: `sent${at}`,
+    })),
     price: priceIn(monthOf(today)),
     received: transfers.reduce((sum, { received }) => sum + received, 0),
-    canResetClock: [own, ...sources].some(({ hasClock }) => hasClock),
-    verdicts: openVerdictsOf(records.verdicts, tripId),
   };
+  return followRecords(booking, records);
 };
 
 /** Each account with the `change` that the booking makes to it. */
@@ -71,7 +91,7 @@ const changesFrom = ({ own, sources }, amountIn) => [
 ];
 
 /** The text of each new balance, from the amounts as typed. It is empty where the last balance cannot cover them. */
-export const suggestBalances = (booking, typed) =>
+const suggestBalances = (booking, typed) =>
   Object.fromEntries(
     changesFrom(booking, (name) => readField("balance", typed[name]).value).map(
       ({ balanceField, balance, change }) => [
@@ -80,6 +100,21 @@ export const suggestBalances = (booking, typed) =>
       ],
     ),
   );
+
+/** The new balances that are still as suggested `before`, as they are suggested `after`. Each is `[booking, typed]`. */
+export const followBalances = (before, after) => {
+  const [, typed] = after;
+  const suggested = suggestBalances(...before);
+  return Object.fromEntries(
+    Object.entries(suggestBalances(...after)).filter(
+      ([field, text]) =>
+        typed[field] === suggested[field] && typed[field] !== text,
+    ),
+  );
+};
+
+const eachAccount = ({ own, sources }, entry) =>
+  Object.fromEntries([own, ...sources].map(entry));
 
 const eachSource = ({ sources }, entry) =>
   Object.fromEntries(sources.map(entry));
@@ -94,10 +129,12 @@ const schemaFor = (booking, { paidCash, updatesBalance }) => {
     actualAwardPoints: paidCash ? unused : spends ? price : orBlank(price),
     updatesBalance: v.boolean(),
     ...eachSource(booking, ({ sentField }) => [sentField, points]),
-    ...eachSource(booking, ({ balanceField }) => [balanceField, points]),
+    ...eachAccount(booking, ({ balanceField }) => [balanceField, points]),
     received: points,
-    newBalance: points,
-    countsAsActivity: v.boolean(),
+    ...eachAccount(booking, ({ activityField }) => [
+      activityField,
+      v.boolean(),
+    ]),
     removesTrip: v.boolean(),
   });
 };
@@ -118,8 +155,11 @@ export const bookingForm = (booking) => {
       updatesBalance: true,
       ...amounts,
       ...suggestBalances(booking, amounts),
-      countsAsActivity: false,
-      removesTrip: false,
+      ...eachAccount(booking, (account) => [
+        account.activityField,
+        !account.whyNoActivity,
+      ]),
+      removesTrip: true,
     },
     schema: v.lazy((typed) => schemaFor(booking, typed)),
     doubts: { actualMonth: doubtFutureMonth(booking.today) },
@@ -138,12 +178,24 @@ export const bookingFromForm = (booking, values) => {
       ({ change, balance, balanceField }) =>
         change !== 0 || values[balanceField] !== balance,
     )
-    .map(({ currencyId, balanceField, change, hasClock }) => ({
-      currencyId,
-      balance: values[balanceField],
-      oneOffPoints: change,
-      ...(hasClock && values.countsAsActivity && { countsAsActivity: true }),
-    }));
+    .map(
+      ({
+        currencyId,
+        balance,
+        balanceField,
+        activityField,
+        change,
+        hasClock,
+      }) => ({
+        currencyId,
+        // A balance that is only the suggested one is worked out again at the save.
+        ...(values[balanceField] !== balance + change && {
+          balance: values[balanceField],
+        }),
+        oneOffPoints: change,
+        ...(hasClock && values[activityField] && { countsAsActivity: true }),
+      }),
+    );
   return {
     tripId: booking.tripId,
     actualMonth,

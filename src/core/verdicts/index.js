@@ -5,7 +5,8 @@ export {
   bookingFromForm,
   describeBooking,
   expectedAs,
-  suggestBalances,
+  followBalances,
+  followRecords,
 } from "./bookingForm";
 export { tellBalanceBefore, tellBooked, tellBooking } from "./bookingWords";
 export { regradeRecorded } from "./grading";

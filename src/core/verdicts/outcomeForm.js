@@ -25,7 +25,7 @@ export const doubtFutureMonth = (today) => (month) =>
   month > monthOf(today)
     ? question(
         `${formatMonth(month)} has not come yet`,
-        "This is the month in which you booked, not the month of the trip.",
+        "That month is in the future. Give the month in which you booked, not the month of the trip.",
         [["Record it"]],
       )
     : null;

@@ -11,7 +11,7 @@ const BookingEdit = ({ route }) => {
     selectBooking(store.getState(), route.params.tripId),
   );
   return booking ? (
-    <BookingForm booking={booking} />
+    <BookingForm opened={booking} />
   ) : (
     <MissingRecordPage noun="trip" />
   );

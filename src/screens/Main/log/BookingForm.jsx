@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import FormField from "@components/fields/FormField";
 import MonthField from "@components/fields/MonthField";
@@ -9,12 +10,16 @@ import {
   bookingForm,
   bookingFromForm,
   expectedAs,
+  followBalances,
+  followRecords,
   tellMatch,
   tellBooked,
   tellBooking,
 } from "@core";
 import { useDialog } from "@hooks/useDialog";
 import { useEditor } from "@hooks/useEditor";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
+import { selectRecords } from "@redux/selectors";
 import { recordBooking } from "@redux/thunks/verdictThunks";
 import FormPage from "../forms/FormPage";
 import SpendFields from "./SpendFields";
@@ -24,7 +29,9 @@ const PAYMENTS = [
   { value: true, label: "Cash" },
 ];
 
-const BookingForm = ({ booking }) => {
+const BookingForm = ({ opened }) => {
+  const [booking, setBooking] = useState(opened);
+  const records = useFocusedSelector(selectRecords);
   const navigation = useNavigation();
   const { ask } = useDialog();
   const { form, saveAndLeave } = useEditor(
@@ -45,6 +52,17 @@ const BookingForm = ({ booking }) => {
       );
     },
   );
+
+  useEffect(() => {
+    // The booking's own save is not a change to follow.
+    if (form.isSaving()) return;
+    const next = followRecords(booking, records);
+    const typed = form.getValues();
+    form.fill(followBalances([booking, typed], [next, typed]));
+    setBooking(next);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- only new records move a balance
+  }, [records]);
+
   const paidCash = useWatch({ control: form.control, name: "paidCash" });
 
   return (

@@ -1,9 +1,11 @@
 import { Fragment } from "react";
 import { useWatch } from "react-hook-form";
+import { View } from "react-native";
 import FormField from "@components/fields/FormField";
 import NumberField from "@components/fields/NumberField";
 import Toggle from "@components/fields/Toggle";
-import { suggestBalances, tellBalanceBefore } from "@core";
+import StyledText from "@components/StyledText";
+import { followBalances, tellBalanceBefore } from "@core";
 
 // These fields are named after their place in the booking, and all read as a balance does.
 const PointsField = (props) => (
@@ -12,7 +14,7 @@ const PointsField = (props) => (
 
 /** What a booking with points took, and the balances that it leaves. */
 const SpendFields = ({ form, booking }) => {
-  const { own, sources, canResetClock } = booking;
+  const { own, sources } = booking;
   const updatesBalance = useWatch({
     control: form.control,
     name: "updatesBalance",
@@ -21,13 +23,10 @@ const SpendFields = ({ form, booking }) => {
   // A new balance follows the amounts until the user types one of their own.
   const followAmount = (name) => (text, previous) => {
     const typed = form.getValues();
-    const before = suggestBalances(booking, { ...typed, [name]: previous });
-    const after = Object.entries(
-      suggestBalances(booking, { ...typed, [name]: text }),
-    );
     form.fill(
-      Object.fromEntries(
-        after.filter(([field]) => typed[field] === before[field]),
+      followBalances(
+        [booking, { ...typed, [name]: previous }],
+        [booking, { ...typed, [name]: text }],
       ),
     );
   };
@@ -41,14 +40,29 @@ const SpendFields = ({ form, booking }) => {
       onChange={followAmount(name)}
     />
   );
-  const balanceField = (account) => (
-    <FormField
-      as={PointsField}
-      form={form}
-      name={account.balanceField}
-      label={sources.length ? `New ${account.name} balance` : "New balance"}
-      hint={tellBalanceBefore(account)}
-    />
+  const accountFields = (account) => (
+    <>
+      <FormField
+        as={PointsField}
+        form={form}
+        name={account.balanceField}
+        label={sources.length ? `New ${account.name} balance` : "New balance"}
+        hint={tellBalanceBefore(account)}
+      />
+      {account.hasClock && (
+        <View>
+          <FormField
+            as={Toggle}
+            form={form}
+            name={account.activityField}
+            label={`Counts as ${sources.length ? `${account.name} ` : ""}activity against expiry`}
+          />
+          {account.whyNoActivity && (
+            <StyledText look="caption">{account.whyNoActivity}</StyledText>
+          )}
+        </View>
+      )}
+    </>
   );
 
   return (
@@ -69,20 +83,12 @@ const SpendFields = ({ form, booking }) => {
           {sources.map((source) => (
             <Fragment key={source.sentField}>
               {amountField(source.sentField, `Sent from ${source.name}`)}
-              {balanceField(source)}
+              {accountFields(source)}
             </Fragment>
           ))}
           {sources.length > 0 &&
             amountField("received", `Received in ${own.name}`)}
-          {balanceField(own)}
-          {canResetClock && (
-            <FormField
-              as={Toggle}
-              form={form}
-              name="countsAsActivity"
-              label="Counts as activity against expiry"
-            />
-          )}
+          {accountFields(own)}
         </>
       )}
     </>

@@ -20,6 +20,7 @@ const CurrencyWorkings = ({ route }) => {
   ];
   return (
     <WorkingsPage
+      noun="currency"
       currencyId={currencyId}
       editor={editor}
       rows={description.workings}

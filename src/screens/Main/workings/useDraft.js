@@ -1,10 +1,12 @@
 import { useCallback, useMemo, useState } from "react";
-import { doubtField, readField } from "@core";
+import { useStore } from "react-redux";
+import { doubtEdit, findById, readField } from "@core";
 import { useDialog } from "@hooks/useDialog";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { useSave } from "@hooks/useSave";
 import { selectWithDraft } from "@redux/selectors/drafts";
 import { storeEdit } from "@redux/thunks/draftThunks";
+import { putBackField } from "@redux/thunks/putBackThunks";
 
 /**
  * Edits a trip or a currency in memory. `drafted` is what `selector` gives for it with the
@@ -12,6 +14,7 @@ import { storeEdit } from "@redux/thunks/draftThunks";
  */
 export const useDraft = (collection, id, selector) => {
   const save = useSave();
+  const { getState } = useStore();
   const { ask } = useDialog();
   const [draft, setDraft] = useState({ collection, id, fields: {} });
   const drafted = useFocusedSelector((state) =>
@@ -32,12 +35,29 @@ export const useDraft = (collection, id, selector) => {
   const editor = useMemo(() => {
     const store = (field, value) =>
       save(storeEdit, { collection, id, field, value });
+    const doubtOf = (field, value) => {
+      const { records } = getState();
+      const record = findById(records[collection], id);
+      return (
+        record &&
+        doubtEdit(field, value, { record, settings: records.settings })
+      );
+    };
     return {
       tryOut,
+      doubtOf,
+      putBack: (field, { value, source }) =>
+        save(putBackField, {
+          collection,
+          id,
+          field,
+          value,
+          wasEstimate: source === "estimate",
+        }),
       reset: (field) => store(field, undefined),
       /** Resolves to "stored", "failed", or "declined" when the user takes a doubtful value back. */
       store: async (field, typed) => {
-        const doubt = doubtField(field, typed);
+        const doubt = doubtOf(field, typed);
         const answer = doubt ? await ask(doubt) : {};
         if (!answer) return "declined";
         const value = answer[field]
@@ -46,7 +66,7 @@ export const useDraft = (collection, id, selector) => {
         return (await store(field, value)) ? "stored" : "failed";
       },
     };
-  }, [ask, save, tryOut, collection, id]);
+  }, [ask, save, getState, tryOut, collection, id]);
 
   return { drafted, editor };
 };
