@@ -1,10 +1,20 @@
-import { useMemo, useRef } from "react";
+import { memo, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { numberField, SOURCES, writeNumber } from "@core";
 import Button from "../Button";
 import Pill from "../cards/Pill";
 import NumberField from "../fields/NumberField";
 import { useTyping } from "./useTyping";
+
+/** `typing` is a ref, so that the button is not redrawn for each key. */
+const RowAction = memo(({ typing, does, ...words }) => (
+  <Button
+    {...words}
+    look="small"
+    onPress={() => typing.current[does]()}
+    style={styles.action}
+  />
+));
 
 /** An assumption, edited in place. An override has `resetTo`, the figure that it replaces. */
 const AssumptionRow = (row) => {
@@ -20,6 +30,8 @@ const AssumptionRow = (row) => {
     cashCurrency,
   } = row;
   const typing = useTyping(row);
+  const latest = useRef(typing);
+  latest.current = typing;
   const isFocused = useRef(false);
   const tag = useMemo(
     () => <Pill text={SOURCES[source]} tone={resetTo ? "warning" : "plain"} />,
@@ -59,30 +71,27 @@ const AssumptionRow = (row) => {
         onBlur={handleBlur}
       />
       {typing.unsaved && (
-        <Button
-          look="small"
+        <RowAction
           label="Try again"
           name={`Try saving ${label} again`}
-          onPress={typing.retry}
-          style={styles.action}
+          typing={latest}
+          does="retry"
         />
       )}
       {typing.putBackTo && (
-        <Button
-          look="small"
+        <RowAction
           label={`Put back ${typing.putBackTo}`}
           name={`Put back ${typing.putBackTo} as ${label}`}
-          onPress={typing.putBack}
-          style={styles.action}
+          typing={latest}
+          does="putBack"
         />
       )}
       {resetTo && (
-        <Button
-          look="small"
+        <RowAction
           label={`Reset to ${resetTo}`}
           name={`Reset ${label} to ${resetTo}`}
-          onPress={typing.reset}
-          style={styles.action}
+          typing={latest}
+          does="reset"
         />
       )}
     </View>

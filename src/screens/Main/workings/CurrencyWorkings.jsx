@@ -1,31 +1,36 @@
 import { tellCurrency } from "@core";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDescription } from "@redux/selectors";
 import MissingRecordPage from "../storage/MissingRecordPage";
-import { useDraft } from "./useDraft";
 import WorkingsPage from "./WorkingsPage";
+
+const CURRENCY = {
+  noun: "currency",
+  collection: "currencies",
+  selector: selectDescription,
+  tell: (description) => {
+    const { loss, rate } = tellCurrency(description);
+    return {
+      totals: [
+        { label: "Monthly loss", value: loss.value, caption: loss.caption },
+        { label: "Earning rate", value: rate, caption: "points a month" },
+      ],
+      rows: description.workings,
+    };
+  },
+};
 
 const CurrencyWorkings = ({ route }) => {
   const { currencyId, rowId } = route.params;
-  const { drafted: description, editor } = useDraft(
-    "currencies",
-    currencyId,
-    selectDescription,
-  );
+  const description = useFocusedSelector(selectDescription, currencyId);
   if (!description) return <MissingRecordPage noun="currency" />;
 
-  const { loss, rate } = tellCurrency(description);
-  const totals = [
-    { label: "Monthly loss", value: loss.value, caption: loss.caption },
-    { label: "Earning rate", value: rate, caption: "points a month" },
-  ];
   return (
     <WorkingsPage
-      noun="currency"
+      subject={CURRENCY}
+      id={currencyId}
       currencyId={currencyId}
-      editor={editor}
-      rows={description.workings}
       rowId={rowId}
-      totals={totals}
     />
   );
 };

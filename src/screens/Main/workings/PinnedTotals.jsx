@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { GUTTER, themedStyles } from "@assets/theme";
 import PlanTotals from "@components/cards/PlanTotals";
@@ -26,7 +27,10 @@ const PinnedTotals = ({ figures }) => {
   );
 };
 
-export default PinnedTotals;
+const showsTheSame = (before, after) =>
+  JSON.stringify(before.figures) === JSON.stringify(after.figures);
+
+export default memo(PinnedTotals, showsTheSame);
 
 const useStyles = themedStyles((colors) => ({
   strip: {
