@@ -114,6 +114,13 @@ export const journeys = {
     );
   },
 
+  "a verdict saved with overrides is marked in the Log": async (app) => {
+    const trip = { earnRateOverride: 5000, cppOverride: 2 };
+    await openTrip(app, { data: example({ trip }) });
+    await pressAll(app, "Save verdict", "Back", "Log");
+    await app.see("Uses this trip's own earning rate and point value.");
+  },
+
   "an unchanged verdict is saved once a day, and a pending one can be deleted":
     async (app) => {
       await openTrip(app, { data: example() });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { CloseIcon } from "@assets/icons";
+import { DeleteIcon } from "@assets/icons";
 import Button from "@components/Button";
 import Card from "@components/cards/Card";
 import Notice from "@components/cards/Notice";
@@ -65,7 +65,7 @@ const LoggedVerdict = ({ verdict }) => {
             <View style={styles.delete}>
               <IconButton
                 name="Delete verdict"
-                Icon={CloseIcon}
+                Icon={DeleteIcon}
                 fill="card"
                 onPress={handleDelete}
               />
