@@ -1,14 +1,12 @@
 #!/usr/bin/env node
-const http = require("node:http");
 const path = require("node:path");
-const sirv = require("sirv");
+const { fileServer } = require("./fileServer");
 
 // Fixed, because the browser keeps the user's data under this address.
 const HOST = "127.0.0.1";
 const PORT = 4817;
 
-http
-  .createServer(sirv(path.join(__dirname, "..", "dist"), { dev: true }))
+fileServer(path.join(__dirname, "..", "dist"))
   .on("error", (error) => {
     console.error(
       error.code === "EADDRINUSE"

@@ -2,7 +2,7 @@
 const assert = require("node:assert/strict");
 const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
-const { dependencies } = require("../package.json");
+const { devDependencies } = require("../package.json");
 const { checkIosProject } = require("./checkIosProject");
 const { runOnHermes } = require("./runOnHermes");
 
@@ -21,8 +21,13 @@ console.log(
   "iOS project: scene life cycle, deployment floor, resources and purpose strings",
 );
 
-const nativeLibraries = Object.keys(dependencies).filter((name) =>
+const nativeLibraries = Object.keys(devDependencies).filter((name) =>
   fs.existsSync(`node_modules/${name}/android`),
+);
+
+assert.ok(
+  nativeLibraries.includes("react-native-screens"),
+  "No native libraries were found",
 );
 
 const linked = JSON.parse(

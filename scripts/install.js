@@ -1,16 +1,23 @@
 // Installs the locked packages unless they are there already, so that every command works on a fresh clone.
 const { execSync } = require("node:child_process");
-const { createHash } = require("node:crypto");
 const fs = require("node:fs");
 const path = require("node:path");
 
 const root = path.join(__dirname, "..");
-const receipt = path.join(root, "node_modules", ".installed-lock");
-const lock = createHash("sha256")
-  .update(fs.readFileSync(path.join(root, "package-lock.json")))
-  .digest("hex");
 
-if (!fs.existsSync(receipt) || fs.readFileSync(receipt, "utf8") !== lock) {
+const packagesIn = (file) => {
+  const lock = path.join(root, file);
+  return fs.existsSync(lock)
+    ? JSON.parse(fs.readFileSync(lock, "utf8")).packages
+    : {};
+};
+
+// npm's own record of what it installed, which is written before it runs `prepare`.
+const installed = packagesIn("node_modules/.package-lock.json");
+const isMissing = ([name, { version, optional }]) =>
+  name && !optional && installed[name]?.version !== version;
+
+if (Object.entries(packagesIn("package-lock.json")).some(isMissing)) {
   // Without scripts, because `prepare` leads back here. The other flags undo
   // settings inherited from an outer `npm pack --dry-run` or `npm install -g`.
   execSync(
@@ -20,5 +27,4 @@ if (!fs.existsSync(receipt) || fs.readFileSync(receipt, "utf8") !== lock) {
       stdio: ["ignore", 2, 2],
     },
   );
-  fs.writeFileSync(receipt, lock);
 }

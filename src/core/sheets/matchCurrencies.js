@@ -1,4 +1,5 @@
 import { findProgramme } from "../programmes/index";
+import { programmeOf } from "../programmes/listedRule";
 import { foldName, groupBy, sheetNames } from "./names";
 
 /** The listed programme, with any label: "United (Sam)" is not "United (Alex)". Empty when it is not listed. */
@@ -24,7 +25,7 @@ export const matchCurrencies = (names, currencies) => {
   const taken = new Set(matches.values());
   const spare = groupBy(
     currencies.filter((currency) => !taken.has(currency)),
-    ({ name, programme }) => accountOf(name, findProgramme(programme || name)),
+    (currency) => accountOf(currency.name, programmeOf(currency)),
   );
   const unmatched = groupBy(
     names.filter((name) => !matches.get(name)),

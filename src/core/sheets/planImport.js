@@ -1,6 +1,7 @@
 import { inOrder, latestUpdate } from "../currency/balances";
 import { readHolding } from "../currency/holding";
 import { findProgramme, startingFields } from "../programmes/index";
+import { programmeOf } from "../programmes/listedRule";
 import { ofCurrency } from "../records/lookup";
 import { refusal } from "../refusal";
 import { matchCurrencies } from "./matchCurrencies";
@@ -36,9 +37,7 @@ const planMatched = (rows, currency, records, today) => {
   const stored = ofCurrency(records.balanceUpdates, currency.id);
   const expiryDate = latestExpiry(rows);
   const { batches, rule } = deadlines;
-  const inBatches =
-    !rule &&
-    expiresInBatches(findProgramme(currency.programme || currency.name));
+  const inBatches = !rule && expiresInBatches(programmeOf(currency));
   const fields =
     expiryDate &&
     !inBatches &&
