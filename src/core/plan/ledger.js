@@ -31,21 +31,26 @@ const inPostingOrder = (a, b) =>
 /** What is planned for each month t, in the order that it is posted. */
 const plannedByMonth = ({ changes = NOTHING }, today, bookings) => {
   const planned = [];
-  const plan = (t, entry) => (planned[t] ??= []).push(entry);
-  // This month's change is not in the balance yet, so it counts from the next.
-  for (const { points, ...change } of [...changes].sort(inPostingOrder))
-    plan(Math.max(1, monthsApart(today, change.month)), {
-      ...change,
-      points: change.kind === "spend" ? -points : points,
+  const plan = (entry) => (planned[entry.t] ??= []).push(entry);
+  for (const { kind, points, month, label } of [...changes].sort(
+    inPostingOrder,
+  ))
+    plan({
+      // This month's change is not in the balance yet, so it counts from the next.
+      t: Math.max(1, monthsApart(today, month)),
+      kind,
+      points: kind === "spend" ? -points : points,
+      month,
+      label,
     });
-  for (const { t, ...entry } of bookings) plan(t, entry);
+  bookings.forEach(plan);
   return planned;
 };
 
 /**
  * An account's ledger: for each month 0 to 60, `{ opening, entries, closing }`.
  *
- * An entry is `{ kind, points }`, with signed points. Its kind is "expire" (a batch) or "lapse"
+ * An entry is `{ kind, points }`, with signed points and, but for earning, its `t`. Its kind is "expire" (a batch) or "lapse"
  * (the expiry rule), each with its last `date`; "earn"; "arrive" or "spend"; or "book", "send" or
  * "receive", for the earlier trip in its `label`. One that stopped at zero says how far it fell `short`.
  */
@@ -75,7 +80,8 @@ export const runLedger = (account, scenario, { rate, bookings = NOTHING }) => {
       lot.points -= part;
       owed -= part;
     }
-    post({ ...entry, points: 0 - taken, short: -entry.points - taken });
+    const short = -entry.points - taken;
+    post(short ? { ...entry, points: 0 - taken, short } : entry);
   };
 
   const months = [];
@@ -84,14 +90,14 @@ export const runLedger = (account, scenario, { rate, bookings = NOTHING }) => {
     entries = [];
     while (lots.length && lots[0].goneAt <= t) {
       const { kind, date, label, points } = lots.shift();
-      post({ kind, date, label, points: -points });
+      post({ t, kind, date, label, points: -points });
     }
     if (t === idleAt) {
       const date =
         activeAt === null
           ? account.expiryDate
           : shiftMonths(today, activeAt + idleMonths);
-      post({ kind: "lapse", date, points: -held });
+      post({ t, kind: "lapse", date, points: -held });
       lots = NOTHING;
     }
     const earns = t > 0 && rate > 0;
@@ -107,12 +113,11 @@ export const runLedger = (account, scenario, { rate, bookings = NOTHING }) => {
   return months;
 };
 
-/** A ledger's entries up to month `last`, each with its `t`, but for the monthly earning. */
-export const datedEntries = (ledger, last = HORIZON_MONTHS) =>
-  ledger
-    .slice(0, last + 1)
-    .flatMap(({ entries }, t) =>
-      entries
-        .filter(({ kind }) => kind !== "earn")
-        .map((entry) => ({ ...entry, t })),
-    );
+/** A ledger's entries up to month `last`, but for the monthly earning. */
+export const datedEntries = (ledger, last = HORIZON_MONTHS) => {
+  const dated = [];
+  for (let t = 0; t <= last; t += 1)
+    for (const entry of ledger[t].entries)
+      if (entry.kind !== "earn") dated.push(entry);
+  return dated;
+};

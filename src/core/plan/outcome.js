@@ -22,12 +22,10 @@ const windowsOf = (months) => {
 
 const bookingIn = (run, t) => {
   const transfers = fundBooking(run.sources, run.months[t]);
-  return {
-    ...run.months[t],
-    ...costOfWaiting(run, t),
+  return Object.assign(costOfWaiting(run, t), run.months[t], {
     transfers,
     feesUsd: transfers.reduce((sum, { feeUsd }) => addDollars(sum, feeUsd), 0),
-  };
+  });
 };
 
 const reachOf = ({ rate, schedule }, booking) => {
@@ -72,15 +70,18 @@ const recommend = ({ cash, worthHolding, booking, reach }) => {
 export const outcomeOf = (scenario) => {
   const { today, trip } = scenario;
   const schedule = scheduleEarlierTrips(scenario);
-  const run = { today, trip, schedule, ...project(trip, scenario, schedule) };
+  const run = Object.assign(project(trip, scenario, schedule), {
+    today,
+    trip,
+    schedule,
+  });
   const windows = windowsOf(run.months);
   const [first] = windows;
   const booking = first ? bookingIn(run, first.from) : null;
   const reach = reachOf(run, booking);
   const cash = compareWithCash(trip, run.steps, booking);
   const worthHolding = keepsItsValue(trip) || priceNeverRises(run);
-  return {
-    ...run,
+  return Object.assign(run, {
     windows,
     booking,
     reach,
@@ -91,5 +92,5 @@ export const outcomeOf = (scenario) => {
     cash,
     worthHolding,
     recommendation: recommend({ cash, worthHolding, booking, reach }),
-  };
+  });
 };

@@ -19,12 +19,25 @@ const isStillToCome = ({ kind, month }, today) => {
 };
 
 const accountOf = (records, currency, today) => {
-  const { id, name, cppCents, annualDriftPct, expiryType, inactivityMonths } =
-    currency;
+  const {
+    id,
+    name,
+    cppCents,
+    annualDriftPct,
+    expiryType,
+    expiryDate,
+    inactivityMonths,
+  } = currency;
   const facts = readBalanceFacts({ records, currency, today });
   const changes = ofCurrency(records.expectedChanges, id)
     .filter((change) => isStillToCome(change, today))
-    .map((change) => ({ ...change, currencyId: undefined }));
+    .map((change) => ({
+      id: change.id,
+      kind: change.kind,
+      points: change.points,
+      month: change.month,
+      label: change.label,
+    }));
   return {
     id,
     name,
@@ -34,8 +47,12 @@ const accountOf = (records, currency, today) => {
     cppCents,
     annualDriftPct,
     expiryDate:
-      expiryDateOf({ ...currency, lastActivityDate: facts.lastActivityDate }) ??
-      undefined,
+      expiryDateOf({
+        expiryType,
+        expiryDate,
+        inactivityMonths,
+        lastActivityDate: facts.lastActivityDate,
+      }) ?? undefined,
     inactivityMonths:
       expiryType === "inactivity" ? inactivityMonths : undefined,
     batches: orAbsent(batchesOf({ records, currencyId: id, facts })),
@@ -97,8 +114,7 @@ export const scenarioOf = ({ records, trip, currency, today }) => {
     accounts: Array.from(used, (id) => findById(records.currencies, id))
       .filter(Boolean)
       .map((each) => accountOf(records, each, today)),
-    trip: {
-      ...terms,
+    trip: Object.assign(terms, {
       cppCents: trip.cppOverride ?? currency.cppCents,
       annualDriftPct: trip.driftOverride ?? currency.annualDriftPct,
       taxesCash: trip.taxesCash,
@@ -107,7 +123,7 @@ export const scenarioOf = ({ records, trip, currency, today }) => {
       fxToUsd: trip.fxToUsd,
       pointsForgone: trip.pointsForgone,
       targetMonth: trip.targetMonth,
-    },
+    }),
     earlierTrips: orAbsent(earlierTrips),
   };
 };

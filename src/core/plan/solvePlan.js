@@ -16,7 +16,7 @@ const lapsedOutcome = (scenario) => {
   const lapses = [...lapsesIn(outcome), ...outcome.schedule.lapses].sort(
     byDate,
   );
-  return lapses.length ? { ...outcome, lapses } : null;
+  return lapses.length ? Object.assign(outcome, { lapses }) : null;
 };
 
 const answerOf = (outcome, lapsed) => {
@@ -68,6 +68,14 @@ const rerunEarningNothing = (scenario, dollarSign) => {
   return hasDeadline ? Object.assign(idle, { assumesNoEarning: true }) : null;
 };
 
+// One getter for every plan: a closure each would give each plan a hidden class of its own.
+const WORKINGS = {
+  enumerable: true,
+  get() {
+    return (this.explained ??= explainPlan(this));
+  },
+};
+
 /**
  * A plan: the outcome of a scenario with its expiry rules kept alive, and its `answer`.
  *
@@ -80,9 +88,7 @@ const rerunEarningNothing = (scenario, dollarSign) => {
 export const solvePlan = (scenario, { dollarSign = "$", origins } = {}) => {
   const outcome = outcomeOf(scenario);
   const lapsed = lapsedOutcome(scenario);
-  let workings;
-  const plan = {
-    ...outcome,
+  const plan = Object.assign(outcome, {
     answer: answerOf(outcome, lapsed),
     currencyId: scenario.trip.currencyId,
     scenario,
@@ -93,9 +99,7 @@ export const solvePlan = (scenario, { dollarSign = "$", origins } = {}) => {
         : null,
     origins,
     dollarSign,
-  };
-  return Object.defineProperty(plan, "workings", {
-    enumerable: true,
-    get: () => (workings ??= explainPlan(plan)),
+    explained: null,
   });
+  return Object.defineProperty(plan, "workings", WORKINGS);
 };

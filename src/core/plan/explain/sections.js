@@ -1,18 +1,20 @@
+const flatten = (rows, flat = []) => {
+  for (const row of rows) {
+    if (Array.isArray(row)) flatten(row, flat);
+    else if (row) flat.push(row);
+  }
+  return flat;
+};
+
 /**
  * A workings row: `id`, `kind`, `section`, `label` and the `result` as printed, with its `unit`.
  * A sum has its `formula` in words and its `arithmetic`, which a calculator can redo. Any may have a `note`.
  *
- * `rows` may nest and have gaps.
+ * `rows` are newly made, and may nest and have gaps.
  */
 export const inSection = (section, rows) =>
-  rows
-    .flat(Infinity)
-    .filter(Boolean)
-    .map((row) => ({ ...row, kind: "sum", section }));
+  flatten(rows).map((row) => Object.assign(row, { kind: "sum", section }));
 
 /** Keeps apart the ids of rows that are made for several months. */
 export const withPrefix = (prefix, rows) =>
-  rows
-    .flat(Infinity)
-    .filter(Boolean)
-    .map((row) => ({ ...row, id: prefix + row.id }));
+  flatten(rows).map((row) => Object.assign(row, { id: prefix + row.id }));
