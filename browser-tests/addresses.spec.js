@@ -67,3 +67,14 @@ test("an old or mistyped address opens what it can", async ({ app, page }) => {
   await page.goto("/?SideWorkings=tripId:t1,month:999");
   await app.see("Where Tokyo stands in Jan 2032.");
 });
+
+test("a reload asks first on a changed form", async ({ app, page }) => {
+  await app.press("Edit trip");
+  await app.type("Name", "Kyoto");
+  const asking = page.waitForEvent("dialog");
+  await page.evaluate(() => {
+    setTimeout(() => location.reload());
+  });
+  await (await asking).dismiss();
+  await app.seeValue("Name", "Kyoto");
+});

@@ -63,3 +63,14 @@ test("odd changes hold at 320 wide", async ({ app, page }) => {
   await expectUsableLayout(page);
   await keepPicture(page, "odd-changes-320");
 });
+
+test("two quick Enters move two rows", async ({ app, page }) => {
+  await app.start({ data: manyBalances(4) });
+  await app.press("Update all");
+  const field = (row) =>
+    page.getByRole("textbox", { name: `Programme ${row}`, exact: true });
+  await expect(field(1)).toBeFocused();
+  await page.keyboard.press("Enter");
+  await page.keyboard.press("Enter");
+  await expect(field(3)).toBeFocused();
+});

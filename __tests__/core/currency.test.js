@@ -54,9 +54,9 @@ test("the earning rate says what part each update played", () => {
   });
   expect(row.updates.map(describeUse)).toEqual([
     "Last update used",
-    "Between the first and the last",
-    "Flagged: 50,000 not earned, taken out",
-    "Flagged: 6,000 spent, added back",
+    "Ordinary earning",
+    "One-off: 50,000 received, which does not raise your rate",
+    "One-off: 6,000 spent, which does not lower your rate",
     "First update used",
     "A one-off, outside the dates that the rate is measured over",
     "Left out: over 12 months old",
@@ -138,7 +138,7 @@ test("a one-off of known size can be the last update, and the rest of its change
   const { earning } = descriptionOf(example({ balanceUpdates }));
   expect(earning.rate).toBe(3000);
   expect(describeUse(earning.entries[0])).toBe(
-    "Last update used. Flagged: 40,000 not earned, taken out",
+    "Last update used. One-off: 40,000 received, which does not raise your rate",
   );
 });
 

@@ -10,7 +10,14 @@ import {
   whatIfsOf,
 } from "@core";
 import { planOf } from "../support/plans";
-import { aChange, aCurrency, aLink, aTrip, example } from "../support/records";
+import {
+  aChange,
+  aCurrency,
+  aLink,
+  anUpdate,
+  aTrip,
+  example,
+} from "../support/records";
 
 const leadOf = (plan) => tellResult(plan).lead.map(({ text }) => text);
 const notesOf = (plan) => tellResult(plan).notes.map(({ text }) => text);
@@ -135,4 +142,19 @@ test("ordering any trips, again and again, never makes a circle", () => {
       },
     ),
   );
+});
+
+test("an answer that rests on an unexplained drop says so first, and in lists", () => {
+  const balanceUpdates = [
+    anUpdate("2026-11-06", 56100),
+    anUpdate("2026-12-06", 31100),
+    anUpdate("2027-01-06", 32000),
+  ];
+  const plan = planOf(example({ balanceUpdates }));
+  expect(leadOf(plan)[0]).toBe(
+    "This answer may be wrong until you say why your balance fell by 25,000 on 6 Dec 2026.",
+  );
+  expect(summarisePlan(plan).conditions).toEqual([
+    "A question about its balance is still open.",
+  ]);
 });

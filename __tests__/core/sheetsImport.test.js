@@ -297,3 +297,44 @@ test("the export adds nothing to its own app, and every currency to an empty one
     { seed: 13, numRuns: 300 },
   );
 });
+
+test("a sheet with a column for each month is read as history", () => {
+  const { rows, skipped } = readBalanceTable(
+    [
+      "My points",
+      "Program,Member #,Nov 2026,Dec 2026,Jan 2027,Notes",
+      'Delta,123,"36,000",38000,,gold',
+      "Hyatt,456,n/a,900,950,",
+    ].join("\n"),
+  );
+  expect(rows.map(({ name, date, balance }) => [name, date, balance])).toEqual([
+    ["Delta", "2026-11-01", 36000],
+    ["Delta", "2026-12-01", 38000],
+    ["Hyatt", "2026-12-01", 900],
+    ["Hyatt", "2027-01-01", 950],
+  ]);
+  expect(skipped).toContainEqual(
+    expect.objectContaining({
+      line: 4,
+      reason: "Its balance is not a number.",
+    }),
+  );
+});
+
+test("an imported statement that fills the gap before a one-off takes its mark", () => {
+  const balanceUpdates = [
+    anUpdate("2026-10-06", 34000),
+    anUpdate("2026-12-06", 13000, { isRedemption: true, oneOffPoints: -25000 }),
+    anUpdate(TODAY, 15000),
+  ];
+  const data = after(
+    example({ balanceUpdates }),
+    "Sky Miles Club,11000,2026-11-06,",
+  );
+  expect(
+    data.balanceUpdates
+      .filter((update) => update.isRedemption)
+      .map(({ date }) => date),
+  ).toEqual(["2026-11-06"]);
+  expect(described(data).answer.earningRate).toBe(2000);
+});

@@ -223,7 +223,11 @@ export const journeys = {
     await app.type("Amount of the one-off", "25,000");
     await app.press("Save");
     // (15,000 − 36,000 + 25,000) ÷ 2
-    await seeAll(app, "25,000 spent, added back", /^2,000$/);
+    await seeAll(
+      app,
+      "25,000 spent, which does not lower your rate",
+      /^2,000$/,
+    );
   },
 
   "a statement that fills a gap takes the one-off with it": async (app) => {

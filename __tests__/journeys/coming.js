@@ -97,7 +97,13 @@ export const journeys = {
     await app.type("Points", "10,000");
     // 30,000 + 2,000 × 18 first passes the price, 64,556.
     await app.see(/^Jul 2028$/);
-    await pressAll(app, "Save", "Back", "Trips", "Tokyo");
+    await pressAll(app, "Save", "Add what is coming", "Expiring");
+    await typeAll(app, { Points: "35,000", "Last day": "30 Jun 2028" });
+    await app.press("Save");
+    await app.see(
+      "Your other batches take 10,000 of today's 40,000, so this one can be 30,000 at most.",
+    );
+    await pressAll(app, "Back", "Discard", "Back", "Trips", "Tokyo");
     await app.see("have 10,000 expiring by 15 Mar 2027");
   },
 

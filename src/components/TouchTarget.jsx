@@ -2,8 +2,8 @@ import { Pressable, StyleSheet } from "react-native";
 import { TOUCH } from "@assets/theme";
 import { useSinglePress } from "./frames/useSinglePress";
 
-// The browser's key handling reads this mark.
-const REPEATS = { repeats: true };
+/** Marks a control where each Enter counts, however quick. The browser's key handling reads it. */
+export const REPEATS = { repeats: true };
 
 /**
  * Anything that can be pressed: big enough for a thumb, and dimmed under it.

@@ -56,7 +56,7 @@ export const useBackup = () => {
   const eraseAll = async () => {
     const agreed = await confirm({
       title: "Erase all data?",
-      message: `This erases your ${tellContents(selectRecords(store.getState()))}, your settings and any damaged data. It cannot be undone. A Pro subscription stays.`,
+      message: `This erases your ${tellContents(selectRecords(store.getState()))}, and your settings. It cannot be undone. A Pro subscription stays.`,
       action: "Erase everything",
     });
     if (agreed) await save(eraseEverything);

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useDialog } from "./useDialog";
+import { useUnloadWarning } from "./useUnloadWarning";
 
 export const DISCARD_QUESTION = {
   title: "Discard your changes?",
@@ -14,6 +15,7 @@ export const useLeaveGuard = (isDirty, isSaving) => {
   const navigation = useNavigation();
   const { confirm } = useDialog();
   const mayLeave = useRef(false);
+  useUnloadWarning(isDirty);
 
   // A save under way closes the screen when it lands, and keeps what was typed when it fails.
   usePreventRemove(isDirty, async ({ data }) => {

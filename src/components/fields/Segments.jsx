@@ -20,7 +20,7 @@ const Segments = ({ label, options, value, onChange }) => {
             onPress={() => onChange(option.value)}
             style={[styles.segment, option.value === value && styles.active]}
           >
-            <StyledText look={option.value === value ? "label" : "muted"}>
+            <StyledText look={option.value === value ? "label" : "body"}>
               {option.label}
             </StyledText>
           </TouchTarget>

@@ -26,15 +26,26 @@ export const priceBefore = (trip, { dateText, oldDate, today }) => {
     .reduce((price, change) => change.awardPoints, trip.awardPoints);
 };
 
-const pointsFields = ({ kind, today, balance }) => ({
+const batchLimitText = ({ balance, inBatches }) =>
+  inBatches
+    ? `Your other batches take ${formatPoints(inBatches)} of today's ${formatPoints(balance)}, so this one can be ${formatPoints(balance - inBatches)} at most.`
+    : `A batch is part of today's balance, which is ${formatPoints(balance)}.`;
+
+/** A described currency's balance, and how much of it is in batches other than `exceptId`. */
+const roomForBatch = ({ balance = 0, deadlines } = {}, exceptId) => ({
+  balance,
+  inBatches: (deadlines?.batches ?? []).reduce(
+    (sum, { id, points }) => (id === exceptId ? sum : sum + points),
+    0,
+  ),
+});
+
+const pointsFields = ({ kind, today, room }) => ({
   changePoints:
     kind === "expire"
       ? v.pipe(
           typedNumber("changePoints"),
-          v.maxValue(
-            balance,
-            `A batch is part of today's balance, which is ${formatPoints(balance)}.`,
-          ),
+          v.maxValue(room.balance - room.inBatches, batchLimitText(room)),
         )
       : typedNumber("changePoints"),
   month:
@@ -73,7 +84,7 @@ const priceFields = ({ price, today }) => ({
 
 /**
  * The form for something that is coming. `change` is the expected change being edited, or a price
- * change with the kind "price". `tripOf` and `balanceOf` look up the chosen trip and currency.
+ * change with the kind "price". `tripOf` and `descriptionOf` look up the chosen trip and currency.
  */
 export const comingForm = ({
   change = {},
@@ -81,7 +92,7 @@ export const comingForm = ({
   currencyId,
   tripId = "",
   tripOf,
-  balanceOf,
+  descriptionOf,
   today,
 }) => ({
   defaults: {
@@ -115,7 +126,7 @@ export const comingForm = ({
             ...pointsFields({
               kind: typed.kind,
               today,
-              balance: balanceOf(typed.currencyId),
+              room: roomForBatch(descriptionOf(typed.currencyId), change.id),
             }),
           },
     );

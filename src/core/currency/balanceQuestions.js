@@ -44,7 +44,7 @@ export const tellOddChange = ({ update, before, oneOff, points }, name) => {
     : "";
   return {
     title: words.title,
-    message: `${name} was ${countOf(Math.abs(points), "point")} ${points < 0 ? "lower" : "higher"} on ${formatDay(update.date)} than ${since}${apart}. ${words.effect}`,
+    message: `${name} was ${countOf(Math.abs(points), "point")} ${points < 0 ? "lower" : "higher"} on ${formatDay(update.date)} than ${since}${apart}: ${formatPoints(before.balance)}, then ${formatPoints(update.balance)}. ${words.effect}`,
     choices: ["oneOff", "amount", "ordinary"].map((value) => ({
       value,
       label: words[value],
@@ -84,6 +84,12 @@ export const tellBatchCheck = (name) => ({
   text: `You spent points from ${name}. Programmes usually take those that expire soonest, so a batch may now be smaller or gone.`,
 });
 
+/** The latest unanswered odd change, if it is recent enough to touch the rate. */
+export const oddChangeInRate = (updates, today) => {
+  const [odd] = findOddChanges(updates);
+  return odd?.before.date < rateStartsOn(today) ? undefined : odd;
+};
+
 /**
  * What is open about a described currency, the first of each kind. For a
  * result, an odd change that is too old to touch the rate is left out.
@@ -91,11 +97,11 @@ export const tellBatchCheck = (name) => ({
 export const openQuestions = (description, { forResult }) => {
   const { currency, updates, setAside, deadlines, movements, today } =
     description;
-  const [odd] = findOddChanges(updates);
-  const isTooOld = forResult && odd?.before.date < rateStartsOn(today);
   return {
     setAside: setAside[0],
-    odd: isTooOld ? undefined : odd,
+    odd: forResult
+      ? oddChangeInRate(updates, today)
+      : findOddChanges(updates)[0],
     expired: deadlines.isExpired ? deadlines.rule : deadlines.passed[0],
     listed: programmeAgainstNoExpiry(description),
     overdue: movements.overdue[0],

@@ -93,7 +93,7 @@ const tellRate = ({ answer: { earningRate }, estimate, earning }) => {
   const isEstimate = estimate !== null;
   const advice = isEstimate
     ? "Your estimate is used until then, and gives way by itself."
-    : "Add an earlier balance from a statement, or an estimate.";
+    : "Tap Update balance and date it from an old statement, or add an estimate.";
   return {
     rate: rate === null ? "Unknown" : formatPoints(rate),
     rateCaption: isEstimate ? "a month, by your estimate" : "points a month",

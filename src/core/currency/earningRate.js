@@ -22,13 +22,13 @@ const USES = {
   first: () => "First update used",
   last: (oneOff) =>
     `Last update used${oneOff ? `. ${USES.flagged(oneOff)}` : ""}`,
-  between: () => "Between the first and the last",
-  waiting: () => "Counts once there is a rate",
+  between: () => "Ordinary earning",
+  waiting: () => "Too few updates yet for a rate",
   outside: () => "A one-off, outside the dates that the rate is measured over",
   flagged: (oneOff) =>
     oneOff < 0
-      ? `Flagged: ${formatPoints(-oneOff)} spent, added back`
-      : `Flagged: ${formatPoints(oneOff)} not earned, taken out`,
+      ? `One-off: ${formatPoints(-oneOff)} spent, which does not lower your rate`
+      : `One-off: ${formatPoints(oneOff)} received, which does not raise your rate`,
 };
 
 export const describeUse = ({ use, oneOff }) => USES[use](oneOff);

@@ -1,4 +1,5 @@
 import { sourceOf } from "../assumptionRows";
+import { oddChangeInRate } from "../currency/balanceQuestions";
 import { formatCents, formatPercent, formatPoints } from "../numbers/format";
 import { rateOf } from "./scenario";
 
@@ -11,9 +12,10 @@ const rateSource = (currency, facts) => {
  * Origins: what a stored trip knows beyond its scenario.
  *
  * `fields` gives each assumption's `source` and the trip's field that would `edit` it. An override
- * also has the currency's own figure as `resetTo`. `earning` is the derived rate and its rows.
+ * also has the currency's own figure as `resetTo`. `earning` is the derived rate and its rows,
+ * and `oddChange` an unanswered question that it depends on.
  */
-export const traceOrigins = ({ trip, currency, facts }) => {
+export const traceOrigins = ({ trip, currency, facts, today }) => {
   const own = (record, edit) => ({ source: sourceOf(record, edit), edit });
   const overridable = (edit, source, resetTo) =>
     (trip[edit] ?? null) === null
@@ -22,6 +24,7 @@ export const traceOrigins = ({ trip, currency, facts }) => {
   const ownRate = rateOf(currency, facts);
   return {
     earning: facts.earning,
+    oddChange: oddChangeInRate(facts.updates, today),
     rateEstimate: currency.rateEstimate ?? null,
     expiryType: currency.expiryType,
     fields: {

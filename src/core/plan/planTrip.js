@@ -15,6 +15,6 @@ export const planTrip = ({ records, tripId, today, dollarSign }) => {
   const facts = readBalanceFacts({ records, currency, today });
   return solvePlan(scenarioOf({ records, trip, currency, today }), {
     dollarSign,
-    origins: traceOrigins({ trip, currency, facts }),
+    origins: traceOrigins({ trip, currency, facts, today }),
   });
 };

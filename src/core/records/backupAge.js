@@ -3,9 +3,9 @@ import { formatDay } from "../dates/format";
 
 const MONTHS_WITHOUT_BACKUP = 3;
 
-export const tellLastBackup = ({ backedUpOn }) =>
+export const tellLastBackup = ({ backedUpOn, changedOn }) =>
   isDay(backedUpOn)
-    ? `Last backup: ${formatDay(backedUpOn)}`
+    ? `Last backup: ${formatDay(backedUpOn)}${isDay(changedOn) ? ". Changes since then are not in it." : ""}`
     : "No backup on record yet";
 
 /** A suggestion, once a change has gone months without a backup, or else null. Putting it off buys as long again. */

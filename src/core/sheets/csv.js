@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 import { readHeader } from "./headings";
+import { headsMonthColumns } from "./monthColumns";
 
 const SEPARATORS = [",", "\t", ";", "|"];
 const ROWS_TO_SEARCH = 100;
@@ -24,17 +25,20 @@ export const splitTable = (text) => {
     ends.endsWith("\n") ? "\n" : "\n".repeat(ends.length),
   );
   // The header tells the separator. Counting cells is misled by title rows and by "31,000".
-  for (const separator of SEPARATORS) {
-    const start = parse(lines, separator, ROWS_TO_SEARCH);
-    const headerAt = start.data.findIndex(readHeader);
-    if (headerAt < 0) continue;
-    const { data, errors } = parse(lines, separator);
-    return {
-      table: data.map((cells) => cells.map(unescapeCell)),
-      separator,
-      headerAt,
-      brokenAt: errors[0]?.row,
-    };
+  for (const isHeader of [readHeader, headsMonthColumns]) {
+    for (const separator of SEPARATORS) {
+      const start = parse(lines, separator, ROWS_TO_SEARCH);
+      const headerAt = start.data.findIndex(isHeader);
+      if (headerAt < 0) continue;
+      const { data, errors } = parse(lines, separator);
+      return {
+        table: data.map((cells) => cells.map(unescapeCell)),
+        separator,
+        headerAt,
+        hasMonthColumns: isHeader === headsMonthColumns,
+        brokenAt: errors[0]?.row,
+      };
+    }
   }
   return undefined;
 };

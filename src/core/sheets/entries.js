@@ -62,6 +62,9 @@ const readEntry = (cells, header, separator) => {
       reason: "Its balance is in scientific notation. Write it in full.",
     };
 
+  if (/^[a-z/?#. -]+$/i.test(cell("balance")))
+    return { reason: "Its balance is not a number." };
+
   // Typed, "900.00" may lack a digit. In a sheet it is the column's format.
   const whole = cell("balance").replace(/^(\d{1,3})[.,]00?$/, "$1");
   const { value, problem } = readNumber(whole, "points");

@@ -1,4 +1,5 @@
 import { inOrder, latestUpdate } from "../currency/balances";
+import { withOneOffsInPlace } from "../currency/oneOffPlaces";
 import { readHolding } from "../currency/holding";
 import { findProgramme, startingFields } from "../programmes/index";
 import { programmeOf } from "../programmes/listedRule";
@@ -115,6 +116,9 @@ export const addTable = (data, table, { today, now, newId }) => {
   }
   return {
     currencies: changing.length ? [...currencies.values()] : data.currencies,
-    balanceUpdates,
+    balanceUpdates:
+      balanceUpdates === data.balanceUpdates
+        ? balanceUpdates
+        : withOneOffsInPlace(data.balanceUpdates, balanceUpdates),
   };
 };

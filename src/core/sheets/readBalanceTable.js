@@ -3,6 +3,7 @@ import { formatPoints } from "../numbers/format";
 import { splitTable } from "./csv";
 import { readDateColumn } from "./dateColumn";
 import { readEntries } from "./entries";
+import { withRowForEachBalance } from "./monthColumns";
 import { tidyName } from "./names";
 import { MOST_ROWS, SHEET_BYTES, tooMany } from "./sheetLimits";
 
@@ -10,7 +11,7 @@ export const WHAT_TO_SAVE =
   "From Excel, Numbers or Google Sheets, save it as CSV (UTF-8), or copy the cells and paste them here.";
 
 const NO_HEADER =
-  "No headings were found. Put a row above the balances that names the columns, such as Programme and Balance. Each balance needs its own row, in points.";
+  "No headings were found. Put a row above the balances that names the columns, such as Programme and Balance. A column for each month, such as Oct 2026, works in place of Balance.";
 
 const NOT_A_TABLE = [
   [/^\s*$/, "There is nothing in it."],
@@ -125,9 +126,12 @@ export const readBalanceTable = (text, orders = {}) => {
     };
   }
 
-  const filled = split.table.flatMap((cells, at) =>
+  const typed = split.table.flatMap((cells, at) =>
     cells.some(Boolean) ? [{ line: at + 1, cells }] : [],
   );
+  const filled = split.hasMonthColumns
+    ? withRowForEachBalance(typed, split.headerAt + 1)
+    : typed;
   if (filled.length > MOST_ROWS) {
     return { problem: `The limit is ${formatPoints(MOST_ROWS)} rows.` };
   }

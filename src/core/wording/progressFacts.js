@@ -160,3 +160,20 @@ export const idleSourceFacts = ({ sources }) =>
       currencyId: account.id,
       text: `${account.name} has no earning rate yet, so it is counted as earning nothing.`,
     }));
+
+export const unansweredFact = ({ origins, account, booking }) => {
+  if (
+    !origins?.oddChange ||
+    origins.fields.earningRate.source !== "derived" ||
+    booking?.t === 0
+  )
+    return null;
+  const { points, update } = origins.oddChange;
+  return {
+    id: "unanswered",
+    currencyId: account.id,
+    isWarning: true,
+    text: `This answer may be wrong until you say why your balance ${points < 0 ? "fell" : "rose"} by ${formatPoints(Math.abs(points))} on ${formatDay(update.date)}.`,
+    short: "A question about its balance is still open.",
+  };
+};

@@ -6,6 +6,7 @@ import {
   idleSourceFacts,
   targetFact,
   todayFact,
+  unansweredFact,
   yearRateFact,
 } from "./progressFacts";
 import { windowFacts } from "./windowFacts";
@@ -39,6 +40,7 @@ export const tellResult = (plan) => {
   const candidates = [
     plan.cash.cashIsCheaper && cashFact(plan),
     ...pressing,
+    unansweredFact(plan),
     ...dated.filter(({ isPressing }) => isPressing),
     !plan.cash.cashIsCheaper && today,
     overtaking,

@@ -15,7 +15,7 @@ const CARDS = [
   {
     picture: "typing",
     title: "You type the balances",
-    text: "Enter the airline, hotel and bank points that you hold. The app never asks for a login, and everything stays on this device.",
+    text: "Travel Points Tracker tells you when your points can book a trip, and what waiting costs. Enter the airline, hotel and bank points that you hold: each programme is a “currency”. The app never asks for a login, and everything stays on this device.",
   },
   {
     picture: "lines",

@@ -134,7 +134,7 @@ export const costRows = (outcome, wait, dollarSign) => {
       formula: "award inflation + devaluation",
       arithmetic: usd(inflationCostUsd) + signedTerm(devaluationCostUsd, usd),
       result: usd(waitingCostUsd),
-      note: "This is not the change in the trip's dollar price. The two estimates can describe the same loss, since higher award prices are one way in which points lose value.",
+      note: "An estimate of the value that you lose by booking then and not today. It is no bill, and not the change in the trip's dollar price. The halves can overlap, since a higher award price is one way in which points lose value.",
     },
   ];
 };

@@ -59,8 +59,7 @@ const ChangeEdit = ({ route }) => {
     tripId,
     today,
     tripOf: (chosen) => trips.find((trip) => trip.id === chosen),
-    balanceOf: (chosen) =>
-      selectDescription(store.getState(), chosen)?.balance ?? 0,
+    descriptionOf: (chosen) => selectDescription(store.getState(), chosen),
   });
   const { form, saveAndLeave } = useEditor(definition, (values, changes) =>
     saveAndLeave(

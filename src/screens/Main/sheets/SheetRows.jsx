@@ -17,7 +17,7 @@ const SheetRows = () => {
       />
       <MenuRow
         label="Export balances"
-        detail="A CSV file with their history. Not a full backup."
+        detail="A CSV file with their history. Only a backup has trips, batches and one-offs too."
         onPress={() => offer(balancesFile)}
       />
     </>

@@ -4,7 +4,7 @@ import Pill from "@components/cards/Pill";
 import ExtraKeys from "@components/fields/ExtraKeys";
 import NumberField from "@components/fields/NumberField";
 import StyledText from "@components/StyledText";
-import TouchTarget from "@components/TouchTarget";
+import TouchTarget, { REPEATS } from "@components/TouchTarget";
 import { balanceText, numberField, readEntry } from "@core";
 import { useColumn } from "@utils/useColumn";
 
@@ -74,6 +74,7 @@ const BalanceEntry = ({
       changeFrom={facts.balance}
       error={showsProblem ? problem : undefined}
       accessory={accessory}
+      dataSet={isLast ? undefined : REPEATS}
       autoFocus={at === 0}
       selectTextOnFocus={!problem}
       returnKeyType={isLast ? "done" : "next"}

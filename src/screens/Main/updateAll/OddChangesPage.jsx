@@ -59,11 +59,11 @@ const OddChangesPage = ({ entries, onSave, onReturn }) => {
     >
       <PageScroll>
         <StyledText look="muted">
-          These changes are unusual. One that you leave unanswered is saved, and
-          asked about later.
+          These changes are unusual, so check them for a typo. One that you
+          leave unanswered is saved, and asked about later.
         </StyledText>
+        <Button look="small" label="Change the balances" onPress={onReturn} />
         {entries.filter(({ odd }) => odd).map(renderQuestion)}
-        <Button look="quiet" label="Change the balances" onPress={onReturn} />
       </PageScroll>
     </Page>
   );

@@ -49,6 +49,9 @@ const WhatMovedPage = ({ before, count, holdings }) => {
         </StyledText>
         {trips.length > 0 && (
           <Section title="Your trips">
+            <StyledText look="caption">
+              “Was” is what your old balances would give today.
+            </StyledText>
             <ShowMoreList
               items={trips}
               count={6}

@@ -1,0 +1,2 @@
+// A phone has no reload or tab to close.
+export const useUnloadWarning = () => {};
