@@ -5,3 +5,4 @@ export { planTrip } from "./planTrip";
 export { rateForm } from "./rateForm";
 export { tracePlan } from "./trace";
 export { planWhatIf, whatIfsOf } from "./whatIf";
+export { assumptionRows } from "./explain/assumptions";

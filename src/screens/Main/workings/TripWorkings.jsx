@@ -1,5 +1,4 @@
-import { planTotals } from "@core";
-import { assumptionRows } from "@core/plan/explain/assumptions";
+import { assumptionRows, planTotals } from "@core";
 import { selectPlan } from "@redux/selectors";
 import PlanGate from "../result/PlanGate";
 import WorkingsPage from "./WorkingsPage";
