@@ -4,8 +4,9 @@ import { connectServices } from "@api/services";
 import AppRoot from "@navigation/AppRoot";
 import { makeStore } from "@redux/store";
 
-const App = () => {
-  const [store] = useState(() => makeStore(connectServices()));
+// The browser brings a store that has already read its records.
+const App = (props) => {
+  const [store] = useState(() => props.store ?? makeStore(connectServices()));
   return createElement(Provider, { store }, createElement(AppRoot));
 };
 

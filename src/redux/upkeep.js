@@ -28,6 +28,7 @@ export const wakeUp = () => async (dispatch) => {
     dispatch(finishUnsavedEdits(IN_BACKGROUND)).catch(tryLater),
     dispatch(checkPermission()),
     dispatch(restorePurchase(IN_BACKGROUND)).catch(tryLater),
+    dispatch(gradeInBackground()),
   ]);
 };
 
@@ -101,7 +102,12 @@ export const makeUpkeep = (services) => {
       changed(reminderInputs, now, before),
     scheduleReminders,
   );
-  when((now, before) => changed(gradingInputs, now, before), gradeInBackground);
+  // The first grading is left to `wakeUp`, so that the first screen does not wait for it.
+  when(
+    (now, before) =>
+      before.records.isLoaded && changed(gradingInputs, now, before),
+    gradeInBackground,
+  );
   // Some browsers put this to the user, so it waits until there is something to keep.
   when(
     (now, before) =>

@@ -22,7 +22,6 @@ const ignoreRepeatedKeys = () => {
   return () => window.removeEventListener("keydown", handleKey, true);
 };
 
-// In a browser only the sheet needs the gesture and animation libraries, so they load with it.
 const DeviceRoot = (props) => {
   useEffect(ignoreRepeatedKeys, []);
   return <View {...props} />;

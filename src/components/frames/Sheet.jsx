@@ -1,13 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CloseIcon } from "@assets/icons";
 import { themedStyles } from "@assets/theme";
 import StyledText from "../StyledText";
 import IconButton from "../IconButton";
 import { pageContent } from "./pageContent";
+import SheetPanel from "./SheetPanel";
 import { useSinglePress } from "./useSinglePress";
 
 /** A bottom sheet, open while it is mounted. `onLeave` is a request to close; `onClosed` follows a swipe down. */
@@ -19,7 +18,7 @@ const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <GestureHandlerRootView
+    <View
       role="dialog"
       aria-modal
       aria-label={title}
@@ -31,25 +30,14 @@ const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
         onPress={leaveOnce}
         style={styles.scrim}
       />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        backgroundComponent={null}
-        handleComponent={null}
+      <SheetPanel
         style={styles.sheet}
+        contentStyle={{ ...styles.content, paddingBottom: bottom + 16 }}
         topInset={top + 24}
-        enablePanDownToClose={canSwipeAway}
-        keyboardBlurBehavior="restore"
-        onClose={onClosed}
-      >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{
-            ...styles.content,
-            paddingBottom: bottom + 16,
-          }}
-        >
+        canSwipeAway={canSwipeAway}
+        onLeave={onLeave}
+        onClosed={onClosed}
+        head={
           <View style={styles.head}>
             <View style={styles.grip} />
             <StyledText
@@ -62,10 +50,11 @@ const Sheet = ({ title, canSwipeAway, onLeave, onClosed, children }) => {
             </StyledText>
             <IconButton name="Close" Icon={CloseIcon} onPress={onLeave} />
           </View>
-          {children}
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </GestureHandlerRootView>
+        }
+      >
+        {children}
+      </SheetPanel>
+    </View>
   );
 };
 
