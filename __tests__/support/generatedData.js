@@ -1,6 +1,6 @@
 import { planTrip } from "../../src/core/plan/planTrip";
 import { verdictFromPlan } from "../../src/core/verdicts/savedVerdict";
-import { NOW, TODAY } from "./records";
+import { aChange, aLink, NOW, TODAY } from "./records";
 
 export const USUAL = {
   currencies: 12,
@@ -134,5 +134,110 @@ export const generateData = (counts, seed = 1) => {
     transferLinks,
     verdicts,
     settings: { disclaimerAccepted: true },
+  };
+};
+
+const monthAhead = (months) => {
+  const date = new Date(TODAY);
+  date.setUTCMonth(date.getUTCMonth() + months);
+  return date.toISOString().slice(0, 7);
+};
+
+/** The same data, with three links, ten dated changes and an earlier trip in the first trip's plan. */
+export const asHousehold = (data) => {
+  const [own, ...others] = data.currencies;
+  const [trip, earlier, ...rest] = data.trips;
+  const sources = others.slice(0, 3);
+  const transferLinks = sources.map(({ id }, at) =>
+    aLink({ id: `l${at}`, fromCurrencyId: id, toCurrencyId: own.id }),
+  );
+  const expectedChanges = Array.from({ length: 10 }, (_, at) =>
+    aChange(at % 3 === 2 ? "spend" : "arrive", 3000, monthAhead(at + 1), {
+      currencyId: [own, ...sources][at % 4].id,
+    }),
+  );
+  const transferable = sources.reduce((sum, { balance }) => sum + balance, 0);
+  return {
+    ...data,
+    transferLinks,
+    expectedChanges,
+    trips: [
+      {
+        ...trip,
+        // Enough that it needs every source, and a wait as well.
+        awardPoints: 30000 + Math.round(transferable / 3),
+        linkIds: transferLinks.map(({ id }) => id),
+        afterTripId: earlier.id,
+      },
+      { ...earlier, currencyId: own.id, awardPoints: own.balance + 2000 },
+      ...rest,
+    ],
+  };
+};
+
+/** Usual data with one collection at its limit, all of it on the first currency. `share` scales that down. */
+export const lopsidedShapes = (seed, share = 1) => {
+  const usual = generateData(USUAL, seed);
+  const currencyId = usual.currencies[0].id;
+  const many = (count, build) =>
+    Array.from({ length: count * share }, (_, at) => build(at));
+  const trips = many(500, (at) => ({
+    ...usual.trips[0],
+    id: idOf("t", at),
+    name: `Journey ${at + 1}`,
+  }));
+  const updateCount = 9990 * share;
+  return {
+    "updates and verdicts": {
+      ...usual,
+      balanceUpdates: many(9990, (at) => {
+        const date = daysAgo(
+          1 + Math.floor(((updateCount - at - 1) * 720) / updateCount),
+        );
+        return {
+          id: idOf("u", at),
+          currencyId,
+          date,
+          balance: Math.round(
+            (usual.currencies[0].balance * (at + 1)) / updateCount,
+          ),
+          isRedemption: false,
+          enteredAt: `${date}T09:30:00.000Z`,
+        };
+      }),
+      verdicts: generateData(
+        { ...USUAL, trips: 1, verdicts: 1990 * share },
+        seed,
+      ).verdicts,
+    },
+    "expected changes": {
+      ...usual,
+      expectedChanges: many(2000, (at) => {
+        const kind = ["arrive", "spend", "expire"][at % 3];
+        const when =
+          kind === "expire" ? daysAgo(-30 - at) : monthAhead(1 + (at % 59));
+        return aChange(kind, 5, when, { id: idOf("e", at), currencyId });
+      }),
+    },
+    "trips on a currency": { ...usual, trips },
+    "trips in a chain": {
+      ...usual,
+      trips: trips.map((trip, at) => ({
+        ...trip,
+        awardPoints: 100,
+        afterTripId: trips[at + 1]?.id,
+      })),
+    },
+    "links into a currency": {
+      ...usual,
+      transferLinks: many(500, (at) =>
+        aLink({
+          id: idOf("l", at),
+          fromCurrencyId: usual.currencies[1 + (at % 11)].id,
+          toCurrencyId: currencyId,
+          bonusPct: at % 200,
+        }),
+      ),
+    },
   };
 };

@@ -1,6 +1,19 @@
 import { useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { pageContent } from "./pageContent";
+
+// A browser gives the rows of a covered screen no height, and a list that believed it would draw them all.
+const Cell = ({ style, onLayout, onFocusCapture, children }) => (
+  <View
+    style={style}
+    onFocusCapture={onFocusCapture}
+    onLayout={(event) =>
+      event.nativeEvent.layout.width > 0 && onLayout?.(event)
+    }
+  >
+    {children}
+  </View>
+);
 
 /** A page's list, which ends clear of a floating button. It draws one screenful, and more once it is scrolled. */
 const PageList = ({ header, footer, empty, ...props }) => {
@@ -12,6 +25,7 @@ const PageList = ({ header, footer, empty, ...props }) => {
       windowSize={hasScrolled ? 5 : 1}
       onScroll={() => setHasScrolled(true)}
       tabIndex={0}
+      CellRendererComponent={Cell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.stack}
       ListFooterComponent={footer}

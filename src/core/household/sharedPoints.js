@@ -15,12 +15,20 @@ import { listed } from "../wording/phrases";
 const MOST_NAMED = 3;
 
 /** Whether some chain of "booked after" puts all of these trips in one order. */
-const areOrdered = (group, trips) =>
-  group.some((trip) => {
-    if (!trip.afterTripId) return false;
-    const before = new Set(tripsBefore(trips, trip));
-    return group.every((other) => other === trip || before.has(other));
-  });
+const areOrdered = (group, trips) => {
+  // Only a trip that none of the others waits for can end the chain.
+  const awaited = new Set();
+  for (const trip of group) {
+    let id = trip.afterTripId;
+    while (id && !awaited.has(id)) {
+      awaited.add(id);
+      id = findById(trips, id)?.afterTripId;
+    }
+  }
+  const last = group.find(({ id }) => !awaited.has(id)) ?? group[0];
+  const before = new Set(tripsBefore(trips, last));
+  return group.every((trip) => trip === last || before.has(trip));
+};
 
 const groupsOf = (records) => {
   const groups = new Map();
