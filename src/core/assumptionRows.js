@@ -23,8 +23,6 @@ export const assumption = (row) => ({
 export const sourceOf = ({ estimated }, field) =>
   estimated?.includes(field) ? "estimate" : "typed";
 
-export const driftSource = (currency) => sourceOf(currency, "annualDriftPct");
-
 export const balanceRow = ({ balance, balanceDate }, origin) =>
   assumption({
     id: "balance",

@@ -3,7 +3,6 @@ export * from "./currency/index";
 export * from "./dates/index";
 export * from "./forms/index";
 export * from "./household/index";
-export * from "./money/index";
 export * from "./numbers/index";
 export * from "./plan/index";
 export * from "./programmes/index";

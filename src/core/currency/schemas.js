@@ -2,7 +2,7 @@ import * as v from "valibot";
 import * as field from "../records/fields";
 import { optional, record, ruleAt } from "../records/recordShape";
 
-export const CURRENCY_KINDS = ["airline", "hotel", "bank"];
+const CURRENCY_KINDS = ["airline", "hotel", "bank"];
 
 export const currencySchema = record({
   id: field.id,

@@ -34,7 +34,7 @@ export const reachOfSource = (source, t) =>
   );
 
 /** Each source with its `link` as it is in month t, and the `cents` that a point received costs, cheapest first. */
-export const cheapestFirst = (sources, t) =>
+const cheapestFirst = (sources, t) =>
   sources
     .map((source, place) => {
       const link = linkInMonth(source, t);

@@ -65,7 +65,7 @@ export const jumpsOf = (outcome) => {
     .map(({ jump }) => jump);
 };
 
-export const isSetback = ({ line, size }) =>
+const isSetback = ({ line, size }) =>
   line === "cost" ? size > 0 : size < 0;
 
 /** The first jump of month t that works against the booking, or undefined. */

@@ -1,1 +1,0 @@
-export { cachedRateFor } from "./exchange";
