@@ -7,7 +7,7 @@ export { monthTeller } from "./monthWords";
 export { monthName } from "./phrases";
 export { tellBalanceAge, tellOverrides, tellRateSource } from "./rateWords";
 export { tellResult } from "./resultFacts";
-export { secondOpinion } from "./secondOpinion";
+export { secondOpinion } from "./opinion/secondOpinion";
 export { planTotals, summarisePlan } from "./summary";
 export { CANNOT_UNDO, tellTransfers } from "./transferWords";
 export { labelVerdict } from "./verdictLabel";

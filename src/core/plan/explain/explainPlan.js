@@ -1,31 +1,18 @@
-import { expiryDateRows } from "../../currency/expiry";
-import { formatMonth } from "../../dates/format";
 import { HORIZON_MONTHS } from "../../limits";
 import { formatCentsBeside, formatPercent } from "../../numbers/format";
-import {
-  earliestText,
-  monthName,
-  pointsOf,
-  worthText,
-} from "../../wording/phrases";
+import { monthName } from "../../wording/phrases";
 import { labelVerdict } from "../../wording/verdictLabel";
-import { pricedWait } from "../horizons";
-import { lapseEffect } from "../lapseEffect";
-import { costOfWaiting } from "../waitingCost";
 import { cautiousPlan } from "../cautiousPlan";
+import { pricedWait } from "../horizons";
+import { costOfWaiting } from "../waitingCost";
 import { assumptionRows } from "./assumptions";
 import { cashRows } from "./cashRows";
+import { lapseRows } from "./lapseRows";
 import { entryRows } from "./ledgerRows";
-import {
-  costRows,
-  heldAndPriceRows,
-  isHeldKnown,
-  neededRateRow,
-  priceRow,
-  worthRow,
-} from "./monthRows";
-import { closingRows, rateToReachRow, reachRows, riseRows } from "./reachRows";
+import { costRows, heldAndPriceRows, isHeldKnown, priceRow } from "./monthRows";
+import { closingRows, reachRows, riseRows } from "./reachRows";
 import { inSection, withPrefix } from "./sections";
+import { targetRows } from "./targetRows";
 import { transferRows } from "./transferRows";
 
 /** A section for each of the outcome's ledgers that has more than earning in it by month t. */
@@ -62,89 +49,6 @@ const waitSections = (plan) => {
         )
       : [],
   ].flat();
-};
-
-const OUTSIDE = {
-  past: "It has passed.",
-  far: `It is over ${HORIZON_MONTHS} months away.`,
-  early: "It comes before the trip that is booked first.",
-};
-
-const targetFigureRows = (outcome) => {
-  const { target } = outcome;
-  return [
-    heldAndPriceRows(outcome, target.t),
-    target.needed &&
-      neededRateRow(outcome, target.needed, {
-        id: "Rate",
-        label: "Rate that meets the target",
-      }),
-  ];
-};
-
-const targetRows = (plan) => {
-  const { target, trip, dollarSign } = plan;
-  if (!target) return [];
-  return withPrefix("target", [
-    {
-      id: "",
-      label: "Target month",
-      result: formatMonth(trip.targetMonth),
-      note: OUTSIDE[target.outside],
-    },
-    !target.outside && [
-      targetFigureRows(plan),
-      costRows(plan, target, dollarSign),
-    ],
-  ]);
-};
-
-const lapseRows = (plan) => {
-  const { lapsed, dollarSign } = plan;
-  const { lapses, closesWindow, movesTransfers, movesTarget, movesRate } =
-    lapseEffect(plan);
-  if (!lapsed) return [];
-  const { booking } = lapsed;
-  const touchesBooking =
-    lapses[0].t <= plan.booking?.t || plan.answer.lapsesFirst;
-  return withPrefix("lapsed", [
-    lapses.map(({ account, date, points }, at) =>
-      withPrefix(at, [
-        expiryDateRows(
-          date,
-          `From the expiry rule of ${account.name}`,
-          undefined,
-          account.inactivityMonths ? "inactivity" : "fixed",
-        ),
-        worthRow(
-          -points,
-          account.cppCents,
-          worthText(plan, -points, account.cppCents),
-          {
-            id: "Worth",
-            label: `The value of ${pointsOf(plan, account, -points)}`,
-          },
-        ),
-      ]),
-    ),
-    touchesBooking && [
-      booking && heldAndPriceRows(lapsed, booking.t),
-      {
-        id: "Month",
-        label: "Earliest month if they lapse",
-        formula: "the first month that is covered once those points are gone",
-        result: earliestText(lapsed),
-      },
-      booking && costRows(lapsed, booking, dollarSign),
-    ],
-    (movesTransfers || plan.answer.lapsesFirst) &&
-      transferRows(lapsed, dollarSign),
-    closesWindow && closingRows(lapsed),
-    movesRate && lapsed.toReach && rateToReachRow(lapsed),
-    movesTarget &&
-      !lapsed.target.outside &&
-      withPrefix("Target", targetFigureRows(lapsed)),
-  ]);
 };
 
 const verdictRows = (plan) => {

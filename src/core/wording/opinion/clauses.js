@@ -1,0 +1,15 @@
+import { HORIZON_MONTHS } from "../../limits";
+import { formatUsd } from "../../numbers/format";
+import { monthName } from "../phrases";
+
+export const NOT_WITHIN = `not within ${HORIZON_MONTHS} months`;
+
+export const whenText = (outcome) => {
+  if (!outcome.booking) return NOT_WITHIN;
+  return outcome.booking.t
+    ? `in ${monthName(outcome, outcome.booking.t)}`
+    : "today";
+};
+
+export const effectText = ({ dollarSign }, cost) =>
+  `${cost < 0 ? "gains" : "costs"} ${formatUsd(Math.abs(cost), dollarSign)}`;
