@@ -30,7 +30,7 @@ const SCREENS = {
       "Calendar for Last activity date",
       "Next month",
     ],
-    "Apr 2025",
+    "Apr",
   ],
   "currency-detail": [FULL, ["Hôtel Étoile"], "Cost at expiry"],
   "currency-workings": [
@@ -41,7 +41,7 @@ const SCREENS = {
   sheet: [FULL, ["Hôtel Étoile", "Update balance"], "New balance"],
   dialog: [FULL, ["Settings", "Erase all data"], "cannot be undone"],
   trips: [FREE, ["Trips"], "1 trip hidden"],
-  compare: [FULL, ["Trips", "Compare"], "same points"],
+  compare: [FULL, ["Trips", "Compare"], "count the same"],
   "trip-edit": [
     FULL,
     [...TOKYO, "Edit trip", "Pay with: Sky Miles Club"],
