@@ -40,6 +40,7 @@ const HouseholdNotices = ({ tripId }) => {
       {suggestion && (
         <Notice text={suggestion.text}>
           <Button
+            look="small"
             label={
               suggestion.linkIds.length > 1
                 ? "Count these transfers"

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useColors } from "@assets/theme";
 import Button from "@components/Button";
 import Card from "@components/cards/Card";
@@ -23,6 +23,13 @@ const BENEFITS = [
   `A log beyond ${FREE_LIMITS.verdicts} verdicts`,
   "A second opinion in plain English",
 ];
+
+const renderBenefit = (benefit) => (
+  <View key={benefit} style={styles.benefit}>
+    <StyledText aria-hidden>•</StyledText>
+    <StyledText style={styles.benefitText}>{benefit}</StyledText>
+  </View>
+);
 
 const Paywall = ({ navigation, route }) => {
   const colors = useColors();
@@ -89,10 +96,7 @@ const Paywall = ({ navigation, route }) => {
     <Page title="Travel Points Pro" footer={footer}>
       <PageScroll>
         <StyledText>{status}</StyledText>
-        <Notice
-          title="What Pro adds"
-          text={BENEFITS.map((benefit) => `•  ${benefit}`).join("\n")}
-        />
+        <Notice title="What Pro adds">{BENEFITS.map(renderBenefit)}</Notice>
         {offer?.terms.notice && (
           <StyledText look="label">{offer.terms.notice}</StyledText>
         )}
@@ -135,3 +139,8 @@ const Paywall = ({ navigation, route }) => {
 };
 
 export default Paywall;
+
+const styles = StyleSheet.create({
+  benefit: { flexDirection: "row", gap: 8 },
+  benefitText: { flex: 1 },
+});
