@@ -37,7 +37,7 @@ testScreens({
     ["Sky Miles Club"],
     "Are these points gone?",
   ],
-  "currencies-expired": [MIXED, [], "Nothing to expire"],
+  "currencies-expired": [MIXED, [], "Left out of your totals"],
   "burn-order-apart": [MIXED, ["Burn Order"], "Nothing to spend"],
   "history-expired": [MIXED, ["History"], "Left out since they expired"],
 });

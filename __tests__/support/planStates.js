@@ -191,6 +191,7 @@ export const PLAN_STATES = {
     }),
     says: [
       "Hold, but they expire",
+      "The wait if the points are kept, and you book later",
       "Bookable only until 16 Jan 2027",
       "75,000 points ($1,125.00)",
       "If they lapse",
@@ -275,6 +276,7 @@ export const PLAN_STATES = {
     pro: true,
     says: [
       "Lisbon takes 45,553 points in Apr 2027",
+      "Apr 2027: booking Lisbon",
       "With a transfer from Bank Rewards",
     ],
   },

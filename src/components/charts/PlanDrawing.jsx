@@ -1,6 +1,6 @@
 import { line } from "d3-shape";
 import { memo } from "react";
-import Svg, { Circle, G, Path } from "react-native-svg";
+import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import fonts from "@assets/fonts";
 import { useColors } from "@assets/theme";
 import ChartAxes from "./ChartAxes";
@@ -9,6 +9,7 @@ import ChartLabel from "./ChartLabel";
 const INK = {
   held: "held",
   own: "held",
+  earlierTrip: "held",
   cost: "cost",
   lapsed: "danger",
   crossing: "good",
@@ -46,10 +47,10 @@ const PlanDrawing = ({ layout }) => {
       {...props}
     />
   );
-
-  return (
-    <Svg width={width} height={height} aria-hidden>
-      {shading.map(({ state, x, width: across }) => (
+  const shade = (wanted) =>
+    shading
+      .filter(({ state }) => state === wanted)
+      .map(({ state, x, width: across }) => (
         <Path
           key={x}
           d={`M${x} ${(plot.top + plot.bottom) / 2}h${across}`}
@@ -57,7 +58,33 @@ const PlanDrawing = ({ layout }) => {
           {...STROKES[state]}
           strokeWidth={plot.bottom - plot.top}
         />
+      ));
+  const sample = ({ kind, sample: [from, to] }) =>
+    kind === "earlierTrip" ? (
+      <Path d={diamonds([[to[0] - 5, to[1]]])} fill={colors[INK[kind]]} />
+    ) : (
+      <Path
+        d={toPath([from, to])}
+        stroke={colors[INK[kind]]}
+        {...STROKES[kind]}
+      />
+    );
+
+  return (
+    <Svg width={width} height={height} aria-hidden>
+      {shade("ifAlive")}
+      {/* Stripes stop short of a line's name. */}
+      {names.map((box) => (
+        <Rect
+          key={box.kind}
+          x={box.x}
+          y={box.y}
+          width={box.width}
+          height={box.height}
+          fill={colors.card}
+        />
       ))}
+      {shade("sure")}
       <ChartAxes layout={layout} />
       {target && (
         <>
@@ -110,13 +137,7 @@ const PlanDrawing = ({ layout }) => {
       ))}
       {names.map((box) => (
         <G key={box.kind}>
-          {box.sample && (
-            <Path
-              d={toPath(box.sample)}
-              stroke={colors[INK[box.kind]]}
-              {...STROKES[box.kind]}
-            />
-          )}
+          {box.sample && sample(box)}
           {label(box, {
             anchor: box.sample ? "start" : "middle",
             ...(box.kind === "ifAlive" && { color: "mutedText" }),

@@ -98,6 +98,14 @@ const candidatesFor = ({ name, points }, { plot, type }) => {
   return boxes;
 };
 
+const shortened = (text, room, type) => {
+  if (type.widthOf(text) <= room) return text;
+  const letters = Array.from(text);
+  while (letters.length && type.widthOf(`${letters.join("")}…`) > room)
+    letters.pop();
+  return `${letters.join("")}…`;
+};
+
 // A name that is nearer to another line would be read as that line's.
 const isClear = (box, line, lines) =>
   lines.every(
@@ -127,12 +135,14 @@ export const nameLines = (lines, { plot, type, rules, keyed, keyTop }) => {
       placed.push({ ...beside, kind: line.kind });
       continue;
     }
-    const entryWidth = SAMPLE_WIDTH + 2 * CLEARANCE + type.widthOf(line.name);
+    const lead = SAMPLE_WIDTH + 2 * CLEARANCE;
+    const name = shortened(line.name, plot.right - lead, type);
+    const entryWidth = lead + type.widthOf(name);
     if (keyX && keyX + entryWidth > plot.right)
       [keyX, keyY] = [0, keyY + type.height];
     const middle = keyY + type.height / 2;
     placed.push({
-      ...labelBox(line.name, {
+      ...labelBox(name, {
         x: 0,
         y: keyY,
         type,

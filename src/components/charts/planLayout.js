@@ -1,5 +1,11 @@
 import { scaleLinear } from "d3-scale";
-import { HORIZON_MONTHS, lapseEffect, monthName, tracePlan } from "@core";
+import {
+  HORIZON_MONTHS,
+  lapseEffect,
+  monthName,
+  tellEarlierTrips,
+  tracePlan,
+} from "@core";
 import {
   chartType,
   clamp,
@@ -88,6 +94,17 @@ const crossingsOf = (plan) => {
   ].filter(Boolean);
 };
 
+const keyOf = (plan, shading, lastMonth) =>
+  [
+    {
+      kind: "ifAlive",
+      name:
+        shading.some(({ state }) => state === "ifAlive") &&
+        `Only if ${lapseEffect(plan).hasExpired ? "restored" : "kept alive"}`,
+    },
+    { kind: "earlierTrip", name: tellEarlierTrips(plan, lastMonth) },
+  ].filter(({ name }) => name);
+
 /** Where everything on the two-line chart goes, in points from its top left corner. */
 export const layOutPlan = (
   plan,
@@ -140,14 +157,8 @@ export const layOutPlan = (
     at: targetAt,
   };
   const shading = trace.shading.filter(({ from }) => from <= lastMonth);
-  const stripes = {
-    kind: "ifAlive",
-    name: lapseEffect(plan).hasExpired
-      ? "Only if restored"
-      : "Only if kept alive",
-  };
   const { names, bottom } = nameLines(lines, {
-    keyed: shading.some(({ state }) => state === "ifAlive") ? [stripes] : [],
+    keyed: keyOf(plan, shading, lastMonth),
     plot,
     type,
     rules: target ? [target.at] : [],

@@ -12,6 +12,7 @@ import CalendarStepper from "./CalendarStepper";
 
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 const THEME = {
+  calendarBackground: "transparent",
   "stylesheet.calendar.main": {
     container: { minHeight: 6 * TOUCH },
     week: { flexDirection: "row" },

@@ -7,6 +7,7 @@ import {
 } from "../numbers/format";
 import { cutNoise } from "../numbers/rounding";
 import { pricedWait } from "../plan/horizons";
+import { lapseEffect } from "../plan/lapseEffect";
 import { costOfWaiting } from "../plan/waitingCost";
 
 const ROW_PREFIX = { booking: "waiting", target: "target", year: "year" };
@@ -63,4 +64,16 @@ export const tellHalves = (plan) => {
       devaluationSentence(trip, prices, value),
     ),
   ];
+};
+
+/** What the priced wait takes for granted, when an expiry rule would cut it short. Otherwise null. */
+export const tellWaitCondition = (plan) => {
+  const wait = pricedWait(plan);
+  const { movesMonth, closesWindow } = lapseEffect(plan);
+  if (
+    !wait ||
+    !(movesMonth || (closesWindow && plan.lapsed.lastBookable < wait.t))
+  )
+    return null;
+  return `The wait if the points are kept${plan.booking.t ? "" : ", and you book later"}`;
 };

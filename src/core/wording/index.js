@@ -1,9 +1,9 @@
 export { tellCash } from "./cashWords";
 export { CONFIRM_WITH_PROGRAMME, DISCLAIMER } from "./disclaimer";
-export { tellHalves } from "./halves";
+export { tellHalves, tellWaitCondition } from "./halves";
 export { cashFigures, pointsFigures } from "./headline";
 export { tellHolding } from "./holding";
-export { monthTeller } from "./monthWords";
+export { monthTeller, tellEarlierTrips } from "./monthWords";
 export { monthName } from "./phrases";
 export { tellBalanceAge, tellOverrides, tellRateSource } from "./rateWords";
 export { tellResult } from "./resultFacts";

@@ -57,3 +57,16 @@ export const monthTeller = (plan) => {
     };
   };
 };
+
+/** Names the drops that earlier trips make by `lastMonth`, for a chart's key. Null when there is none. */
+export const tellEarlierTrips = (plan, lastMonth) => {
+  const drops = jumpsOf(plan).filter(
+    ({ kind, t }) => (kind === "book" || kind === "send") && t <= lastMonth,
+  );
+  if (!drops.length) return null;
+  const [{ t, label }] = drops;
+  const count = new Set(drops.map((drop) => drop.label)).size;
+  return count > 1
+    ? `From ${monthName(plan, t)}: ${count} earlier trips`
+    : `${monthName(plan, t)}: booking ${label}`;
+};

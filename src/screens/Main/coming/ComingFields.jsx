@@ -51,7 +51,7 @@ const ComingFields = ({ form, trips, currencies, oldDate, today }) => {
           name="awardPoints"
           label="New award price"
           changeFrom={price}
-          hint={`It is ${formatPoints(price)} before. Type the new price, or a change such as +20%.`}
+          hint={`Until then it is ${formatPoints(price)}. Type the new price, or a change such as +20%.`}
         />
         <FormField
           as={DayField}

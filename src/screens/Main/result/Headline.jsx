@@ -6,7 +6,14 @@ import StatTile from "@components/cards/StatTile";
 import SideBySide from "@components/SideBySide";
 import StyledText from "@components/StyledText";
 import TouchTarget from "@components/TouchTarget";
-import { cashFigures, labelVerdict, pointsFigures, tellHalves } from "@core";
+import {
+  cashFigures,
+  cautiousPlan,
+  labelVerdict,
+  pointsFigures,
+  tellHalves,
+  tellWaitCondition,
+} from "@core";
 import LogActivityButton from "../balances/LogActivityButton";
 
 const FITS_BESIDE_PILL = 80;
@@ -16,6 +23,7 @@ const Headline = ({ plan, lead, onOpen }) => {
   const verdict = labelVerdict(plan);
   const cash = cashFigures(plan);
   const halves = tellHalves(plan);
+  const condition = tellWaitCondition(cautiousPlan(plan));
   const activityOf = lead.find((fact) => fact.activityOf)?.activityOf;
   const text = lead.map((fact) => fact.text).join(" ");
   const openRow = (rowId) => onOpen({ rowId });
@@ -73,9 +81,9 @@ const Headline = ({ plan, lead, onOpen }) => {
       )}
       {halves.length > 0 && (
         <View>
-          {hasTwoAnswers && (
+          {condition && (
             <StyledText look="caption" style={styles.condition}>
-              {`The wait if the points are kept${plan.booking.t ? "" : ", and you book later"}`}
+              {condition}
             </StyledText>
           )}
           <SplitBar halves={halves} onOpenRow={openRow} />
