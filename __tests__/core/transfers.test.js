@@ -175,7 +175,7 @@ describe("trips that share points", () => {
 
   test("give their combined need and shortfall once, until they are ordered", () => {
     expect(textsOf(data)).toEqual([
-      "Tokyo and Lisbon count the same Sky Miles Club points. Together they need 365,000 today, and you have 243,000 with transfers: 122,000 short.",
+      "Tokyo and Lisbon count the same Sky Miles Club points. Together they need 365,000 today, and you have 243,000 with transfers, so you are 122,000 short.",
     ]);
     expect(textsOf(ordered)).toEqual([]);
     expect(planOf(ordered).answer.reach).toBe("unreachable");
@@ -191,7 +191,7 @@ describe("trips that share points", () => {
     expect(
       textsOf(household({ trips: [aTrip({ linkIds: ["l1"] }), hotelStay] })),
     ).toEqual([
-      "Tokyo and Resort count the same Hotel points. Together they need 160,000 today, and you have 150,000: 10,000 short.",
+      "Tokyo and Resort count the same Hotel points. Together they need 160,000 today, and you have 150,000, so you are 10,000 short.",
     ]);
   });
 

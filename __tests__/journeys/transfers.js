@@ -84,7 +84,7 @@ export const journeys = {
       await app.start({ data: fullExample({ transferLinks: [] }), pro: true });
       await app.press("Trips");
       await app.see(
-        "Together they need 80,000 today, and you have 40,000: 40,000 short.",
+        "Together they need 80,000 today, and you have 40,000, so you are 40,000 short.",
       );
       await app.press("Put them in order");
       await app.see("Lisbon in Jan 2027, then Tokyo in Dec 2028.");

@@ -1,6 +1,4 @@
-import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 // Days are "yyyy-mm-dd" and months "yyyy-mm", so both compare as strings.
 
@@ -28,13 +26,17 @@ export const isDay = (text) => {
   return day <= 28 || new Date(`${text}T00:00:00Z`).getUTCDate() === day;
 };
 
-export const shiftDays = (day, days) => dayOf(addDays(localTimeOn(day), days));
+const DAY_MS = 86400000;
+
+// Every day is the same length in UTC, which is how a bare "yyyy-mm-dd" is parsed.
+export const shiftDays = (day, days) =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
 export const shiftMonths = (day, months) =>
   dayOf(addMonths(localTimeOn(day), months));
 
 export const daysBetween = (from, to) =>
-  differenceInCalendarDays(localTimeOn(to), localTimeOn(from));
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const byDate = (a, b) =>
   a.date < b.date ? -1 : Number(a.date > b.date);

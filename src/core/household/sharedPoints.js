@@ -1,5 +1,5 @@
 import { readBalanceFacts } from "../currency/balanceFacts";
-import { countOf, formatPoints } from "../numbers/format";
+import { formatPoints } from "../numbers/format";
 import { countedLinks } from "../plan/scenario";
 import { findById } from "../records/lookup";
 import {
@@ -10,9 +10,7 @@ import {
 } from "../transfers/linkTerms";
 import { priceToday } from "../plan/price";
 import { tripsBefore } from "../trips/order";
-import { listed } from "../wording/phrases";
-
-const MOST_NAMED = 3;
+import { tripNames } from "../wording/phrases";
 
 /** Whether some chain of "booked after" puts all of these trips in one order. */
 const areOrdered = (group, trips) => {
@@ -89,11 +87,6 @@ const tally = (records, today, currencyId, group) => {
   return { need, held, countsTransfers: held > balanceOf(currencyId) };
 };
 
-const namesOf = (group) =>
-  group.length > MOST_NAMED
-    ? countOf(group.length, "trip")
-    : listed(group.map(({ name }) => name));
-
 /**
  * Trips that count the same points and are in no order, each plan spending them all:
  * `{ currencyId, trips, isShort, text }` for each such currency, with the combined need.
@@ -120,7 +113,7 @@ export const sharedPoints = ({ records, today }) => {
         currencyId,
         trips,
         isShort: need > held,
-        text: `${namesOf(trips)} count the same ${findById(records.currencies, currencyId).name} points. Together they need ${formatPoints(need)} today, ${need > held ? `and you have ${have}: ${formatPoints(need - held)} short` : `which your ${have} cover`}.`,
+        text: `${tripNames(trips)} count the same ${findById(records.currencies, currencyId).name} points. Together they need ${formatPoints(need)} today, ${need > held ? `and you have ${have}, so you are ${formatPoints(need - held)} short` : `which your ${have} cover`}.`,
       };
     });
 };

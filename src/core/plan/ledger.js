@@ -75,11 +75,8 @@ export const runLedger = (account, scenario, { rate, bookings = NOTHING }) => {
   const take = (entry) => {
     const taken = Math.min(held, -entry.points);
     let owed = taken;
-    for (const lot of lots) {
-      const part = Math.min(owed, lot.points);
-      lot.points -= part;
-      owed -= part;
-    }
+    while (lots.length && lots[0].points <= owed) owed -= lots.shift().points;
+    if (lots.length) lots[0].points -= owed;
     const short = -entry.points - taken;
     post(short ? { ...entry, points: 0 - taken, short } : entry);
   };

@@ -16,6 +16,12 @@ export const listed = (items) =>
     ? items.join("")
     : `${items.slice(0, -1).join(", ")} and ${items[items.length - 1]}`;
 
+/** The trips' names, or only their number when they are many. */
+export const tripNames = (trips) =>
+  trips.length > 3
+    ? `${trips.length} trips`
+    : listed(trips.map(({ name }) => name));
+
 /** An outcome's month, or why it has none. */
 export const earliestText = (outcome) =>
   ({

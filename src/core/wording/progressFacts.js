@@ -9,7 +9,7 @@ import {
 import { rateForAYear } from "../plan/horizons";
 import { jumpsOf } from "../plan/jumps";
 import { lapseEffect } from "../plan/lapseEffect";
-import { listed, monthName } from "./phrases";
+import { listed, monthName, tripNames } from "./phrases";
 
 export const sourceNames = (sources) =>
   listed(sources.map(({ account }) => account.name));
@@ -18,7 +18,7 @@ const enoughText = (plan) => {
   const { booking, schedule } = plan;
   const price = `the ${formatPoints(booking.price)}-point price`;
   const after = schedule.booked.length
-    ? `, after ${listed(schedule.booked.map(({ name }) => name))}`
+    ? `, after ${tripNames(schedule.booked)}`
     : "";
   return booking.transfers.length
     ? `With a transfer from ${sourceNames(booking.transfers)}, you have enough for ${price} today${after}.`

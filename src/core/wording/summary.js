@@ -3,7 +3,7 @@ import { formatPoints, formatUsd } from "../numbers/format";
 import { lapseEffect } from "../plan/lapseEffect";
 import { cashVerdictOf } from "./cashWords";
 import { costLabel, pointsFigures } from "./headline";
-import { earliestText, listed } from "./phrases";
+import { earliestText, listed, tripNames } from "./phrases";
 import { sourceNames } from "./progressFacts";
 import { tellResult } from "./resultFacts";
 import { labelVerdict } from "./verdictLabel";
@@ -63,7 +63,7 @@ export const summarisePlan = (plan) => {
       booking?.transfers.length > 0 &&
         `With transfers from ${sourceNames(booking.transfers)}.`,
       schedule.booked.length > 0 &&
-        `Booked after ${listed(schedule.booked.map(({ name }) => name))}.`,
+        `Booked after ${tripNames(schedule.booked)}.`,
       ...facts.map((fact) => fact.short),
       overridesText(plan),
     ].filter(Boolean),
