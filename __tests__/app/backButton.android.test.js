@@ -1,12 +1,12 @@
 import { act } from "@testing-library/react-native";
 import { BackHandler, DeviceEventEmitter } from "react-native";
 import { addCurrency, pressAll } from "../journeys/steps";
-import { app, settle } from "../support/nativeApp";
+import { app, letTimePass } from "../support/nativeApp";
 import { example } from "../support/records";
 
 const goBack = async () => {
   await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
-  await settle();
+  await letTimePass();
 };
 
 let exitApp;

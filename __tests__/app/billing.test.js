@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Linking } from "react-native";
 import { pressAll } from "../journeys/steps";
 import { device, isAndroid } from "../support/device";
-import { app, settle } from "../support/nativeApp";
+import { app, letTimePass } from "../support/nativeApp";
 import { example, fullExample } from "../support/records";
 
 // The real sandbox, except for the calls that a test replaces.
@@ -66,11 +66,11 @@ test("a slow purchase disables the buttons, so a double tap buys once", async ()
   const button = screen.getByRole("button", { name: "Choose yearly" });
   fireEvent.press(button);
   fireEvent.press(button);
-  await settle();
+  await letTimePass();
   expect(screen.getByLabelText("Waiting for billing")).toBeOnTheScreen();
   for (const name of ["Choose monthly", "Choose yearly", "Restore", "Manage"])
     expect(screen.getByRole("button", { name })).toBeDisabled();
-  await settle(5000);
+  await letTimePass(5000);
   expect(mockCalls.purchase).toHaveBeenCalledTimes(1);
   await app.see("You have Pro");
 });

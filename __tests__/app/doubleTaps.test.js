@@ -4,7 +4,7 @@ import TapShield from "@components/frames/TapShield";
 import TouchTarget from "@components/TouchTarget";
 import { journeys } from "../journeys/doubleTaps";
 import { openTrip, pressAll } from "../journeys/steps";
-import { app, settle } from "../support/nativeApp";
+import { app, letTimePass } from "../support/nativeApp";
 import { example } from "../support/records";
 
 test.each(Object.entries(journeys))("%s", (name, journey) => journey(app));
@@ -30,10 +30,10 @@ test("the shield covers the touch point for 400 ms, and nothing else", async () 
   const onPress = draw();
   tapAt(100, 200);
   expect(shield()).toHaveStyle({ left: 72, top: 172, width: 56, height: 56 });
-  await settle(399);
+  await letTimePass(399);
   tapAt(110, 190);
   expect(onPress).toHaveBeenCalledTimes(1);
-  await settle(1);
+  await letTimePass(1);
   expect(shield()).toBeNull();
   tapAt(100, 200);
   tapAt(100, 260);
@@ -52,10 +52,10 @@ test("a press is not repeated while its own work runs", async () => {
     onPress: () => new Promise((resolve) => setTimeout(resolve, 2000)),
   });
   tapAt(100, 200);
-  await settle(1000);
+  await letTimePass(1000);
   tapAt(100, 200);
   expect(onPress).toHaveBeenCalledTimes(1);
-  await settle(1000);
+  await letTimePass(1000);
   tapAt(100, 200);
   expect(onPress).toHaveBeenCalledTimes(2);
 });

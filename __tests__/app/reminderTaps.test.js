@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { addCurrency, pressAll } from "../journeys/steps";
 import { device } from "../support/device";
-import { app, settle } from "../support/nativeApp";
+import { app, letTimePass } from "../support/nativeApp";
 import { tapReminder } from "../support/notifeeStandIn";
 import { aCurrency, NOTHING } from "../support/records";
 
@@ -31,7 +31,7 @@ const titled = (title) => device.scheduled.find((each) => each.title === title);
 
 const tap = async (title, appState) => {
   await act(async () => tapReminder(titled(title), appState));
-  await settle();
+  await letTimePass();
 };
 
 const seePage = (name) =>
@@ -54,7 +54,7 @@ describe.each([
 
   test("from a cold start, with the list behind it", async () => {
     await app.restart(undefined, () => tapReminder(titled(title), "closed"));
-    await settle();
+    await letTimePass();
     seePage(page);
     await app.press("Back");
     seePage("Currencies");

@@ -1,7 +1,7 @@
 import { Linking } from "react-native";
 import { acceptDisclaimer, addCurrency, pressAll } from "../journeys/steps";
 import { device, isAndroid } from "../support/device";
-import { app, settle } from "../support/nativeApp";
+import { app, letTimePass } from "../support/nativeApp";
 import { nativeNotifee } from "../support/notifeeStandIn";
 import {
   aChange,
@@ -172,7 +172,7 @@ test("a reminder has a sound", async () => {
 test("rescheduling keeps the reminders that still stand", async () => {
   await startAllowed([expiring("2027-06-30")]);
   await app.returnToForeground("2027-05-18T12:00:00Z");
-  await settle(1000);
+  await letTimePass(1000);
   expect(times()).toEqual(JUNE_30.slice(1));
 });
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { addCurrency, openTrip, pressAll, seeAll } from "../journeys/steps";
 import { device } from "../support/device";
 import { AT_THE_LIMITS, generateData } from "../support/generatedData";
-import { app, settle, takeComplaints } from "../support/nativeApp";
+import { app, letTimePass, takeComplaints } from "../support/nativeApp";
 import { example, NOTHING } from "../support/records";
 
 let mockIsBroken = false;
@@ -85,7 +85,7 @@ test("a double tap on Save adds one record", async () => {
   const save = screen.getByRole("button", { name: "Save" });
   fireEvent.press(save);
   fireEvent.press(save);
-  await settle();
+  await letTimePass();
   expect(await app.stored("currencies")).toHaveLength(1);
 });
 
@@ -110,7 +110,7 @@ test("left open over midnight at a month's end, the app moves on by itself", asy
     now: new Date(2027, 0, 31, 23, 59, 30),
   });
   await app.see(/^Jan 2028$/);
-  await settle(31000);
+  await letTimePass(31000);
   await app.see(/^Feb 2028$/);
 });
 

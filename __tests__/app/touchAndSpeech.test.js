@@ -8,7 +8,7 @@ import {
 import { openCurrency } from "../journeys/balances";
 import { openTrip, pressAll, seeAll } from "../journeys/steps";
 import { device } from "../support/device";
-import { app, settle } from "../support/nativeApp";
+import { app, letTimePass } from "../support/nativeApp";
 import { example } from "../support/records";
 
 const chart = () =>
@@ -30,7 +30,7 @@ const swipeSheetDown = async () => {
   const layout = { x: 0, y: 0, width: 375, height: 800 };
   fireEvent(withProp("onLayout"), "layout", { nativeEvent: { layout } });
   fireEvent(withProp("onContentSizeChange"), "contentSizeChange", 375, 400);
-  await settle(2000);
+  await letTimePass(2000);
   const [{ props }] = sheet.findAllByType(GestureDetector);
   await act(async () =>
     fireGestureHandler(
@@ -38,7 +38,7 @@ const swipeSheetDown = async () => {
       [0, 200, 380].map((translationY) => ({ translationY, velocityY: 2000 })),
     ),
   );
-  await settle(2000);
+  await letTimePass(2000);
 };
 
 const spoken = () =>

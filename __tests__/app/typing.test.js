@@ -2,7 +2,7 @@ import { AccessibilityInfo } from "react-native";
 import { openTrip, pressAll } from "../journeys/steps";
 import { journeys } from "../journeys/typing";
 import { device } from "../support/device";
-import { app, settle } from "../support/nativeApp";
+import { app, letTimePass } from "../support/nativeApp";
 import { example } from "../support/records";
 
 test.each(Object.entries(journeys))("%s", (name, journey) => journey(app));
@@ -24,7 +24,7 @@ test("Back during a save does not call it unsaved, and leaves by one screen", as
   await app.type("Name", "Kyoto");
   await pressAll(app, "Save", "Back");
   await app.seeNo("has not been saved");
-  await settle(SLOW_MS);
+  await letTimePass(SLOW_MS);
   await app.see("Kyoto");
   await app.see("Save verdict");
 });
@@ -34,7 +34,7 @@ test("Back during a save that fails keeps what was typed", async () => {
   device.storage.failWhen = ({ kind }) => kind === "write";
   await app.type("Name", "Kyoto");
   await pressAll(app, "Save", "Back");
-  await settle(SLOW_MS);
+  await letTimePass(SLOW_MS);
   await app.press("OK");
   await app.seeValue("Name", "Kyoto");
 });
@@ -43,7 +43,7 @@ test("a late save leaves the screen in front open, and then closes its own", asy
   await editTripOnSlowStorage();
   await app.type("Name", "Kyoto");
   await pressAll(app, "Save", "Pay with: Sky Miles Club", "Add currency");
-  await settle(SLOW_MS);
+  await letTimePass(SLOW_MS);
   await app.seeValue("Current balance", "");
   await app.press("Back");
   await app.see("Save verdict");

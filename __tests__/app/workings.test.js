@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import WorkingsList from "@components/workings/WorkingsList";
 import { journeys } from "../journeys/workings";
-import { app, settle } from "../support/nativeApp";
+import { app, letTimePass } from "../support/nativeApp";
 
 test.each(Object.entries(journeys))("%s", (name, journey) => journey(app));
 
@@ -21,6 +21,6 @@ test("a row is editable by its kind alone, in any section", async () => {
   expect(screen.queryByLabelText("A sum")).toBeNull();
   await app.type("An input", "45k");
   fireEvent(screen.getByLabelText("An input"), "blur");
-  await settle();
+  await letTimePass();
   expect(editor.store.mock.calls).toEqual([["awardPoints", 45000]]);
 });

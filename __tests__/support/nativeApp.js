@@ -14,7 +14,8 @@ import { asStored, NOW } from "./records";
 const PRESSABLE = /^(button|tab|radio|switch)$/;
 
 /** Lets saves, late-loading screens and their renders finish. */
-export const settle = (ms = 60) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const letTimePass = (ms = 60) =>
+  act(() => jest.advanceTimersByTimeAsync(ms));
 
 const pattern = (text) =>
   typeof text === "string"
@@ -24,8 +25,8 @@ const pattern = (text) =>
 const launch = async (now) => {
   if (now) jest.setSystemTime(new Date(now));
   render(<App />);
-  await settle();
-  await settle();
+  await letTimePass();
+  await letTimePass();
 };
 
 // The sheet's input reads which view a focus event came from.
@@ -44,7 +45,7 @@ const leaveField = () => {
 const enterField = async (label) => {
   if ((await screen.findByLabelText(label)) !== focused) {
     leaveField();
-    await settle(0);
+    await letTimePass(0);
     focused = field(label);
     fireEvent(focused, "focus", FOCUS);
   }
@@ -53,7 +54,7 @@ const enterField = async (label) => {
 
 const changeText = async (input, text) => {
   fireEvent.changeText(input, text);
-  await settle(0);
+  await letTimePass(0);
 };
 
 const moveApp = async (status) => {
@@ -64,7 +65,7 @@ const moveApp = async (status) => {
       if (event === "change" && isListening) listener(status);
     }),
   );
-  await settle();
+  await letTimePass();
 };
 
 // There is no layout here, so every double tap is at one point.
@@ -86,16 +87,16 @@ export const app = {
   press: async (name, role = PRESSABLE) => {
     const [target] = await screen.findAllByRole(role, { name });
     fireEvent.press(target);
-    await settle();
+    await letTimePass();
   },
   /** Two taps 150 ms apart. `under` names what a browser's layout would put beneath the second. */
   pressTwice: async (name, under = name) => {
     const [first] = await screen.findAllByRole(PRESSABLE, { name });
     fireEvent.press(first, TAP);
-    await settle(150);
+    await letTimePass(150);
     const [second] = screen.queryAllByRole(PRESSABLE, { name: under });
     if (second) fireEvent.press(second, TAP);
-    await settle(400);
+    await letTimePass(400);
   },
   /** Types over the field's text, one key at a time, and stays in it. */
   type: async (label, text) => {
@@ -103,23 +104,23 @@ export const app = {
     const [first = "", ...rest] = text;
     await changeText(input, first);
     for (const key of rest) await changeText(input, input.props.value + key);
-    await settle();
+    await letTimePass();
   },
   paste: async (label, text) => {
     await changeText(await enterField(label), text);
-    await settle();
+    await letTimePass();
   },
   /** Empties the field one key at a time. */
   backspace: async (label) => {
     const input = await enterField(label);
     for (let left = input.props.value.length; left > 0; left -= 1)
       await changeText(input, input.props.value.slice(0, -1));
-    await settle();
+    await letTimePass();
   },
   leave: async (label) => {
     fireEvent(field(label), "blur", FOCUS);
     focused = null;
-    await settle();
+    await letTimePass();
   },
   seeValue: async (label, value) =>
     expect(await screen.findByLabelText(label)).toHaveDisplayValue(value),
