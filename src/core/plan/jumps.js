@@ -2,6 +2,7 @@ import { shiftDays } from "../dates/calendar";
 import { averageYield } from "../transfers/linkTerms";
 import { reachOfSource } from "./funding";
 import { datedEntries } from "./ledger";
+import { announcedPrices } from "./price";
 import { monthAt } from "./timeline";
 
 const ledgerJumps = ({ account, ledger, link }, today) =>
@@ -43,16 +44,20 @@ const bonusJump = (source, months) => {
  * "own", "transfers" or "cost" by `size` in month `t`. `lastDay` is the last day before it, if known.
  */
 export const jumpsOf = (outcome) => {
-  const { today, months, steps, sources } = outcome;
-  const priceJumps = steps
+  const { today, months, trip, sources } = outcome;
+  const priceJumps = announcedPrices(trip, today)
     .filter(({ from }) => from && months[from])
-    .map(({ from: t, date, awardPoints }) => ({
+    .map(({ from: t, date, awardPoints }, at, prices) => ({
       t,
       kind: "price",
       date,
       awardPoints,
       line: "cost",
-      size: awardPoints - months[t - 1].price,
+      size:
+        awardPoints -
+        (prices[at - 1]?.from === t
+          ? prices[at - 1].awardPoints
+          : months[t - 1].price),
       lastDay: shiftDays(date, -1),
     }));
   return [
@@ -65,28 +70,41 @@ export const jumpsOf = (outcome) => {
     .map(({ jump }) => jump);
 };
 
-const isSetback = ({ line, size }) =>
-  line === "cost" ? size > 0 : size < 0;
+const harmOf = ({ line, size }) => (line === "cost" ? size : -size);
 
-/** The first jump of month t that works against the booking, or undefined. */
-export const setbackIn = (jumps, t) =>
-  jumps
-    .filter((jump) => jump.t === t && isSetback(jump))
-    .sort((a, b) => (a.lastDay < b.lastDay ? -1 : 1))[0];
+/** The jump that ends a run of bookable months after its `last`: the first that leaves nothing spare. Undefined when inflation alone does. */
+export const closingJump = (jumps, last) => {
+  const setbacks = jumps
+    .filter((jump) => jump.t === last.t + 1 && harmOf(jump) > 0)
+    .sort((a, b) =>
+      a.lastDay < b.lastDay ? -1 : Number(a.lastDay > b.lastDay),
+    );
+  let spare = last.gap;
+  return (
+    setbacks.find((jump) => (spare -= harmOf(jump)) < 0 || jump.short) ??
+    setbacks[0]
+  );
+};
 
 /** How the first window ends: its last month `t`, and the `jump` that closes it, if one does. */
-export const closingOf = (outcome) =>
+export const closingOf = (outcome, jumps = jumpsOf(outcome)) =>
   outcome.lastBookable === null
     ? null
     : {
         t: outcome.lastBookable,
-        jump: setbackIn(jumpsOf(outcome), outcome.lastBookable + 1),
+        jump: closingJump(jumps, outcome.months[outcome.lastBookable]),
       };
 
-/** The first announced rise that booking in the first window would beat, or undefined. */
-export const riseToBeat = (outcome) => {
+/** The largest of some jumps, and then the first if that is another, so that neither hides the other. */
+export const largestAndFirst = (jumps) => {
+  const [largest] = [...jumps].sort((a, b) => harmOf(b) - harmOf(a));
+  return largest ? [...new Set([largest, jumps[0]])] : [];
+};
+
+/** The announced rises that booking in the first window would beat, in order. */
+export const risesToBeat = (outcome) => {
   const [window] = outcome.windows;
-  return jumpsOf(outcome).find(
+  return jumpsOf(outcome).filter(
     (jump) =>
       jump.kind === "price" &&
       jump.size > 0 &&

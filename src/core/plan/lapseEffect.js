@@ -3,10 +3,16 @@ import { HORIZON_MONTHS } from "../limits";
 const sentIn = ({ booking }) =>
   booking?.transfers.map(({ link, sent }) => [link.id, sent]).join();
 
+const isLeftAlone = ({ booking, sources }, { account }) =>
+  Boolean(booking) &&
+  sources.some((source) => source.account.id === account.id) &&
+  !booking.transfers.some((transfer) => transfer.account.id === account.id);
+
 /**
  * What letting expiry rules lapse does to a plan: whether it `movesMonth`, `closesWindow` sooner, or
  * changes what is sent (`movesTransfers`), the target or the rate needed. `lapses` has the first of
- * each account, and `cause` the largest that comes in time to matter.
+ * each account, and `cause` the largest that comes in time to matter, among the accounts that the
+ * booking uses if it can. `expiredInUse` is one of those that has already passed.
  */
 export const lapseEffect = (plan) => {
   const { lapsed, answer, today } = plan;
@@ -22,10 +28,16 @@ export const lapseEffect = (plan) => {
     : (plan.booking?.t ?? HORIZON_MONTHS);
   const [cause = lapses[0]] = lapses
     .filter(({ t }) => t <= mattersUntil)
-    .sort((a, b) => a.points - b.points);
+    .sort(
+      (a, b) =>
+        isLeftAlone(plan, a) - isLeftAlone(plan, b) || a.points - b.points,
+    );
   return {
     lapses,
     cause,
+    expiredInUse: lapses.find(
+      (lapse) => lapse.date < today && !isLeftAlone(plan, lapse),
+    ),
     hasExpired: cause.date < today,
     movesMonth,
     closesWindow,

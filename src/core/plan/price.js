@@ -2,18 +2,22 @@ import { byDate } from "../dates/calendar";
 import { roundUp } from "../numbers/rounding";
 import { firstMonthFrom } from "./timeline";
 
+/** A trip's price changes in order, one a day, each with the first month t that it applies `from`. */
+export const announcedPrices = ({ priceChanges }, today) =>
+  [...(priceChanges ?? [])]
+    .sort(byDate)
+    .filter(({ date }, at, changes) => changes[at + 1]?.date !== date)
+    .map((change) => ({ ...change, from: firstMonthFrom(today, change.date) }));
+
 /**
- * A trip's prices in order, each `{ from, awardPoints }` with `from` a month t. The first is
+ * The prices that a trip's months use, each `{ from, awardPoints }` with `from` a month t. The first is
  * today's. The rest are announced, and have their `date`.
  */
-export const priceSteps = ({ awardPoints, priceChanges }, today) => {
-  const changes = [...(priceChanges ?? [])]
-    .sort(byDate)
-    .map((change) => ({ ...change, from: firstMonthFrom(today, change.date) }));
-  return [{ from: 0, awardPoints }, ...changes].filter(
-    (step, at, steps) => steps[at + 1]?.from !== step.from,
-  );
-};
+export const priceSteps = (trip, today) =>
+  [
+    { from: 0, awardPoints: trip.awardPoints },
+    ...announcedPrices(trip, today),
+  ].filter((step, at, steps) => steps[at + 1]?.from !== step.from);
 
 export const priceStepAt = (steps, t) =>
   steps.reduce((inForce, step) => (step.from <= t ? step : inForce));

@@ -1,5 +1,5 @@
 import { daysBetween, shiftMonths } from "../dates/calendar";
-import { jumpsOf, setbackIn } from "./jumps";
+import { closingJump, jumpsOf } from "./jumps";
 
 /** A jump's place on the time axis: just after its last day, between two months, or else on its month. */
 const placeOf = ({ t, lastDay }, today) => {
@@ -65,7 +65,7 @@ const lapsedLine = (plan, jumps) => {
 };
 
 /** Where a run of bookable months ends: at the jump that closes it, or else on its last month. */
-const endOfRun = (t, jumps) => setbackIn(jumps, t + 1)?.at ?? t;
+const endOfRun = (last, jumps) => closingJump(jumps, last)?.at ?? last.t;
 
 const shadingOf = ({ months, lapsed }, aliveJumps, lapsedJumps) => {
   const stateAt = (t) => {
@@ -83,10 +83,10 @@ const shadingOf = ({ months, lapsed }, aliveJumps, lapsedJumps) => {
       spans.push({ state, from: stateAt(t - 1) ? last.to : t, to: t });
     }
     if (stateAt(t + 1) !== state)
-      spans[spans.length - 1].to = endOfRun(
-        t,
-        state === "sure" ? lapsedJumps : aliveJumps,
-      );
+      spans[spans.length - 1].to =
+        state === "sure" && lapsed
+          ? endOfRun(lapsed.months[t], lapsedJumps)
+          : endOfRun(months[t], aliveJumps);
   }
   return spans;
 };
@@ -100,7 +100,7 @@ const shadingOf = ({ months, lapsed }, aliveJumps, lapsedJumps) => {
 export const tracePlan = (plan) => {
   const { months, lapsed, sources, rate, firstMonth } = plan;
   const jumps = placedJumps(plan);
-  const lapsedJumps = lapsed ? placedJumps(lapsed) : jumps;
+  const lapsedJumps = lapsed && placedJumps(lapsed);
   const known =
     rate === null
       ? months.slice(0, months[firstMonth] ? firstMonth + 1 : 1)

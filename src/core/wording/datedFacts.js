@@ -1,41 +1,58 @@
 import { formatDay, formatMonth } from "../dates/format";
-import { countOf, formatPercent } from "../numbers/format";
+import { countOf, formatPercent, formatPoints } from "../numbers/format";
 import { spendsLeftShort } from "../plan/afterBooking";
-import { jumpsOf } from "../plan/jumps";
+import { closingOf, jumpsOf, largestAndFirst } from "../plan/jumps";
 import { monthName, pointsOf, worthText } from "./phrases";
 
-/** The next batch that the plan loses, unless it is what closes the window. */
-const batchFact = (plan, jumps) => {
-  const { booking, lastBookable } = plan;
-  const batch = jumps.find(({ kind, t }) => kind === "expire" && t > 0);
-  if (!batch || (lastBookable !== null && batch.t === lastBookable + 1))
-    return null;
+const batchFact = (plan, batch, isFirst) => {
+  const { booking } = plan;
   const { account, points, date, t, line } = batch;
   const lost = `${pointsOf(plan, account, -points)} (${worthText(plan, -points, account.cppCents)})`;
   const day = formatDay(date);
   const canUseIt = line === "own" && plan.months[t - 1].isBookable;
   return {
-    id: "batch",
+    id: isFirst ? "batch" : "largestBatch",
     month: t,
     isWarning: true,
     isPressing: canUseIt,
     text: canUseIt
-      ? `A batch of ${lost} expires after ${day}, and a booking by then takes those first.`
+      ? `A batch of ${lost} expires after ${day}, and a booking by then ${isFirst ? "takes those first" : "can use them"}.`
       : `A batch of ${lost} expires after ${day}${booking?.t >= t ? ", before you can book" : ""}.`,
     short: canUseIt ? `A batch expires after ${day}.` : undefined,
     deadline: date,
   };
 };
 
+const batchFacts = (plan, jumps, closer) => {
+  const batches = jumps.filter(({ kind, t }) => kind === "expire" && t > 0);
+  return largestAndFirst(batches)
+    .filter((batch) => batch !== closer)
+    .map((batch) => batchFact(plan, batch, batch === batches[0]));
+};
+
+/** The lowest price that is announced, which bears on the booking when it comes after it. */
+const priceCutFact = (plan, jumps) => {
+  const { booking, months, rate, trip } = plan;
+  const [cut] = jumps
+    .filter(({ kind, size }) => kind === "price" && size < 0)
+    .sort((a, b) => a.awardPoints - b.awardPoints);
+  if (!cut) return null;
+  const saving = booking?.t < cut.t ? booking.price - cut.awardPoints : 0;
+  const falls = `The price falls to ${formatPoints(cut.awardPoints)} on ${formatDay(cut.date)}`;
+  const fact = { id: "priceCut", month: cut.t, text: `${falls}.` };
+  if (saving <= 0) return fact;
+  return {
+    ...fact,
+    isPressing: rate === null || months[cut.t].isBookable,
+    text: `${falls}, which is ${countOf(saving, "point")} (${worthText(plan, saving, trip.cppCents)}) less than ${booking.t ? `in ${monthName(plan, booking.t)}` : "today"}.`,
+    short: `The price falls on ${formatDay(cut.date)}.`,
+  };
+};
+
 /** A transfer bonus that the booking counts on, or that ends too soon for it. */
-const bonusFacts = ({ booking, lastBookable }, jumps) =>
+const bonusFacts = ({ booking }, jumps, closer) =>
   jumps
-    .filter(
-      ({ kind, size, t }) =>
-        kind === "bonusEnd" &&
-        size &&
-        !(lastBookable !== null && t === lastBookable + 1),
-    )
+    .filter((jump) => jump.kind === "bonusEnd" && jump.size && jump !== closer)
     .flatMap(({ account, link, t, size, lastDay }) => {
       const bonus = `${formatPercent(link.bonusPct)} bonus from ${account.name}`;
       const day = formatDay(lastDay);
@@ -78,13 +95,16 @@ const crowdedSpendFact = (plan) => {
   };
 };
 
-/** Facts about batches, transfer bonuses and planned spends. One that bears on the booking itself `isPressing`. */
+/** Facts about batches, price cuts, transfer bonuses and planned spends. One that bears on the booking itself `isPressing`. */
 export const datedFacts = (plan) => {
   const jumps = jumpsOf(plan);
+  // What closes the window is told with the window.
+  const closer = closingOf(plan, jumps)?.jump;
   return [
     crowdedSpendFact(plan),
-    batchFact(plan, jumps),
-    ...bonusFacts(plan, jumps),
+    ...batchFacts(plan, jumps, closer),
+    priceCutFact(plan, jumps),
+    ...bonusFacts(plan, jumps, closer),
     ...shortSpendFacts(plan, jumps),
   ].filter(Boolean);
 };

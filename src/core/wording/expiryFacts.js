@@ -29,6 +29,7 @@ const lapseFact = (plan, lapse, { lapses }) => ({
   rowId: `lapsed${lapses.indexOf(lapse)}Worth`,
   isWarning: true,
   text: keepAliveText(plan, lapse),
+  deadline: lapse.date < plan.today ? undefined : lapse.date,
   activityOf: lapse.account.inactivityMonths ? lapse.account.id : undefined,
 });
 
@@ -52,6 +53,9 @@ const untilLapseFact = (plan, { cause }) => {
   };
 };
 
+const countsExpired = ({ date }) =>
+  `Counts points that expired on ${formatDay(date)}.`;
+
 const shortForLapse = (
   plan,
   { cause, hasExpired, movesMonth, movesRate, movesTransfers },
@@ -61,7 +65,7 @@ const shortForLapse = (
     return hasExpired
       ? `The points expired on ${day}. Without them: ${earliestText(plan.lapsed)}.`
       : `If the points lapse after ${day}: ${earliestText(plan.lapsed)}.`;
-  if (hasExpired) return `Counts points that expired on ${day}.`;
+  if (hasExpired) return countsExpired(cause);
   return movesRate || movesTransfers
     ? `Counts points that expire on ${day}.`
     : undefined;
@@ -113,6 +117,7 @@ export const expiryFacts = (plan, { origins }) => {
     lapses,
     cause,
     hasExpired,
+    expiredInUse,
     movesMonth,
     closesWindow,
     movesTransfers,
@@ -121,17 +126,22 @@ export const expiryFacts = (plan, { origins }) => {
   const main = cause && {
     ...lapseFact(plan, cause, effect),
     short: shortForLapse(plan, effect),
-    deadline: hasExpired ? undefined : cause.date,
   };
   return {
-    urgent: isUrgent
-      ? [closesWindow && untilLapseFact(plan, effect), main]
-      : [],
+    urgent: [
+      expiredInUse &&
+        expiredInUse !== cause && {
+          ...lapseFact(plan, expiredInUse, effect),
+          short: countsExpired(expiredInUse),
+        },
+      closesWindow && untilLapseFact(plan, effect),
+      isUrgent && main,
+    ],
     others: [
       !isUrgent && main,
       ifLapsedFact(plan, effect),
       ...lapses
-        .filter((lapse) => lapse !== cause)
+        .filter((lapse) => lapse !== cause && lapse !== expiredInUse)
         .map((lapse) => lapseFact(plan, lapse, effect)),
       ...keptAliveFacts(plan, effect),
       unknownExpiryFact({ origins, account: plan.account }),

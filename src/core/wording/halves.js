@@ -9,6 +9,7 @@ import { cutNoise } from "../numbers/rounding";
 import { pricedWait } from "../plan/horizons";
 import { lapseEffect } from "../plan/lapseEffect";
 import { costOfWaiting } from "../plan/waitingCost";
+import { monthName } from "./phrases";
 
 const ROW_PREFIX = { booking: "waiting", target: "target", year: "year" };
 
@@ -66,14 +67,15 @@ export const tellHalves = (plan) => {
   ];
 };
 
-/** What the priced wait takes for granted, when an expiry rule would cut it short. Otherwise null. */
+/** What the priced wait leaves out: an expiry rule that cuts it short, or too few points at its end. Otherwise null. */
 export const tellWaitCondition = (plan) => {
   const wait = pricedWait(plan);
+  if (!wait) return null;
   const { movesMonth, closesWindow } = lapseEffect(plan);
-  if (
-    !wait ||
-    !(movesMonth || (closesWindow && plan.lapsed.lastBookable < wait.t))
-  )
-    return null;
-  return `The wait if the points are kept${plan.booking.t ? "" : ", and you book later"}`;
+  const { gap } = plan.months[wait.t];
+  if (gap < 0 && plan.rate !== null && !plan.assumesNoEarning)
+    return `By ${monthName(plan, wait.t)} you would also be ${countOf(-gap, "point")} short`;
+  return movesMonth || (closesWindow && plan.lapsed.lastBookable < wait.t)
+    ? `The wait if the points are kept${plan.booking.t ? "" : ", and you book later"}`
+    : null;
 };

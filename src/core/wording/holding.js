@@ -6,7 +6,7 @@ import {
 import { formatDay } from "../dates/format";
 import { formatPercent, formatPoints, formatUsd } from "../numbers/format";
 import { pricedWait } from "../plan/horizons";
-import { jumpsOf } from "../plan/jumps";
+import { jumpsOf, largestAndFirst } from "../plan/jumps";
 import { lapseEffect } from "../plan/lapseEffect";
 import { priceNeverRises } from "../plan/outcome";
 import { monthName, pointsOf, sentences } from "./phrases";
@@ -27,9 +27,13 @@ export const tellHolding = (plan) => {
       ? `, which costs ${formatUsd(cost, dollarSign)} by ${monthName(plan, wait.t)}`
       : "";
   const jumps = jumpsOf(plan);
-  const rise = jumps.find(({ kind, size }) => kind === "price" && size > 0);
-  const batch = jumps.find(
-    ({ kind, line, t }) => kind === "expire" && line === "own" && t > 0,
+  const [rise] = largestAndFirst(
+    jumps.filter(({ kind, size }) => kind === "price" && size > 0),
+  );
+  const [batch] = largestAndFirst(
+    jumps.filter(
+      ({ kind, line, t }) => kind === "expire" && line === "own" && t > 0,
+    ),
   );
   const lapse = lapseEffect(plan).lapses.find(
     (each) => each.account.id === account.id,
@@ -47,7 +51,7 @@ export const tellHolding = (plan) => {
         `${rise ? "It also" : "The award price still"} rises ${formatPercent(inflation)} a year${rise ? "" : costing(wait?.inflationCostUsd)}.`,
       drift > 0 &&
         `Your points still lose ${formatPercent(drift)} of their value a year${costing(wait?.devaluationCostUsd)}.`,
-      lapse && expiryFact(lapse.date, today),
+      lapse && account.expiryDate && expiryFact(lapse.date, today),
       batch &&
         `A batch of ${pointsOf(plan, account, -batch.points)} expires on ${formatDay(batch.date)}.`,
       origins &&

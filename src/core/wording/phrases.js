@@ -37,6 +37,9 @@ export const pointsOf = ({ trip }, account, points) =>
     ? countOf(points, "point")
     : `${formatPoints(points)} ${account.name} points`;
 
+/** The points of an entry as it was planned, whether or not the balance covered it. */
+export const plannedSize = ({ points, short = 0 }) => Math.abs(points) + short;
+
 export const worthText = ({ dollarSign }, points, cents) =>
   formatUsd(worthInDollars(points, cents), dollarSign);
 

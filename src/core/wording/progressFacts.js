@@ -7,9 +7,9 @@ import {
   formatUsd,
 } from "../numbers/format";
 import { rateForAYear } from "../plan/horizons";
-import { jumpsOf } from "../plan/jumps";
+import { closingJump, jumpsOf } from "../plan/jumps";
 import { lapseEffect } from "../plan/lapseEffect";
-import { listed, monthName, tripNames } from "./phrases";
+import { listed, monthName, plannedSize, tripNames } from "./phrases";
 
 export const sourceNames = (sources) =>
   listed(sources.map(({ account }) => account.name));
@@ -34,7 +34,7 @@ const shortText = (plan) => {
   const jumps = jumpsOf(plan).filter(({ t }) => t > 0 && t <= booking?.t);
   const total = (kind, tell) => {
     const ofKind = jumps.filter((jump) => jump.kind === kind);
-    const points = ofKind.reduce((sum, jump) => sum + Math.abs(jump.points), 0);
+    const points = ofKind.reduce((sum, jump) => sum + plannedSize(jump), 0);
     const { month, date } = ofKind[ofKind.length - 1] ?? {};
     return (
       points &&
@@ -120,6 +120,12 @@ const OUTSIDE = {
       : "It comes before the trip that is booked first.",
 };
 
+/** The last day of the window that ends in month t, when a change closes it. */
+const lastDayOf = (plan, t) =>
+  plan.rate !== null && plan.months[t + 1]?.isBookable === false
+    ? closingJump(jumpsOf(plan), plan.months[t])?.lastDay
+    : undefined;
+
 const targetText = (plan) => {
   const { target, windows, dollarSign, booking } = plan;
   const { t, outside, shortfall, needed, waitingCostUsd } = target;
@@ -130,12 +136,17 @@ const targetText = (plan) => {
     t && booking?.t
       ? ` Waiting until then ${waitingCostUsd < 0 ? "gains" : "costs"} ${cost}.`
       : "";
-  if (shortfall === 0)
-    return `You would hold enough points then${condition}.${waiting}`;
+  const isInTarget = (day) => day?.startsWith(plan.trip.targetMonth);
+  if (shortfall === 0) {
+    const day = lastDayOf(plan, t);
+    return `You would hold enough points then${isInTarget(day) ? `, but only until ${formatDay(day)}` : ""}${condition}.${waiting}`;
+  }
 
   const earlier = plan.rate !== null && windows.find(({ to }) => to < t);
-  if (earlier)
-    return `You meet it by booking by ${monthName(plan, earlier.to)}. In the month itself you would be ${countOf(shortfall, "point")} short${condition}.`;
+  if (earlier) {
+    const day = lastDayOf(plan, earlier.to);
+    return `You meet it by booking by ${day ? formatDay(day) : monthName(plan, earlier.to)}. ${isInTarget(day) ? "Later that month" : "In the month itself"} you would be ${countOf(shortfall, "point")} short${condition}.`;
+  }
   const closing = needed
     ? `Earning ${formatPoints(needed.rate)} a month would reach it${condition || ifAlive(plan, t)}.`
     : "No month is left to earn them in.";

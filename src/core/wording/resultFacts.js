@@ -23,7 +23,7 @@ const MOST_BESIDE_VERDICT = 2;
 export const tellResult = (plan) => {
   const cautious = cautiousPlan(plan);
   const expiry = expiryFacts(cautious, plan);
-  const { deadlines, overtaking, missedRise, reopening } =
+  const { deadlines, overtaking, missedRise, otherRises, reopening } =
     windowFacts(cautious);
   // Whatever must be done soonest comes first. A rise that closes the window stays with it.
   const [lapseDay, windowDay] = [expiry.urgent, deadlines].map(
@@ -53,6 +53,7 @@ export const tellResult = (plan) => {
     lead: candidates.slice(0, room),
     notes: [
       ...candidates.slice(room).filter((fact) => fact !== today),
+      ...otherRises,
       reopening,
       targetFact(plan),
       ...dated.filter(({ isPressing }) => !isPressing),

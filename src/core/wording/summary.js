@@ -64,7 +64,7 @@ export const summarisePlan = (plan) => {
         `With transfers from ${sourceNames(booking.transfers)}.`,
       schedule.booked.length > 0 &&
         `Booked after ${tripNames(schedule.booked)}.`,
-      ...facts.map((fact) => fact.short),
+      ...new Set(facts.map((fact) => fact.short)),
       overridesText(plan),
     ].filter(Boolean),
     nextDate: deadline && `Next date to watch: ${formatDay(deadline)}`,

@@ -24,10 +24,11 @@ export const recommendationLabel = (recommendation) =>
 /** The verdict's `label`, with any condition, and its `kind`: the recommendation, "caution" or "none". */
 export const labelVerdict = (plan) => {
   const { recommendation, reach } = plan;
-  const { hasExpired, movesMonth, closesWindow } = lapseEffect(
+  const { hasExpired, expiredInUse, movesMonth, closesWindow } = lapseEffect(
     cautiousPlan(plan),
   );
-  if (hasExpired && ON_EXPIRED_POINTS[recommendation])
+  const restsOnExpired = expiredInUse || (hasExpired && movesMonth);
+  if (restsOnExpired && ON_EXPIRED_POINTS[recommendation])
     return { label: ON_EXPIRED_POINTS[recommendation], kind: "caution" };
   if (recommendation === "hold" && (movesMonth || closesWindow))
     return { label: "Hold, but they expire", kind: "caution" };

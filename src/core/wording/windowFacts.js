@@ -1,10 +1,15 @@
 import { formatDay } from "../dates/format";
 import { countOf, formatPoints } from "../numbers/format";
-import { closingOf, jumpsOf, riseToBeat } from "../plan/jumps";
-import { monthName, pointsOf, worthText } from "./phrases";
+import {
+  closingOf,
+  jumpsOf,
+  largestAndFirst,
+  risesToBeat,
+} from "../plan/jumps";
+import { monthName, plannedSize, pointsOf, worthText } from "./phrases";
 
 const closingReason = (plan, jump) => {
-  const points = () => pointsOf(plan, jump.account, -jump.points);
+  const points = () => pointsOf(plan, jump.account, plannedSize(jump));
   return (
     {
       price: () => `the price rises to ${formatPoints(jump.awardPoints)}`,
@@ -38,7 +43,7 @@ const closingFact = (plan, closing, rise) => {
     };
   }
   const day = formatDay(jump.lastDay);
-  const isTheRise = jump.kind === "price" && jump.t === rise?.t;
+  const isTheRise = jump.kind === "price" && jump.date === rise?.date;
   return {
     ...fact,
     text: `${spanText(plan, day)}${isTheRise ? "" : `, before ${closingReason(plan, jump)}`}.`,
@@ -53,8 +58,8 @@ const riseFact = (plan, rise, closing) => {
   const saving = `${countOf(rise.size, "point")} (${worthText(plan, rise.size, plan.trip.cppCents)})`;
   const day = formatDay(rise.lastDay);
   return {
-    id: "rise",
-    rowId: "risePoints",
+    id: `rise${rise.date}`,
+    rowId: `rise${rise.date}Points`,
     text: closing?.isTheRise
       ? `The price rises to ${price} the next day, so that saves ${saving}.`
       : `Booking by ${day}, before the price rises to ${price}, saves ${saving}.`,
@@ -66,8 +71,10 @@ const riseFact = (plan, rise, closing) => {
 /** An announced rise that comes before the points do. */
 const missedRiseFact = (plan) => {
   const { booking, months, rate, reach } = plan;
-  const rise = jumpsOf(plan).find(
-    ({ kind, size, t }) => kind === "price" && size > 0 && !(t > booking?.t),
+  const [rise] = largestAndFirst(
+    jumpsOf(plan).filter(
+      ({ kind, size, t }) => kind === "price" && size > 0 && !(t > booking?.t),
+    ),
   );
   if (!rise || rate === null || reach === "waits_on_trip") return null;
   const short = -months[rise.t - 1].gap;
@@ -91,17 +98,24 @@ const reopeningFact = (plan) => {
 
 /**
  * Facts about the bookable window: its `deadlines`, the `overtaking` of a window that
- * inflation alone closes, a `missedRise` and a `reopening`.
+ * inflation alone closes, a `missedRise`, `otherRises` and a `reopening`.
  */
 export const windowFacts = (plan) => {
-  const rise = riseToBeat(plan);
+  const rises = risesToBeat(plan);
   const closed = closingOf(plan);
+  const rise =
+    (closed?.jump?.kind === "price" &&
+      rises.find(({ date }) => date === closed.jump.date)) ||
+    largestAndFirst(rises)[0];
   const closing = closed && closingFact(plan, closed, rise);
   // When a lapse closes the window sooner, or earning is unknown, these would mislead.
   const isSettled =
     !plan.assumesNoEarning && !plan.answer.lastBookableMonthIfLapsed;
   return {
     deadlines: [closed?.jump && closing, rise && riseFact(plan, rise, closing)],
+    otherRises: rises
+      .filter((other) => other !== rise)
+      .map((other) => riseFact(plan, other)),
     overtaking: isSettled && !closed?.jump && closing,
     missedRise: missedRiseFact(plan),
     reopening: isSettled && reopeningFact(plan),

@@ -3,7 +3,7 @@ import { HORIZON_MONTHS } from "../../limits";
 import { countOf, formatPoints } from "../../numbers/format";
 import { earliestText, monthName, worthText } from "../../wording/phrases";
 import { rateForAYear } from "../horizons";
-import { closingOf, riseToBeat } from "../jumps";
+import { closingOf, risesToBeat } from "../jumps";
 import {
   gapRow,
   heldAndPriceRows,
@@ -94,14 +94,12 @@ export const closingRows = (outcome) => {
   ];
 };
 
-export const riseRows = (plan) => {
-  const rise = riseToBeat(plan);
-  if (!rise) return [];
+const savingRows = (plan, rise) => {
   const { cppCents } = plan.trip;
   return [
-    withPrefix("beforeRise", [priceRow(plan, rise.t - 1)]),
+    withPrefix("before", [priceRow(plan, rise.t - 1)]),
     {
-      id: "risePoints",
+      id: "Points",
       label: `Saved by booking by ${formatDay(rise.lastDay)}`,
       formula: "the new price − the price just before it",
       arithmetic: `${formatPoints(rise.awardPoints)} − ${formatPoints(rise.awardPoints - rise.size)}`,
@@ -109,8 +107,13 @@ export const riseRows = (plan) => {
       unit: "points",
     },
     worthRow(rise.size, cppCents, worthText(plan, rise.size, cppCents), {
-      id: "riseWorth",
+      id: "Worth",
       label: "Their value today",
     }),
   ];
 };
+
+export const riseRows = (plan) =>
+  risesToBeat(plan).map((rise) =>
+    withPrefix(`rise${rise.date}`, savingRows(plan, rise)),
+  );

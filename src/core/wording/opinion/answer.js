@@ -7,6 +7,17 @@ import { sourceNames } from "../progressFacts";
 import { tellResult } from "../resultFacts";
 import { effectText, NOT_WITHIN, whenText } from "./clauses";
 
+const deadlineText = (plan) => {
+  const { lead, notes } = tellResult(plan);
+  const closing = [...lead, ...notes].find(
+    ({ id }) => id === "closing" || id === "untilLapse",
+  );
+  return (
+    closing?.deadline &&
+    `The last day for that is ${formatDay(closing.deadline)}${closing.id === "untilLapse" ? ", unless the points are kept alive" : ""}.`
+  );
+};
+
 const monthAnswer = (plan) => {
   const { trip, booking, reach, schedule, answer, lapsed } = plan;
   if (reach === "waits_on_trip")
@@ -17,22 +28,16 @@ const monthAnswer = (plan) => {
   if (!booking)
     return `${trip.name} is out of reach on points for the next ${HORIZON_MONTHS} months${hasExpired ? ", even if your expired points are restored" : ""}.`;
   const can = `You can book ${trip.name} with points ${whenText(plan)}${booking.transfers.length ? `, by transferring from ${sourceNames(booking.transfers)}` : ""}`;
-  if (!answer.lapsesFirst) return `${can}.`;
+  if (!answer.lapsesFirst) return sentences(`${can}.`, deadlineText(plan));
   const without = lapsed.booking
     ? `it is ${monthName(plan, lapsed.booking.t)}, and the wait ${effectText(plan, lapsed.booking.waitingCostUsd)}`
     : lapsed.reach === "needs_rate"
       ? "the month depends on how many you earn"
       : `it is ${NOT_WITHIN}`;
-  return `${can}, but only if the points are ${hasExpired ? "restored" : "kept alive"}. ${hasExpired ? "If they are gone" : "If they lapse"}, ${without}.`;
-};
-
-const deadlineText = (plan) => {
-  const closing = tellResult(plan).lead.find(
-    ({ id }) => id === "closing" || id === "untilLapse",
-  );
-  return (
-    closing?.deadline &&
-    `The last day for that is ${formatDay(closing.deadline)}${closing.id === "untilLapse" ? ", unless the points are kept alive" : ""}.`
+  return sentences(
+    `${can}, but only if the points are ${hasExpired ? "restored" : "kept alive"}.`,
+    deadlineText(plan),
+    `${hasExpired ? "If they are gone" : "If they lapse"}, ${without}.`,
   );
 };
 
@@ -41,6 +46,5 @@ export const theAnswer = (plan) =>
     plan.cash.cashIsCheaper &&
       `Cash is the cheaper way to pay for ${plan.trip.name}, by ${formatUsd(plan.cash.cashSavesUsd, plan.dollarSign)}.`,
     monthAnswer(plan),
-    deadlineText(plan),
     plan.recommendation === "hold" && "Your points are worth holding.",
   );

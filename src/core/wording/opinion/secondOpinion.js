@@ -16,7 +16,7 @@ const theCost = (plan) => {
   const half = ({ name, amount, text }) =>
     `${name} ${amount ? effectText(plan, amount) : "costs nothing"}. ${text}`;
   return sentences(
-    wait.kind !== "booking" && "Booking today costs nothing extra.",
+    wait.kind !== "booking" && "Booking today has no cost of waiting.",
     `Waiting ${until} ${effectText(plan, wait.waitingCostUsd)}, in two parts.`,
     ...tellHalves(plan).map(half),
   );
@@ -30,7 +30,9 @@ const theNextStep = (plan) => {
     ({ id }) => !TOLD_ELSEWHERE.includes(id),
   );
   const { booking, reach, cash } = plan;
-  const hasDeadline = facts.some(({ deadline }) => deadline);
+  const hasDeadline = facts.some(
+    ({ deadline, id }) => deadline || id === "closing" || id === "untilLapse",
+  );
   return sentences(
     reach === "needs_rate" &&
       "Type what you earn a month on the trip's result, or add an older balance.",
