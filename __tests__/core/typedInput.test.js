@@ -141,7 +141,7 @@ const SPELLINGS = [...typed, ...MORE_SPELLINGS].flatMap(
 const FIELDS = {
   points: [
     "balance",
-    "bonusPoints",
+    "changePoints",
     "earnRateOverride",
     "awardPoints",
     "actualAwardPoints",

@@ -1,4 +1,4 @@
-import { Text, View } from "react-native";
+import { Platform, Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import fonts from "@assets/fonts";
 import {
@@ -20,6 +20,9 @@ const ICONS = {
   [routes.settings]: SettingsIcon,
 };
 
+// VoiceOver has no trait for a tab, and would not say that it can be pressed.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 const TabBand = ({ state, navigation, insets }) => {
   const colors = useColors();
   const styles = useStyles();
@@ -34,7 +37,7 @@ const TabBand = ({ state, navigation, insets }) => {
         return (
           <TouchTarget
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isActive}
             onPress={() => navigation.navigate(name)}

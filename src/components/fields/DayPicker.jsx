@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, Platform, StyleSheet, View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { TOUCH } from "@assets/theme";
 import { formatMonth, shiftMonths } from "@core";
+import { useAnnouncement } from "@utils/useAnnouncement";
 import Button from "../Button";
 import Card from "../cards/Card";
 import Scrim from "../frames/Scrim";
@@ -25,6 +26,8 @@ const noHeader = () => null;
 const DayPicker = ({ selected, today, latest, onPick, onClose }) => {
   const [shown, setShown] = useState(selected ?? today);
   const [month, year] = formatMonth(shown).split(" ");
+  // iOS has no live regions.
+  useAnnouncement(Platform.OS === "ios" && formatMonth(shown));
   return (
     <Modal transparent aria-label="Calendar" onRequestClose={onClose}>
       <Scrim>

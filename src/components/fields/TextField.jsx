@@ -18,21 +18,24 @@ const TextField = ({
   onBlur,
   tidy,
   accessory,
+  selectTextOnFocus = false,
   Input = TextInput,
   ...inputProps
 }) => {
   const colors = useColors();
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const [entered, setEntered] = useState(null);
+  // Android would otherwise select all again when the field next moves, and the next key would erase the entry.
+  const isBeingTyped = entered !== null && entered.value !== value;
 
   const handleFocus = () => {
-    setIsFocused(true);
+    setEntered({ value });
     onFocus?.();
   };
 
   const handleBlur = () => {
-    setIsFocused(false);
+    setEntered(null);
     const tidied = tidy ? tidy(value) : value;
     if (tidied !== value) onChange(tidied);
     onBlur?.();
@@ -49,7 +52,7 @@ const TextField = ({
       <View
         style={[
           fieldStyles.box,
-          isFocused && fieldStyles.focused,
+          entered && fieldStyles.focused,
           error && fieldStyles.invalid,
         ]}
       >
@@ -60,6 +63,7 @@ const TextField = ({
           onChangeText={onChange}
           onFocus={handleFocus}
           onBlur={handleBlur}
+          selectTextOnFocus={selectTextOnFocus && !isBeingTyped}
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"

@@ -1,7 +1,7 @@
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-// Enough for the message under the focused field to show as well.
-const ROOM_UNDER_FIELD = 72;
+// Enough for the message under the focused field, and for the page's footer.
+const ROOM_UNDER_FIELD = 120;
 
 const KeyboardScroll = (props) => (
   <KeyboardAwareScrollView

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, themedStyles } from "@assets/theme";
+import KeyboardFooter from "./KeyboardFooter";
 import TitleBar from "./TitleBar";
 
 /** A screen's frame: safe areas, a header, the content, a footer, and a `sheet` over them all. */
@@ -16,7 +17,11 @@ const Page = ({ title, isTab = false, action, footer, sheet, children }) => {
           <TitleBar title={title} isTab={isTab} action={action} />
         ) : null}
         {children}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <KeyboardFooter staysDown={Boolean(sheet)} style={styles.footer}>
+            {footer}
+          </KeyboardFooter>
+        ) : null}
       </View>
       {sheet}
     </View>
@@ -33,5 +38,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 8,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
+    backgroundColor: colors.page,
   },
 }));

@@ -28,7 +28,6 @@ const RATIO_SIDE = { kind: "ratioSide", rule: field.ratioSide };
 
 const NUMBER_FIELDS = {
   balance: { ...POINTS, changeKeys: ["+", "−"] },
-  bonusPoints: POINTS,
   earnRateOverride: POINTS,
   rateEstimate: POINTS,
   cardSpendUsd: { ...PRICE, rule: field.taxesCash },

@@ -1,11 +1,11 @@
 import { useMemo } from "react";
-import { useSelector } from "react-redux";
 import { workedExample } from "@core";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectDollarSign, selectToday } from "@redux/selectors";
 
 export const useExample = () => {
-  const today = useSelector(selectToday);
-  const dollarSign = useSelector(selectDollarSign);
+  const today = useFocusedSelector(selectToday);
+  const dollarSign = useFocusedSelector(selectDollarSign);
   return useMemo(
     () => workedExample({ today, dollarSign }),
     [today, dollarSign],

@@ -1,7 +1,8 @@
 import { useMemo, useRef, useState } from "react";
-import { useSelector, useStore } from "react-redux";
+import { useStore } from "react-redux";
 import routes from "@config/routes";
 import { oddAfterImport, previewImport, readBalanceTable } from "@core";
+import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { useLeaveGuard } from "@hooks/useLeaveGuard";
 import { useSave } from "@hooks/useSave";
 import { selectRecords, selectToday } from "@redux/selectors";
@@ -14,8 +15,8 @@ import SheetSource from "./SheetSource";
 const BalanceImport = ({ navigation }) => {
   const store = useStore();
   const save = useSave();
-  const records = useSelector(selectRecords);
-  const today = useSelector(selectToday);
+  const records = useFocusedSelector(selectRecords);
+  const today = useFocusedSelector(selectToday);
   const [pasted, setPasted] = useState("");
   // What was chosen or pasted: `{ text, isPasted, orders }`.
   const [sheet, setSheet] = useState(null);

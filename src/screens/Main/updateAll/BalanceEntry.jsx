@@ -75,7 +75,6 @@ const BalanceEntry = ({
       error={showsProblem ? problem : undefined}
       accessory={accessory}
       dataSet={isLast ? undefined : REPEATS}
-      autoFocus={at === 0}
       selectTextOnFocus={!problem}
       returnKeyType={isLast ? "done" : "next"}
       submitBehavior={isLast ? "blurAndSubmit" : "submit"}

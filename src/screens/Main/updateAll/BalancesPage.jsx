@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { PointsIcon } from "@assets/icons";
 import Button from "@components/Button";
 import Page from "@components/frames/Page";
@@ -22,6 +22,11 @@ const BalancesPage = ({ holdings, texts, today, onType, onSave }) => {
   );
   const [refused, setRefused] = useState([]);
   const [inputs] = useState(() => new Map());
+
+  // iOS selects a field's text on this call, and not for autoFocus.
+  useEffect(() => {
+    inputs.get(0)?.focus();
+  }, [inputs]);
 
   const handleNext = useCallback((at) => inputs.get(at + 1)?.focus(), [inputs]);
 
