@@ -84,3 +84,16 @@ test("Workings draws the start of a very long section, and more on request", asy
   await app.press("Show 100 more rows of Expiry");
   await expect(batches).toHaveCount(130);
 });
+
+test("a list draws a few rows, wherever the screen's edge falls between them", async ({
+  app,
+  page,
+}) => {
+  await app.start({ data: generateData(times(10, USUAL)) });
+  await app.see("Update all");
+  for (let height = 740; height < 820; height += 8) {
+    await page.setViewportSize({ width: 375, height });
+    await page.waitForTimeout(300);
+    expect(await page.getByText(/^Programme \d+$/).count()).toBeLessThan(18);
+  }
+});

@@ -5,7 +5,7 @@ import { pageContent } from "./pageContent";
 // A browser gives the rows of a covered screen no height, and a list that believed it would draw them all.
 const Cell = ({ style, onLayout, onFocusCapture, children }) => (
   <View
-    style={style}
+    style={[styles.cell, style]}
     onFocusCapture={onFocusCapture}
     onLayout={(event) =>
       event.nativeEvent.layout.width > 0 && onLayout?.(event)
@@ -29,6 +29,9 @@ const PageList = ({ header, footer, empty, ...props }) => {
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.stack}
       ListFooterComponent={footer}
+      ListFooterComponentStyle={
+        props.data.length ? undefined : styles.underEmpty
+      }
       ListEmptyComponent={empty}
       {...props}
     />
@@ -38,6 +41,9 @@ const PageList = ({ header, footer, empty, ...props }) => {
 export default PageList;
 
 const styles = StyleSheet.create({
-  content: { ...pageContent, paddingBottom: 88 },
-  stack: { gap: 12 },
+  content: { ...pageContent, gap: 0, paddingBottom: 88 },
+  // Not a gap: a list whose window ends between two rows finds no last row, and draws them all.
+  cell: { paddingBottom: 12 },
+  stack: { gap: 12, paddingBottom: 12 },
+  underEmpty: { paddingTop: 12 },
 });
