@@ -98,9 +98,10 @@ test("a crash stays in its screen, with a way back and Settings and export in re
   expect(JSON.parse(await app.download("Export backup")).trips).toEqual(
     example().trips,
   );
+  await pressAll(app, "Currencies", "Sky Miles Club");
   mockIsBroken = false;
-  await pressAll(app, "Currencies", "Try again");
-  await app.see("Loses $5.24 a month");
+  await app.press("Try again");
+  await app.see(/^\$5\.24$/);
   expect(takeComplaints().length).toBeGreaterThan(0);
 });
 
