@@ -195,7 +195,7 @@ export const journeys = {
       app,
       "Not reachable within 60 months",
       "Points beat cash",
-      "Together they need 960,000 today, and you have 40,000: 920,000 short.",
+      "Together they need 960,000 today, and you have 40,000, so you are 920,000 short.",
     );
     await pressAll(app, "Tokyo", "Second Opinion");
     await app.see("Waiting until Jan 2028 costs $130.50, in two parts.");
