@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { typeAll } from "../__tests__/journeys/steps";
+import { pressAll, typeAll } from "../__tests__/journeys/steps";
 import { journeys, manyBalances, THREE } from "../__tests__/journeys/updateAll";
 import { test, testJourneys } from "./appTest";
 import { expectUsableLayout, keepPicture, SIZES } from "./layoutChecks";
@@ -73,4 +73,12 @@ test("two quick Enters move two rows", async ({ app, page }) => {
   await page.keyboard.press("Enter");
   await page.keyboard.press("Enter");
   await expect(field(3)).toBeFocused();
+});
+
+test("a sign key takes the keyboard to its own row", async ({ app, page }) => {
+  await app.start({ data: THREE });
+  await pressAll(app, "Update all", "Plus sign for Sky Miles Club");
+  await page.keyboard.type("500", { delay: 30 });
+  await app.see("38,000 + 500 = 38,500");
+  await app.seeValue("Inn Club", "9,000");
 });

@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { themedStyles } from "@assets/theme";
 import { pressKey } from "@core";
@@ -14,16 +15,29 @@ const KEYS = {
 // In a browser a press would otherwise leave the field, which tidies a half-typed change.
 const keepFocus = (event) => event.preventDefault();
 
-/** The keys that the number pads of iOS lack, inside the field of this `label`. */
-const ExtraKeys = ({ keys, label, value, onChange }) => {
+/** The keys that the number pads of iOS lack, inside the field of this `label`, whose ref is `input`. */
+const ExtraKeys = ({ keys, label, value, input, onChange }) => {
   const styles = useStyles();
+  const [entries, setEntries] = useState(0);
+
+  // Otherwise the digits that follow would go to whichever field had the keyboard.
+  useEffect(() => {
+    if (entries) input.current?.focus();
+  }, [entries, input]);
+
+  const handlePress = (key) => {
+    onChange(pressKey(value, KEYS[key].types));
+    const onlyFlipsSign = key === "±" && /\d/.test(value);
+    if (!onlyFlipsSign) setEntries((count) => count + 1);
+  };
+
   return (
     <View style={styles.keys} onMouseDown={keepFocus}>
       {keys.map((key) => (
         <TouchTarget
           key={key}
           aria-label={`${KEYS[key].name} ${label}`}
-          onPress={() => onChange(pressKey(value, KEYS[key].types))}
+          onPress={() => handlePress(key)}
           repeats
           style={styles.key}
         >

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import Pill from "@components/cards/Pill";
 import ExtraKeys from "@components/fields/ExtraKeys";
@@ -32,8 +32,10 @@ const BalanceEntry = ({
   const value = text ?? balanceText(facts);
   const handleChange = (typed) => onType(id, typed);
 
-  const keepInput = (input) => {
-    inputs.set(at, input);
+  const input = useRef(null);
+  const keepInput = (field) => {
+    input.current = field;
+    inputs.set(at, field);
   };
 
   // A sign on its own starts a change, in place of the balance that was filled in. Large text leaves
@@ -45,6 +47,7 @@ const BalanceEntry = ({
           keys={numberField("balance").changeKeys}
           label={name}
           value={text ?? ""}
+          input={input}
           onChange={handleChange}
         />
       )}
