@@ -2,10 +2,11 @@ import {
   labelVerdict,
   secondOpinion,
   summarisePlan,
+  tellCurrencyRow,
   tellResult,
   tellWaitCondition,
 } from "@core";
-import { planOf } from "../support/plans";
+import { descriptionOf, planOf } from "../support/plans";
 import { aChange, aCurrency, aLink, example } from "../support/records";
 
 // 40,000 points at 1.5¢ on 6 Jan 2027, earning 2,000 a month, against a flat 38,000.
@@ -138,4 +139,13 @@ test("expired points qualify the verdict only when the booking sends them, and h
   expect(labelVerdict(planAt(60000)).label).toBe(
     "Book only if the points are still there",
   );
+});
+
+test("a currency's row says that a passed batch is out of the totals", () => {
+  const records = example({
+    expectedChanges: [aChange("expire", 8000, "2027-03-31")],
+  });
+  expect(
+    tellCurrencyRow(descriptionOf(records, "c1", "2027-04-10")).badges,
+  ).toEqual([{ badge: "expired", text: "8,000 expired, not in totals" }]);
 });

@@ -94,8 +94,9 @@ export const journeys = {
 
   "a passed batch was kept": async (app) => {
     await openCurrency(app, withPassedBatch);
+    await app.see("Is the batch of 5,000 gone?");
     await app.press("They were kept");
-    await app.seeNo("Are these points gone?");
+    await app.seeNo("Is the batch of 5,000 gone?");
     await app.see(/^38,000$/);
   },
 

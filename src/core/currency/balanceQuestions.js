@@ -75,7 +75,10 @@ export const tellSetAside = ({ balance, date }, name) => ({
 });
 
 export const tellExpired = ({ kind, points, costUsd, date }, name, sign) => ({
-  title: "Are these points gone?",
+  title:
+    kind === "batch"
+      ? `Is the batch of ${formatPoints(points)} gone?`
+      : "Are these points gone?",
   text: `${kind === "batch" ? "A batch of " : ""}${countOf(points, "point")} in ${name}, worth ${formatUsd(costUsd, sign)}, expired on ${formatDay(date)}. Check your account: the programme may have kept them.`,
 });
 

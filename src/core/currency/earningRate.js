@@ -59,7 +59,7 @@ const whyUnknown = (first, last, hasOthers) => {
   }
   const days = daysBetween(first.date, last.date);
   return days < LEAST_DAYS
-    ? `Your updates span ${countOf(days, "day")}. A rate needs at least ${LEAST_DAYS}.`
+    ? `${hasOthers ? "The unflagged updates of the last 12 months" : "Your updates"} span ${countOf(days, "day")}. A rate needs at least ${LEAST_DAYS}.`
     : null;
 };
 

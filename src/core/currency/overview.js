@@ -1,5 +1,5 @@
 import { daysBetween, monthSpan } from "../dates/calendar";
-import { countOf, formatUsd } from "../numbers/format";
+import { countOf, formatPoints, formatUsd } from "../numbers/format";
 import { addDollars, worthInDollars } from "../numbers/rounding";
 import { programmeAgainstNoExpiry } from "../programmes/listedRule";
 import { SOON_DAYS, urgency } from "./burnOrder";
@@ -7,13 +7,11 @@ import { STALE_AFTER_DAYS, tellCurrency } from "./currencyWords";
 import { monthlyLossOf } from "./describeCurrency";
 import { readHoldings } from "./holding";
 
+const pointsIn = (batches) =>
+  batches.reduce((sum, { points }) => sum + points, 0);
+
 const livePoints = ({ facts, deadlines }) =>
-  deadlines.isExpired
-    ? 0
-    : deadlines.passed.reduce(
-        (left, { points }) => left - points,
-        facts.balance,
-      );
+  deadlines.isExpired ? 0 : facts.balance - pointsIn(deadlines.passed);
 
 const place = (holding) =>
   holding.deadlines.isExpired ? SOON_DAYS + 2 : urgency(holding);
@@ -60,11 +58,21 @@ export const tellBalanceAge = ({ balanceDate, today }) => {
 /** A described currency in a list. It has badges only where something may expire. */
 export const tellCurrencyRow = (description) => {
   const { balance, loss, badges, holding } = tellCurrency(description);
+  const { isExpired, passed } = description.deadlines;
+  const lost = isExpired ? 0 : pointsIn(passed);
   return {
     balance,
     age: tellBalanceAge(description),
     loss: loss.line,
     badges: [
+      ...(lost
+        ? [
+            {
+              badge: "expired",
+              text: `${formatPoints(lost)} expired, not in totals`,
+            },
+          ]
+        : []),
       ...badges.filter(({ badge }) => badge !== "none"),
       ...(programmeAgainstNoExpiry(description)
         ? [{ badge: "unset", text: "Check expiry rule" }]

@@ -17,7 +17,7 @@ const batchFact = (plan, batch, isFirst) => {
     isPressing: canUseIt,
     text: canUseIt
       ? `A batch of ${lost} expires after ${day}, and a booking by then ${isFirst ? "takes those first" : "can use them"}.`
-      : `A batch of ${lost} expires after ${day}${booking?.t >= t ? ", before you can book" : ""}.`,
+      : `A batch of ${lost} expires after ${day}${booking?.t >= t ? ", before you can book. The cost of waiting leaves that out" : ""}.`,
     short: canUseIt ? `A batch expires after ${day}.` : undefined,
     deadline: date,
   };

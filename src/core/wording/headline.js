@@ -6,8 +6,8 @@ import { earliestText, monthName } from "./phrases";
 
 // A figure is `{ rowId, label, value, caption }`, with `isWords` when its value is no number or month.
 
-export const costLabel = (cost, span = "") =>
-  `Cost of waiting${span}${cost < 0 ? ": a gain" : ""}`;
+export const costLabel = (cost) =>
+  cost < 0 ? "Cost of waiting: a gain" : "Cost of waiting";
 
 const monthFigure = (outcome, figure) => ({
   rowId: "earliestMonth",
@@ -33,7 +33,10 @@ const waitFigure = (plan) => {
       booking: { label, caption: "until then" },
       target: { label, caption: `until your target, ${until}` },
       year: {
-        label: costLabel(wait.waitingCostUsd, " a year"),
+        label:
+          wait.waitingCostUsd < 0
+            ? "A year's wait: a gain"
+            : "Cost of waiting a year",
         caption: "None if booked now",
       },
     }[wait.kind],

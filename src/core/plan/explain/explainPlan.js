@@ -58,7 +58,10 @@ const verdictRows = (plan) => {
     {
       id: "worthHolding",
       label: "Worth holding",
-      formula: `yes when drift or award inflation is 0% or less${steps.length > 1 ? ", unless only inflation is and an announced price is above today's" : ""}`,
+      formula:
+        steps.length > 1
+          ? "yes when drift is 0% or less, or when award inflation is 0% or less and no later price is above today's"
+          : "yes when drift or award inflation is 0% or less",
       result: worthHolding ? "Yes" : "No",
       note: `Drift is ${formatPercent(trip.annualDriftPct)} and award inflation is ${formatPercent(trip.awardInflationPct)}.`,
     },
