@@ -1,4 +1,10 @@
-import { assumption, balanceRow, cppRow, driftRow } from "../assumptionRows";
+import {
+  assumption,
+  balanceRow,
+  cppRow,
+  driftRow,
+  sourceOf,
+} from "../assumptionRows";
 import {
   formatCents,
   formatPercent,
@@ -74,7 +80,7 @@ export const describeCurrency = ({
   const estimate =
     earning.rate === null ? (currency.rateEstimate ?? null) : null;
   const origin = (name) => ({
-    source: currency.estimated?.includes(name) ? "estimate" : "typed",
+    source: sourceOf(currency, name),
     edit: name,
   });
   return {

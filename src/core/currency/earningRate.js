@@ -10,7 +10,7 @@ import { roundNearest } from "../numbers/rounding";
 import { oneOffPart } from "./oddChanges";
 
 const SECTION = "Earning rate";
-const LEAST_DAYS = 28;
+export const LEAST_DAYS = 28;
 
 /** Earlier updates play no part in the rate. */
 export const rateStartsOn = (today) => shiftMonths(today, -12);

@@ -27,6 +27,15 @@ export const compareRow = (plan) => {
   };
 };
 
+/** The `answers` of `compareRow` as two table cells: the month, and the cost. */
+export const answerCells = ([answer, ifLapsed]) => [
+  {
+    text: answer.month,
+    detail: ifLapsed && `${ifLapsed.condition}: ${ifLapsed.month}`,
+  },
+  { text: answer.cost, detail: ifLapsed && `or ${ifLapsed.cost}` },
+];
+
 /** The first bookable window in words, for the timeline. */
 export const tellWindow = (plan) => {
   const { booking, lastBookable, answer, rate } = plan;

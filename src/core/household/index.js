@@ -1,2 +1,2 @@
-export { compareRow, tellOrder, tellWindow } from "./compare";
+export { answerCells, compareRow, tellOrder, tellWindow } from "./compare";
 export { sharedPoints } from "./sharedPoints";

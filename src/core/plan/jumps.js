@@ -102,9 +102,9 @@ export const largestAndFirst = (jumps) => {
 };
 
 /** The announced rises that booking in the first window would beat, in order. */
-export const risesToBeat = (outcome) => {
+export const risesToBeat = (outcome, jumps = jumpsOf(outcome)) => {
   const [window] = outcome.windows;
-  return jumpsOf(outcome).filter(
+  return jumps.filter(
     (jump) =>
       jump.kind === "price" &&
       jump.size > 0 &&

@@ -48,6 +48,10 @@ export const project = (terms, scenario, { entries, firstMonth }) => {
   };
 };
 
+/** With no rate, what is held is known only until the first month that counts. */
+export const isHeldKnown = ({ rate, firstMonth, months }, t) =>
+  rate !== null || t <= (months[firstMonth] ? firstMonth : 0);
+
 /** What expiry rules take from a projection's ledgers by month `last`: each lapse entry, with its `account`. */
 export const lapsesIn = (projection, last) =>
   [projection, ...projection.sources].flatMap(({ account, ledger }) =>

@@ -1,5 +1,6 @@
 import { daysBetween, shiftMonths } from "../dates/calendar";
 import { closingJump, jumpsOf } from "./jumps";
+import { isHeldKnown } from "./projection";
 
 /** A jump's place on the time axis: just after its last day, between two months, or else on its month. */
 const placeOf = ({ t, lastDay }, today) => {
@@ -98,13 +99,10 @@ const shadingOf = ({ months, lapsed }, aliveJumps, lapsedJumps) => {
  * `shading` is `{ from, to, state }` for each bookable span: "sure", or "ifAlive" when a lapse would close it.
  */
 export const tracePlan = (plan) => {
-  const { months, lapsed, sources, rate, firstMonth } = plan;
+  const { months, lapsed, sources, rate } = plan;
   const jumps = placedJumps(plan);
   const lapsedJumps = lapsed && placedJumps(lapsed);
-  const known =
-    rate === null
-      ? months.slice(0, months[firstMonth] ? firstMonth + 1 : 1)
-      : months;
+  const known = months.filter(({ t }) => isHeldKnown(plan, t));
   const on = (name) => jumps.filter(({ line }) => line === name);
   return {
     lines: {

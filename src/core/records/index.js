@@ -7,7 +7,7 @@ export {
   USER_COLLECTIONS,
 } from "./collections";
 export { readDocument, writeDocument } from "./documents";
-export { findById, groupByCurrency, ofCurrency } from "./lookup";
+export { findById } from "./lookup";
 export { DOLLAR_SIGNS } from "./settingsSchema";
 export {
   tellContents,

@@ -19,14 +19,20 @@ const indexById = keptWhileFrozen(
 
 export const findById = (records = NONE, id) => indexById(records).get(id);
 
+/** Lists of `items` by their key, in order of first appearance. */
+export const groupBy = (items, keyOf) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+};
+
 /** Records by their `currencyId`, in order of entry. */
 export const groupByCurrency = keptWhileFrozen((records) => {
-  const groups = new Map();
-  for (const record of records) {
-    const group = groups.get(record.currencyId);
-    if (group) group.push(record);
-    else groups.set(record.currencyId, [record]);
-  }
+  const groups = groupBy(records, ({ currencyId }) => currencyId);
   if (Object.isFrozen(records)) groups.forEach(Object.freeze);
   return groups;
 });

@@ -1,5 +1,6 @@
 import { formatMoment } from "../dates/format";
 import { countOf } from "../numbers/format";
+import { listed, sentences } from "../wording/phrases";
 import { COLLECTION_NAMES, COLLECTIONS } from "./collections";
 
 // Losses are `{ troubles, replaced }`. `troubles` maps each collection that fails to
@@ -20,13 +21,8 @@ const WAYS_ON = {
 const NOTHING_READS =
   "The app cannot open its storage, so nothing that you saved is shown. Nothing has been erased. In a browser, allow this site to keep data. On a phone, restart the app.";
 
-const inWords = (items) =>
-  items.length > 1
-    ? `${items.slice(0, -1).join(", ")} and ${items[items.length - 1]}`
-    : items[0];
-
 export const titlesOf = (names) =>
-  inWords(names.map((name) => COLLECTIONS[name].title));
+  listed(names.map((name) => COLLECTIONS[name].title));
 
 const kindsIn = (troubles) => [...new Set(Object.values(troubles))];
 
@@ -44,8 +40,6 @@ const tellReplaced = (replaced) =>
   replaced.length
     ? `Your earlier ${titlesOf(replaced)} could not be loaded, so some may be missing.`
     : "";
-
-const sentences = (...parts) => parts.filter(Boolean).join(" ");
 
 /** What happened, and what to do about it. Empty while all is well. */
 export const tellLosses = ({ troubles, replaced }) => {
@@ -85,7 +79,7 @@ export const tellMissing = (names, { troubles, replaced }) => {
 };
 
 export const tellContents = (data) =>
-  inWords(
+  listed(
     [
       countOf(data.currencies.length, "currency", "currencies"),
       countOf(data.balanceUpdates.length, "balance update"),

@@ -1,15 +1,9 @@
 import * as v from "valibot";
 import { readNumber } from "../numbers/readNumber";
 import * as field from "../records/fields";
+import { groupBy } from "../records/lookup";
 import { readHeader } from "./headings";
-import {
-  foldName,
-  groupBy,
-  isTotal,
-  LONGEST_NAME,
-  tidyName,
-  withLabel,
-} from "./names";
+import { foldName, isTotal, LONGEST_NAME, tidyName, withLabel } from "./names";
 
 const NAME = field.nameUpTo(LONGEST_NAME);
 

@@ -1,6 +1,7 @@
 import { findProgramme } from "../programmes/index";
 import { programmeOf } from "../programmes/listedRule";
-import { foldName, groupBy, sheetNames } from "./names";
+import { groupBy } from "../records/lookup";
+import { foldName, sheetNames } from "./names";
 
 /** The listed programme, with any label: "United (Sam)" is not "United (Alex)". Empty when it is not listed. */
 const accountOf = (name, programme = findProgramme(name)) => {

@@ -47,14 +47,3 @@ export const sheetNames = (currencies) => {
     }),
   );
 };
-
-/** Lists of `items` by their key, in order of first appearance. */
-export const groupBy = (items, keyOf) => {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-};

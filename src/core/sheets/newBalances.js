@@ -1,7 +1,7 @@
 import { entryDay, inOrder } from "../currency/balances";
 import { formatDay } from "../dates/format";
 import { formatPoints } from "../numbers/format";
-import { groupBy } from "./names";
+import { groupBy } from "../records/lookup";
 
 /** Oldest first. In a sheet that runs newest first, so do the rows of one day. */
 export const oldestFirst = (dated) =>

@@ -5,8 +5,7 @@ import { monthOf } from "../dates/calendar";
 import { monthText, orBlank, typedNumber, unused } from "../forms/typedFields";
 import { readField } from "../forms/numberFields";
 import { writeNumber } from "../numbers/readNumber";
-import { readSnapshot, takeSnapshot } from "../plan/snapshot";
-import { findProgramme } from "../programmes/findProgramme";
+import { programmeOf } from "../programmes/listedRule";
 import { findById, ofCurrency } from "../records/lookup";
 import { openVerdictsOf } from "./bookingEdits";
 import { doubtFutureMonth, typedOutcomeMonth } from "./outcomeForm";
@@ -14,8 +13,8 @@ import { doubtFutureMonth, typedOutcomeMonth } from "./outcomeForm";
 const pointsText = (points) => writeNumber(points, "points");
 
 /** Why a spend would not reset this currency's clock, when its listed programme says so. */
-const whyNoActivity = ({ programme, name }) => {
-  const listed = findProgramme(programme ?? name);
+const whyNoActivity = (currency) => {
+  const listed = programmeOf(currency);
   return /only earning counts/i.test(listed?.note ?? "")
     ? `${listed.name} counts only earning as activity.`
     : undefined;
@@ -50,13 +49,11 @@ export const followRecords = (booking, records) => {
  * A source adds what the plan `sent`, and its `sentField`; `received` is what they all bring.
  */
 export const describeBooking = ({ records, plan, tripId }) => {
-  const { today, tripName, currencyId, priceIn } = readSnapshot(
-    takeSnapshot(plan),
-  );
-  const transfers = plan.answer.transfers ?? [];
+  const { today, trip, currencyId, months } = plan;
+  const { transfers } = plan.answer;
   const booking = {
     tripId,
-    tripName,
+    tripName: trip.name,
     today,
     own: {
       currencyId,
@@ -70,7 +67,7 @@ export const describeBooking = ({ records, plan, tripId }) => {
       sent,
       sentField: `sent${at}`,
     })),
-    price: priceIn(monthOf(today)),
+    price: months[0].price,
     received: transfers.reduce((sum, { received }) => sum + received, 0),
   };
   return followRecords(booking, records);

@@ -8,21 +8,19 @@ const leavesMonthOpen = (recommendation, bookableMonth, day) =>
 
 export const verdictFromPlan = (plan, { id, tripId, createdAt }) => {
   const { answer } = plan;
-  const inputsSnapshot = takeSnapshot(plan);
   const { recommendation, earliestMonth } = answer;
-  const day = readSnapshot(inputsSnapshot).today;
   return {
     id,
     tripId,
     createdAt,
-    predictedMonth: leavesMonthOpen(recommendation, earliestMonth, day)
+    predictedMonth: leavesMonthOpen(recommendation, earliestMonth, plan.today)
       ? null
       : earliestMonth,
     predictedAwardPoints: answer.awardPointsThen,
     inflationCostUsd: answer.inflationCostUsd,
     devaluationCostUsd: answer.devaluationCostUsd,
     recommendation,
-    inputsSnapshot,
+    inputsSnapshot: takeSnapshot(plan),
     status: "pending",
   };
 };

@@ -2,12 +2,12 @@ import { formatDay, formatMonth } from "../dates/format";
 import { countOf, formatPercent, formatPoints } from "../numbers/format";
 import { spendsLeftShort } from "../plan/afterBooking";
 import { closingOf, jumpsOf, largestAndFirst } from "../plan/jumps";
-import { monthName, pointsOf, worthText } from "./phrases";
+import { atStake, monthName, pointsOf, worthText } from "./phrases";
 
 const batchFact = (plan, batch, isFirst) => {
   const { booking } = plan;
-  const { account, points, date, t, line } = batch;
-  const lost = `${pointsOf(plan, account, -points)} (${worthText(plan, -points, account.cppCents)})`;
+  const { date, t, line } = batch;
+  const lost = atStake(plan, batch);
   const day = formatDay(date);
   const canUseIt = line === "own" && plan.months[t - 1].isBookable;
   return {

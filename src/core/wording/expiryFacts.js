@@ -4,10 +4,7 @@ import { formatDay } from "../dates/format";
 import { formatPoints } from "../numbers/format";
 import { closingOf } from "../plan/jumps";
 import { lapseEffect } from "../plan/lapseEffect";
-import { earliestText, monthName, pointsOf, worthText } from "./phrases";
-
-const atStake = (plan, { account, points }) =>
-  `${pointsOf(plan, account, -points)} (${worthText(plan, -points, account.cppCents)})`;
+import { atStake, earliestText, keptCondition, monthName } from "./phrases";
 
 /** What keeps the points, and by when. It never asks the user to spend points that are worth holding. */
 const keepAliveText = (plan, lapse) => {
@@ -33,16 +30,13 @@ const lapseFact = (plan, lapse, { lapses }) => ({
   activityOf: lapse.account.inactivityMonths ? lapse.account.id : undefined,
 });
 
-const untilLapseFact = (plan, { cause }) => {
+const untilLapseFact = (plan, { hasExpired }) => {
   const { t, jump } = closingOf(plan.lapsed);
   const until = jump ? formatDay(jump.lastDay) : monthName(plan, t);
   const from = plan.booking.t
     ? ` from ${monthName(plan, plan.booking.t)}, and`
     : "";
-  const condition =
-    cause.date < plan.today
-      ? "the expired points are restored"
-      : "the points are kept alive";
+  const condition = keptCondition(hasExpired);
   return {
     id: "untilLapse",
     rowId: "lapsedlastBookable",

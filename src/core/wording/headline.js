@@ -2,7 +2,7 @@ import { countOf, formatPoints, formatUsd } from "../numbers/format";
 import { pricedWait } from "../plan/horizons";
 import { lapseEffect } from "../plan/lapseEffect";
 import { waitRowId } from "./halves";
-import { earliestText, monthName } from "./phrases";
+import { earliestText, effectText, monthName } from "./phrases";
 
 // A figure is `{ rowId, label, value, caption }`, with `isWords` when its value is no number or month.
 
@@ -45,16 +45,13 @@ const waitFigure = (plan) => {
 
 const twoAnswers = (plan) => {
   const { hasExpired } = lapseEffect(plan);
-  const answer = (outcome, figure) => {
-    const cost = outcome.booking?.waitingCostUsd;
-    const amount =
-      outcome.booking && formatUsd(Math.abs(cost), plan.dollarSign);
-    const waiting = `Waiting ${cost < 0 ? "gains" : "costs"} ${amount}`;
-    return monthFigure(outcome, {
+  const answer = (outcome, figure) =>
+    monthFigure(outcome, {
       ...figure,
-      ...(outcome.booking?.t && { caption: waiting }),
+      ...(outcome.booking?.t && {
+        caption: `Waiting ${effectText(plan, outcome.booking.waitingCostUsd)}`,
+      }),
     });
-  };
   return [
     answer(plan, {
       label: hasExpired ? "If they are restored" : "If kept alive",

@@ -1,7 +1,7 @@
 import { formatDay } from "../dates/format";
 import { formatPoints, formatUsd } from "../numbers/format";
-import { isHeldKnown } from "../plan/explain/monthRows";
 import { jumpsOf } from "../plan/jumps";
+import { isHeldKnown } from "../plan/projection";
 import { costOfWaiting } from "../plan/waitingCost";
 import { entryName, monthName, sentences } from "./phrases";
 

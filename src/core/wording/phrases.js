@@ -43,6 +43,16 @@ export const plannedSize = ({ points, short = 0 }) => Math.abs(points) + short;
 export const worthText = ({ dollarSign }, points, cents) =>
   formatUsd(worthInDollars(points, cents), dollarSign);
 
+export const effectText = ({ dollarSign }, cost) =>
+  `${cost < 0 ? "gains" : "costs"} ${formatUsd(Math.abs(cost), dollarSign)}`;
+
+/** The points that a batch or a lapse takes, with their value. */
+export const atStake = (plan, { account, points }) =>
+  `${pointsOf(plan, account, -points)} (${worthText(plan, -points, account.cppCents)})`;
+
+export const keptCondition = (hasExpired) =>
+  hasExpired ? "the expired points are restored" : "the points are kept alive";
+
 const ENTRY_NAMES = {
   arrive: (label) => label ?? "Points arrive",
   spend: (label) => label ?? "Planned spend",

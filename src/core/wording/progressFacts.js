@@ -1,15 +1,17 @@
 import { formatDay, formatMonth } from "../dates/format";
 import { HORIZON_MONTHS } from "../limits";
-import {
-  countOf,
-  formatCentsBeside,
-  formatPoints,
-  formatUsd,
-} from "../numbers/format";
+import { countOf, formatCentsBeside, formatPoints } from "../numbers/format";
 import { rateForAYear } from "../plan/horizons";
 import { closingJump, jumpsOf } from "../plan/jumps";
 import { lapseEffect } from "../plan/lapseEffect";
-import { listed, monthName, plannedSize, tripNames } from "./phrases";
+import {
+  effectText,
+  keptCondition,
+  listed,
+  monthName,
+  plannedSize,
+  tripNames,
+} from "./phrases";
 
 export const sourceNames = (sources) =>
   listed(sources.map(({ account }) => account.name));
@@ -105,9 +107,7 @@ export const yearRateFact = (plan) => {
 const ifAlive = (plan, t) => {
   const { lapses, hasExpired } = lapseEffect(plan);
   if (!lapses.some((lapse) => lapse.t <= t)) return "";
-  return hasExpired
-    ? ", if the expired points are restored"
-    : ", if the points are kept alive";
+  return `, if ${keptCondition(hasExpired)}`;
 };
 
 const OUTSIDE = {
@@ -127,14 +127,13 @@ const lastDayOf = (plan, t) =>
     : undefined;
 
 const targetText = (plan) => {
-  const { target, windows, dollarSign, booking } = plan;
+  const { target, windows, booking } = plan;
   const { t, outside, shortfall, needed, waitingCostUsd } = target;
   if (outside) return OUTSIDE[outside](plan);
   const condition = lapseEffect(plan).movesTarget ? ifAlive(plan, t) : "";
-  const cost = formatUsd(Math.abs(waitingCostUsd), dollarSign);
   const waiting =
     t && booking?.t
-      ? ` Waiting until then ${waitingCostUsd < 0 ? "gains" : "costs"} ${cost}.`
+      ? ` Waiting until then ${effectText(plan, waitingCostUsd)}.`
       : "";
   const isInTarget = (day) => day?.startsWith(plan.trip.targetMonth);
   if (shortfall === 0) {

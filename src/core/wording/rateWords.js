@@ -1,5 +1,5 @@
 import { tellStaleness } from "../currency/currencyWords";
-import { tellMissingAmounts } from "../currency/earningRate";
+import { LEAST_DAYS, tellMissingAmounts } from "../currency/earningRate";
 import { daysBetween } from "../dates/calendar";
 import { formatDay } from "../dates/format";
 import { formatCents, formatPercent, formatPoints } from "../numbers/format";
@@ -36,7 +36,7 @@ export const tellRateSource = ({
 }) => {
   const { source } = fields.earningRate;
   if (source === "guess")
-    return `${formatPoints(rate)} a month is your estimate. Once two balance updates are 28 days apart, their rate takes over.`;
+    return `${formatPoints(rate)} a month is your estimate. Once two balance updates are ${LEAST_DAYS} days apart, their rate takes over.`;
   if (source !== "derived") return null;
   return (
     sentences(

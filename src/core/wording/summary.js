@@ -3,7 +3,7 @@ import { formatPoints, formatUsd } from "../numbers/format";
 import { lapseEffect } from "../plan/lapseEffect";
 import { cashVerdictOf } from "./cashWords";
 import { costLabel, pointsFigures } from "./headline";
-import { earliestText, listed, tripNames } from "./phrases";
+import { earliestText, keptCondition, listed, tripNames } from "./phrases";
 import { sourceNames } from "./progressFacts";
 import { tellResult } from "./resultFacts";
 import { labelVerdict } from "./verdictLabel";
@@ -11,14 +11,12 @@ import { labelVerdict } from "./verdictLabel";
 /** The month and the cost of waiting for it. With no month, the second figure is what is missing. */
 export const planTotals = (plan) => {
   const { booking, answer, dollarSign } = plan;
-  const ifAlive = () =>
-    lapseEffect(plan).hasExpired
-      ? "if the expired points are restored"
-      : "if the points are kept alive";
   const month = {
     label: "Earliest month",
     value: earliestText(plan),
-    caption: answer.lapsesFirst ? ifAlive() : null,
+    caption: answer.lapsesFirst
+      ? `if ${keptCondition(lapseEffect(plan).hasExpired)}`
+      : null,
   };
   if (!booking) return [month, pointsFigures(plan)[1]];
   return [

@@ -43,7 +43,7 @@ const closingFact = (plan, closing, rise) => {
     };
   }
   const day = formatDay(jump.lastDay);
-  const isTheRise = jump.kind === "price" && jump.date === rise?.date;
+  const isTheRise = jump === rise;
   return {
     ...fact,
     text: `${spanText(plan, day)}${isTheRise ? "" : `, before ${closingReason(plan, jump)}`}.`,
@@ -69,10 +69,10 @@ const riseFact = (plan, rise, closing) => {
 };
 
 /** An announced rise that comes before the points do. */
-const missedRiseFact = (plan) => {
+const missedRiseFact = (plan, jumps) => {
   const { booking, months, rate, reach } = plan;
   const [rise] = largestAndFirst(
-    jumpsOf(plan).filter(
+    jumps.filter(
       ({ kind, size, t }) => kind === "price" && size > 0 && !(t > booking?.t),
     ),
   );
@@ -101,12 +101,12 @@ const reopeningFact = (plan) => {
  * inflation alone closes, a `missedRise`, `otherRises` and a `reopening`.
  */
 export const windowFacts = (plan) => {
-  const rises = risesToBeat(plan);
-  const closed = closingOf(plan);
-  const rise =
-    (closed?.jump?.kind === "price" &&
-      rises.find(({ date }) => date === closed.jump.date)) ||
-    largestAndFirst(rises)[0];
+  const jumps = jumpsOf(plan);
+  const rises = risesToBeat(plan, jumps);
+  const closed = closingOf(plan, jumps);
+  const rise = rises.includes(closed?.jump)
+    ? closed.jump
+    : largestAndFirst(rises)[0];
   const closing = closed && closingFact(plan, closed, rise);
   // When a lapse closes the window sooner, or earning is unknown, these would mislead.
   const isSettled =
@@ -117,7 +117,7 @@ export const windowFacts = (plan) => {
       .filter((other) => other !== rise)
       .map((other) => riseFact(plan, other)),
     overtaking: isSettled && !closed?.jump && closing,
-    missedRise: missedRiseFact(plan),
+    missedRise: missedRiseFact(plan, jumps),
     reopening: isSettled && reopeningFact(plan),
   };
 };

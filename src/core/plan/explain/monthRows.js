@@ -11,6 +11,7 @@ import { mostSendable } from "../../transfers/linkTerms";
 import { monthName } from "../../wording/phrases";
 import { linkInMonth, reachOfSource } from "../funding";
 import { priceStepAt } from "../price";
+import { isHeldKnown } from "../projection";
 import { heldRow } from "./ledgerRows";
 import { withPrefix } from "./sections";
 
@@ -79,10 +80,6 @@ const heldRows = (outcome, t) => {
     },
   ];
 };
-
-/** With no rate, what is held is known only until the first month that counts. */
-export const isHeldKnown = ({ rate, firstMonth, months }, t) =>
-  rate !== null || t <= (months[firstMonth] ? firstMonth : 0);
 
 /** Points held, the award price and the gap between them. */
 export const heldAndPriceRows = (outcome, t, note) =>

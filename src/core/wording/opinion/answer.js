@@ -2,10 +2,10 @@ import { formatDay } from "../../dates/format";
 import { HORIZON_MONTHS } from "../../limits";
 import { formatUsd } from "../../numbers/format";
 import { lapseEffect } from "../../plan/lapseEffect";
-import { monthName, sentences } from "../phrases";
+import { effectText, monthName, sentences } from "../phrases";
 import { sourceNames } from "../progressFacts";
 import { tellResult } from "../resultFacts";
-import { effectText, NOT_WITHIN, whenText } from "./clauses";
+import { NOT_WITHIN, whenText } from "./clauses";
 
 const deadlineText = (plan) => {
   const { lead, notes } = tellResult(plan);

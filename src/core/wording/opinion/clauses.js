@@ -1,5 +1,4 @@
 import { HORIZON_MONTHS } from "../../limits";
-import { formatUsd } from "../../numbers/format";
 import { monthName } from "../phrases";
 
 export const NOT_WITHIN = `not within ${HORIZON_MONTHS} months`;
@@ -10,6 +9,3 @@ export const whenText = (outcome) => {
     ? `in ${monthName(outcome, outcome.booking.t)}`
     : "today";
 };
-
-export const effectText = ({ dollarSign }, cost) =>
-  `${cost < 0 ? "gains" : "costs"} ${formatUsd(Math.abs(cost), dollarSign)}`;

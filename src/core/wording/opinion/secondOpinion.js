@@ -1,11 +1,10 @@
 import { pricedWait } from "../../plan/horizons";
 import { CONFIRM_WITH_PROGRAMME } from "../disclaimer";
 import { tellHalves } from "../halves";
-import { monthName, sentences } from "../phrases";
+import { effectText, monthName, sentences } from "../phrases";
 import { tellResult } from "../resultFacts";
 import { theAnswer } from "./answer";
 import { theAssumption } from "./assumption";
-import { effectText } from "./clauses";
 import { theReasons } from "./reasons";
 
 const theCost = (plan) => {

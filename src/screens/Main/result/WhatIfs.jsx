@@ -2,7 +2,7 @@ import { View } from "react-native";
 import ShowMoreList from "@components/ShowMoreList";
 import StyledText from "@components/StyledText";
 import TableRow from "@components/TableRow";
-import { compareRow, planWhatIf, whatIfsOf } from "@core";
+import { answerCells, compareRow, planWhatIf, whatIfsOf } from "@core";
 
 const COLUMNS = [
   { title: "If", share: 5 },
@@ -13,16 +13,12 @@ const COLUMNS = [
 /** The plan as it stands, then rerun with one thing changed at a time. */
 const WhatIfs = ({ plan, onOpen }) => {
   const renderRow = (whatIf) => {
-    const [answer, ifLapsed] = compareRow(
+    const { answers } = compareRow(
       whatIf.change ? planWhatIf(plan, whatIf) : plan,
-    ).answers;
+    );
     const cells = [
       { text: whatIf.label, detail: whatIf.detail },
-      {
-        text: answer.month,
-        detail: ifLapsed && `${ifLapsed.condition}: ${ifLapsed.month}`,
-      },
-      { text: answer.cost, detail: ifLapsed && `or ${ifLapsed.cost}` },
+      ...answerCells(answers),
     ];
     return (
       <TableRow

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import TableRow from "@components/TableRow";
 import routes from "@config/routes";
-import { compareRow, summarisePlan } from "@core";
+import { answerCells, compareRow, summarisePlan } from "@core";
 import { useFocusedSelector } from "@hooks/useFocusedSelector";
 import { selectPlan } from "@redux/selectors";
 
@@ -15,18 +15,8 @@ export const COMPARE_COLUMNS = [
 const cellsOf = (trip, plan) => {
   if (!plan)
     return [{ text: trip.name }, { text: "Missing currency" }, { text: "–" }];
-  const {
-    cashVerdict,
-    answers: [answer, ifLapsed],
-  } = compareRow(plan);
-  return [
-    { text: trip.name, detail: cashVerdict },
-    {
-      text: answer.month,
-      detail: ifLapsed && `${ifLapsed.condition}: ${ifLapsed.month}`,
-    },
-    { text: answer.cost, detail: ifLapsed && `or ${ifLapsed.cost}` },
-  ];
+  const { cashVerdict, answers } = compareRow(plan);
+  return [{ text: trip.name, detail: cashVerdict }, ...answerCells(answers)];
 };
 
 const CompareRow = ({ trip }) => {
