@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text } from "react-native";
 import { themedStyles, typeStyles, useColors } from "@assets/theme";
 
@@ -15,6 +16,6 @@ const StyledText = ({ look = "body", color, style, ...props }) => {
   );
 };
 
-export default StyledText;
+export default memo(StyledText);
 
 const useStyles = themedStyles(typeStyles);

@@ -9,3 +9,4 @@ export const fontFamily = (name) => name;
 
 // Yoga lays out only what changed.
 export const longColumn = {};
+export const sealed = { flex: 1 };

@@ -17,3 +17,10 @@ export const fontFamily = (name) => `${name}, sans-serif`;
 
 // A flex column measures all of its children again whenever one changes; a block does not.
 export const longColumn = { display: "block" };
+
+// A change inside such a box does not lay out the boxes around it again.
+export const sealed = {
+  position: "absolute",
+  inset: 0,
+  contain: "size layout",
+};

@@ -5,6 +5,7 @@ import { useColumn } from "@utils/useColumn";
 import StyledText from "../StyledText";
 import TouchTarget from "../TouchTarget";
 import ReadoutValue from "./ReadoutValue";
+import SteadyBox from "./SteadyBox";
 
 const POINTS = { held: "Points held", price: "Trip cost", gap: "Gap" };
 const COSTS = {
@@ -20,30 +21,32 @@ const MonthReadout = ({ hasCosts, onPress }) => {
   const { fitsPairs } = useColumn();
   const cellStyle = (at) => (at % 3 === 2 ? styles.last : styles.third);
   return (
-    <TouchTarget onPress={onPress} style={styles.readout}>
-      <View style={styles.line}>
-        <ReadoutValue pick={({ month }) => `In ${month}`} />
-        <StyledText look="caption">Drag the chart for any month</StyledText>
-      </View>
-      {Object.entries({ ...POINTS, ...(hasCosts && COSTS) }).map(
-        ([key, label], at) => (
-          <View key={key} style={fitsPairs ? cellStyle(at) : styles.line}>
-            <StyledText
-              look="caption"
-              color={HALVES.includes(key) ? key : undefined}
-            >
-              {label}
-            </StyledText>
-            <ReadoutValue pick={(words) => words[key]} />
-          </View>
-        ),
-      )}
-      <ReadoutValue
-        look="tag"
-        style={styles.remarks}
-        pick={({ remarks }) => remarks.join("\n")}
-      />
-    </TouchTarget>
+    <SteadyBox>
+      <TouchTarget onPress={onPress} style={styles.readout}>
+        <View style={styles.line}>
+          <ReadoutValue pick={({ month }) => `In ${month}`} />
+          <StyledText look="caption">Drag the chart for any month</StyledText>
+        </View>
+        {Object.entries({ ...POINTS, ...(hasCosts && COSTS) }).map(
+          ([key, label], at) => (
+            <View key={key} style={fitsPairs ? cellStyle(at) : styles.line}>
+              <StyledText
+                look="caption"
+                color={HALVES.includes(key) ? key : undefined}
+              >
+                {label}
+              </StyledText>
+              <ReadoutValue pick={(words) => words[key]} />
+            </View>
+          ),
+        )}
+        <ReadoutValue
+          look="tag"
+          style={styles.remarks}
+          pick={({ remarks }) => remarks.join("\n")}
+        />
+      </TouchTarget>
+    </SteadyBox>
   );
 };
 

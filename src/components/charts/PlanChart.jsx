@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { monthTeller } from "@core";
 import { useColumn } from "@utils/useColumn";
 import { clamp } from "./axes";
@@ -31,12 +32,7 @@ const PlanChart = ({ plan, lastMonth, onOpenMonth }) => {
   // With no booking month there is no cost of waiting, until the user picks a month to wait for.
   const hasCosts = picked !== null || plan.booking !== null;
 
-  const shownMonth = useRef(t);
-  shownMonth.current = t;
-  const handleOpen = useCallback(
-    () => onOpenMonth(shownMonth.current),
-    [onOpenMonth],
-  );
+  const handleOpen = useLatestCallback(() => onOpenMonth(t));
   const handlePoint = useCallback(
     (position) => setPicked(layout.monthAt(position)),
     [layout],

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useAnnouncement } from "@utils/useAnnouncement";
 import StyledText from "../StyledText";
 
@@ -17,4 +18,4 @@ const FieldMessage = ({ label, error, hint }) => {
   );
 };
 
-export default FieldMessage;
+export default memo(FieldMessage);

@@ -1,9 +1,21 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { TextInput, View } from "react-native";
 import { sized, themedStyles, typeStyles, useColors } from "@assets/theme";
 import StyledText from "../StyledText";
 import FieldMessage from "./FieldMessage";
 import { useFieldStyles } from "./fieldStyles";
+
+const Head = memo(({ label, tag }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.head}>
+      <StyledText look="label" style={styles.label}>
+        {label}
+      </StyledText>
+      {tag}
+    </View>
+  );
+});
 
 /** `tidy` rewrites the text as it was understood once the user leaves the field. */
 const TextField = ({
@@ -43,12 +55,7 @@ const TextField = ({
 
   return (
     <View style={fieldStyles.field}>
-      <View style={styles.head}>
-        <StyledText look="label" style={styles.label}>
-          {label}
-        </StyledText>
-        {tag}
-      </View>
+      <Head label={label} tag={tag} />
       <View
         style={[
           fieldStyles.box,
@@ -74,7 +81,7 @@ const TextField = ({
         {unit ? (
           <StyledText
             look="caption"
-            style={[styles.unit, accessory && styles.beforeAccessory]}
+            style={accessory ? undefined : styles.lastInBox}
           >
             {unit}
           </StyledText>
@@ -110,6 +117,5 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  unit: { paddingRight: 10 },
-  beforeAccessory: { paddingRight: 0 },
+  lastInBox: { paddingRight: 10 },
 }));

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, themedStyles } from "@assets/theme";
+import { sealed } from "@utils/display";
 import KeyboardFooter from "./KeyboardFooter";
 import TitleBar from "./TitleBar";
 
@@ -12,7 +13,7 @@ const Page = ({ title, isTab = false, action, footer, sheet, children }) => {
   const insets = { paddingTop: top, paddingBottom: isTab ? 0 : bottom };
   return (
     <View style={styles.page}>
-      <View style={[styles.page, insets]} aria-hidden={Boolean(sheet)}>
+      <View style={[styles.content, insets]} aria-hidden={Boolean(sheet)}>
         {title ? (
           <TitleBar title={title} isTab={isTab} action={action} />
         ) : null}
@@ -32,6 +33,7 @@ export default Page;
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  content: sealed,
   footer: {
     gap: 8,
     paddingHorizontal: GUTTER,

@@ -1,17 +1,18 @@
 import { memo, useMemo, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { numberField, SOURCES, writeNumber } from "@core";
 import Button from "../Button";
 import Pill from "../cards/Pill";
 import NumberField from "../fields/NumberField";
 import { useTyping } from "./useTyping";
 
-/** `typing` is a ref, so that the button is not redrawn for each key. */
-const RowAction = memo(({ typing, does, ...words }) => (
+/** `act` stays the same function, so that the button is not redrawn for each key. */
+const RowAction = memo(({ act, does, ...words }) => (
   <Button
     {...words}
     look="small"
-    onPress={() => typing.current[does]()}
+    onPress={() => act(does)}
     style={styles.action}
   />
 ));
@@ -30,8 +31,7 @@ const AssumptionRow = (row) => {
     cashCurrency,
   } = row;
   const typing = useTyping(row);
-  const latest = useRef(typing);
-  latest.current = typing;
+  const act = useLatestCallback((does) => typing[does]());
   const isFocused = useRef(false);
   const tag = useMemo(
     () => <Pill text={SOURCES[source]} tone={resetTo ? "warning" : "plain"} />,
@@ -50,7 +50,7 @@ const AssumptionRow = (row) => {
   };
 
   return (
-    <View style={styles.row}>
+    <>
       <NumberField
         name={edit}
         cashCurrency={cashCurrency}
@@ -74,7 +74,7 @@ const AssumptionRow = (row) => {
         <RowAction
           label="Try again"
           name={`Try saving ${label} again`}
-          typing={latest}
+          act={act}
           does="retry"
         />
       )}
@@ -82,7 +82,7 @@ const AssumptionRow = (row) => {
         <RowAction
           label={`Put back ${typing.putBackTo}`}
           name={`Put back ${typing.putBackTo} as ${label}`}
-          typing={latest}
+          act={act}
           does="putBack"
         />
       )}
@@ -90,17 +90,16 @@ const AssumptionRow = (row) => {
         <RowAction
           label={`Reset to ${resetTo}`}
           name={`Reset ${label} to ${resetTo}`}
-          typing={latest}
+          act={act}
           does="reset"
         />
       )}
-    </View>
+    </>
   );
 };
 
 export default AssumptionRow;
 
 const styles = StyleSheet.create({
-  row: { gap: 6 },
   action: { alignSelf: "flex-start" },
 });

@@ -1,22 +1,18 @@
-import { useCallback, useRef } from "react";
+import { memo, useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { longColumn } from "@utils/display";
 import { pageContent } from "../frames/pageContent";
 import PageScroll from "../frames/PageScroll";
-import { useRowsInView } from "./useRowsInView";
 import WorkingsRows from "./WorkingsRows";
 
 const ROOM_ABOVE_ROW = 56;
 
-const noRows = () => [];
-
-/**
- * The core's workings under their section titles, opened at the row `rowId`.
- * `readLaterRows` makes any that follow `rows`, and is not called for each key while they are out of view.
- */
+/** The core's workings under their section titles, opened at the row `rowId`. Any `sums` follow the `rows`. */
 const WorkingsList = ({
   rows,
-  readLaterRows = noRows,
+  sums,
+  onSumsLayout,
+  onScroll,
   rowId,
   intro,
   editor,
@@ -34,7 +30,6 @@ const WorkingsList = ({
     });
   }, []);
 
-  const { drawn, onRowsLayout, onScroll } = useRowsInView(readLaterRows);
   const shared = { rowId, onFound: handleFound, editor, onUpdateBalance };
 
   return (
@@ -46,12 +41,14 @@ const WorkingsList = ({
     >
       {intro && <View style={styles.intro}>{intro}</View>}
       <WorkingsRows rows={rows} {...shared} />
-      <WorkingsRows rows={drawn} onTopLayout={onRowsLayout} {...shared} />
+      {sums && (
+        <WorkingsRows rows={sums} onTopLayout={onSumsLayout} {...shared} />
+      )}
     </PageScroll>
   );
 };
 
-export default WorkingsList;
+export default memo(WorkingsList);
 
 const styles = StyleSheet.create({
   content: { ...pageContent, ...longColumn, gap: 0 },

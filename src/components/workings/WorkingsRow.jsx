@@ -26,7 +26,7 @@ export default memo(WorkingsRow);
 
 const useStyles = themedStyles((colors) => ({
   row: {
-    gap: 4,
+    gap: 6,
     paddingVertical: 12,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,

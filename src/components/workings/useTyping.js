@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { readField } from "@core";
 
 const withEarlier = (problem, verb, earlier) =>
@@ -14,7 +15,7 @@ export const useTyping = (row) => {
   const { edit, value, result, resetTo, cashCurrency, editor } = row;
   const [opened] = useState(row);
   const [isEdited, setIsEdited] = useState(false);
-  // Without a `text`, the field shows the row's own value.
+  // Without a `text`, the field shows the row's own value, which does not follow each key.
   const [shown, setShown] = useState({});
   // What is typed and not yet stored: `{ text, value, problem, isNew, earlier }`.
   const entry = useRef(null);
@@ -28,6 +29,7 @@ export const useTyping = (row) => {
     editor.tryOut(edit, isNew ? read.value : undefined);
     setShown({
       text,
+      value: isNew ? read.value : undefined,
       error: read.problem && withEarlier(read.problem, "Still using", earlier),
     });
   };
@@ -61,8 +63,7 @@ export const useTyping = (row) => {
     });
   };
 
-  const latestFinish = useRef(finish);
-  latestFinish.current = finish;
+  const latestFinish = useLatestCallback(finish);
   useEffect(() => {
     const leaving = AppState.addEventListener("change", (status) => {
       const typed = entry.current;
@@ -72,13 +73,13 @@ export const useTyping = (row) => {
         typed?.isNew &&
         !editor.doubtOf(edit, typed.value)
       )
-        latestFinish.current();
+        latestFinish();
     });
     return () => {
       leaving.remove();
-      latestFinish.current();
+      latestFinish();
     };
-  }, [edit, editor]);
+  }, [edit, editor, latestFinish]);
 
   const drop = () => {
     entry.current = null;
@@ -87,7 +88,7 @@ export const useTyping = (row) => {
   // An override made on this screen has its way back already: the reset.
   const canPutBack =
     isEdited &&
-    value !== opened.value &&
+    (shown.value ?? value) !== opened.value &&
     cashCurrency === opened.cashCurrency &&
     (opened.resetTo || !resetTo);
 

@@ -83,17 +83,21 @@ export const describeCurrency = ({
     source: sourceOf(currency, name),
     edit: name,
   });
+  const assumptions = [
+    balanceRow(facts, { source: "typed" }),
+    cppRow(currency, origin("cppCents")),
+    driftRow(currency, origin("annualDriftPct")),
+    ...(estimate === null ? [] : [estimateRow(estimate)]),
+  ];
   return {
     answer: {
       earningRate: earning.rate,
       monthlyLossUsd: loss.value,
       ...expiry.answer,
     },
+    assumptions,
     workings: [
-      balanceRow(facts, { source: "typed" }),
-      cppRow(currency, origin("cppCents")),
-      driftRow(currency, origin("annualDriftPct")),
-      ...(estimate === null ? [] : [estimateRow(estimate)]),
+      ...assumptions,
       deadlines.isExpired ? EXPIRED_LOSS_ROW : loss.row,
       ...earning.rows,
       ...expiry.rows,

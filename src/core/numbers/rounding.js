@@ -5,6 +5,7 @@ const POWERS_OF_TEN = Array.from({ length: 23 }, (_, n) => Number(`1e${n}`));
  * Keeps 12 significant digits, or 15 where 12 would cost cents or whole points.
  */
 export const cutNoise = (value) => {
+  if (Number.isInteger(value)) return value;
   const magnitude = Math.floor(Math.log10(Math.abs(value)));
   const scale = POWERS_OF_TEN[(magnitude < 10 ? 11 : 14) - magnitude];
   return scale ? Math.round(value * scale) / scale : value;

@@ -1,11 +1,10 @@
-import { memo, useRef } from "react";
+import { memo, useCallback } from "react";
 import { StyleSheet } from "react-native";
 import Pill from "@components/cards/Pill";
-import ExtraKeys from "@components/fields/ExtraKeys";
 import NumberField from "@components/fields/NumberField";
 import StyledText from "@components/StyledText";
 import TouchTarget, { REPEATS } from "@components/TouchTarget";
-import { balanceText, numberField, readEntry } from "@core";
+import { balanceText, readEntry } from "@core";
 import { useColumn } from "@utils/useColumn";
 
 /** One row of Update all. Its `text` is undefined while it is skipped. `inputs` holds each row's field by its place. */
@@ -32,35 +31,23 @@ const BalanceEntry = ({
   const value = text ?? balanceText(facts);
   const handleChange = (typed) => onType(id, typed);
 
-  const input = useRef(null);
-  const keepInput = (field) => {
-    input.current = field;
-    inputs.set(at, field);
-  };
+  const keepInput = useCallback(
+    (field) => {
+      inputs.set(at, field);
+    },
+    [inputs, at],
+  );
 
-  // A sign on its own starts a change, in place of the balance that was filled in. Large text leaves
-  // no room for the keys.
-  const accessory = (
-    <>
-      {fitsPairs && (
-        <ExtraKeys
-          keys={numberField("balance").changeKeys}
-          label={name}
-          value={text ?? ""}
-          input={input}
-          onChange={handleChange}
-        />
-      )}
-      <TouchTarget
-        role="switch"
-        aria-label={`Same for ${name}`}
-        aria-checked={isSame}
-        onPress={() => handleChange(isSame ? undefined : balanceText(facts))}
-        style={styles.same}
-      >
-        <Pill look="label" text="Same" tone={isSame ? "good" : "plain"} />
-      </TouchTarget>
-    </>
+  const sameSwitch = (
+    <TouchTarget
+      role="switch"
+      aria-label={`Same for ${name}`}
+      aria-checked={isSame}
+      onPress={() => handleChange(isSame ? undefined : balanceText(facts))}
+      style={styles.same}
+    >
+      <Pill look="label" text="Same" tone={isSame ? "good" : "plain"} />
+    </TouchTarget>
   );
 
   return (
@@ -76,7 +63,9 @@ const BalanceEntry = ({
       value={value}
       changeFrom={facts.balance}
       error={showsProblem ? problem : undefined}
-      accessory={accessory}
+      isFilledIn={text === undefined}
+      hasRoomForKeys={fitsPairs}
+      accessory={sameSwitch}
       dataSet={isLast ? undefined : REPEATS}
       selectTextOnFocus={!problem}
       returnKeyType={isLast ? "done" : "next"}

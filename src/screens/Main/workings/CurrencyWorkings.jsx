@@ -15,7 +15,9 @@ const CURRENCY = {
         { label: "Monthly loss", value: loss.value, caption: loss.caption },
         { label: "Earning rate", value: rate, caption: "points a month" },
       ],
-      rows: description.workings,
+      assumptions: description.assumptions,
+      readSums: () =>
+        description.workings.slice(description.assumptions.length),
     };
   },
 };

@@ -3,14 +3,17 @@ import StyledText from "@components/StyledText";
 import WorkingsList from "@components/workings/WorkingsList";
 import PinnedTotals from "./PinnedTotals";
 import { useDraft } from "./useDraft";
+import { useRowsInView } from "./useRowsInView";
+import { useSteadyRows } from "./useSteadyRows";
 
 /**
  * The workings of the record `id`, with its assumptions edited in place. `subject` is
- * `{ noun, collection, selector, tell }`: `tell` turns what the selector gives into `totals` and rows.
+ * `{ noun, collection, selector, tell }`: `tell` turns what the selector gives into `totals`,
+ * the `assumptions`, and `readSums`, which makes the rows that follow from them.
  */
 const DraftedWorkings = ({ subject, id, ...list }) => {
   const { noun, collection, selector, tell } = subject;
-  const { drafted, editor } = useDraft(collection, id, selector);
+  const { drafted, typedField, editor } = useDraft(collection, id, selector);
   const told = useMemo(() => drafted && tell(drafted), [drafted, tell]);
   const intro = useMemo(
     () => (
@@ -18,13 +21,22 @@ const DraftedWorkings = ({ subject, id, ...list }) => {
     ),
     [noun],
   );
+  const assumptions = useSteadyRows(told?.assumptions, typedField);
+  const { drawn, onRowsLayout, onScroll } = useRowsInView(told?.readSums);
   if (!told) return null;
 
-  const { totals, ...rows } = told;
   return (
     <>
-      <PinnedTotals figures={totals} />
-      <WorkingsList {...list} {...rows} intro={intro} editor={editor} />
+      <PinnedTotals figures={told.totals} />
+      <WorkingsList
+        {...list}
+        rows={assumptions}
+        sums={drawn}
+        onSumsLayout={onRowsLayout}
+        onScroll={onScroll}
+        intro={intro}
+        editor={editor}
+      />
     </>
   );
 };

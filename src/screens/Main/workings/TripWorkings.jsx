@@ -8,12 +8,12 @@ const TRIP = {
   collection: "trips",
   selector: selectPlan,
   tell: (plan) => {
-    const rows = assumptionRows(plan);
+    const assumptions = assumptionRows(plan);
     return {
       totals: planTotals(plan),
-      rows,
+      assumptions,
       // The sums cost far more than the assumptions, so they are made only when asked for.
-      readLaterRows: () => plan.workings.slice(rows.length),
+      readSums: () => plan.workings.slice(assumptions.length),
     };
   },
 };

@@ -11,26 +11,27 @@ import { putBackField } from "@redux/thunks/putBackThunks";
 /**
  * Edits a trip or a currency in memory. `drafted` is what `selector` gives for it with the
  * draft applied, and `editor` is what an assumption's row needs to change and store it.
+ * `typedField` is the field whose new value is being typed.
  */
 export const useDraft = (collection, id, selector) => {
   const save = useSave();
   const { getState } = useStore();
   const { ask } = useDialog();
   const [draft, setDraft] = useState({ collection, id, fields: {} });
+  const [typedField, setTypedField] = useState(null);
   const drafted = useFocusedSelector((state) =>
     selector(selectWithDraft(state, draft), id),
   );
 
-  const tryOut = useCallback(
-    (field, value) =>
-      setDraft((old) => {
-        if (old.fields[field] === value) return old;
-        const fields = { ...old.fields, [field]: value };
-        if (value === undefined) delete fields[field];
-        return { ...old, fields };
-      }),
-    [],
-  );
+  const tryOut = useCallback((field, value) => {
+    setTypedField(value === undefined ? null : field);
+    setDraft((old) => {
+      if (old.fields[field] === value) return old;
+      const fields = { ...old.fields, [field]: value };
+      if (value === undefined) delete fields[field];
+      return { ...old, fields };
+    });
+  }, []);
 
   const editor = useMemo(() => {
     const store = (field, value) =>
@@ -57,6 +58,7 @@ export const useDraft = (collection, id, selector) => {
       reset: (field) => store(field, undefined),
       /** Resolves to "stored", "failed", or "declined" when the user takes a doubtful value back. */
       store: async (field, typed) => {
+        setTypedField(null);
         const doubt = doubtOf(field, typed);
         const answer = doubt ? await ask(doubt) : {};
         if (!answer) return "declined";
@@ -68,5 +70,5 @@ export const useDraft = (collection, id, selector) => {
     };
   }, [ask, save, getState, tryOut, collection, id]);
 
-  return { drafted, editor };
+  return { drafted, typedField, editor };
 };

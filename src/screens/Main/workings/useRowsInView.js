@@ -41,5 +41,5 @@ export const useRowsInView = (readRows) => {
     [move],
   );
   const readDrawn = drawn.current;
-  return { drawn: useMemo(() => readDrawn(), [readDrawn]), ...handlers };
+  return { drawn: useMemo(() => readDrawn?.(), [readDrawn]), ...handlers };
 };
