@@ -4,7 +4,7 @@ import {
   planWhatIf,
   secondOpinion,
   summarisePlan,
-  tellBalanceAge,
+  tellOldBalance,
   tellResult,
   tellWindow,
   whatIfsOf,
@@ -110,7 +110,7 @@ test("paying cash carries its condition when the points would lapse", () => {
 });
 
 test("a balance of a month ago is said to leave out what was earned since", () => {
-  const ageOn = (today) => tellBalanceAge(planOf(example(), "t1", today));
+  const ageOn = (today) => tellOldBalance(planOf(example(), "t1", today));
   expect(ageOn("2027-02-02")).toBeNull();
   expect(ageOn("2027-02-20")).toContain("balance of 6 Jan 2027");
 });

@@ -24,6 +24,10 @@ export const splitByClock = (updates, today) => {
 export const latestUpdate = (updates, today) =>
   splitByClock(updates, today).counted.pop();
 
+/** The update whose balance the currency keeps a copy of: the last that counts, or else the last of all. */
+export const copiedUpdate = (updates, today) =>
+  latestUpdate(updates, today) ?? inOrder(updates).pop();
+
 /** The day for a new update, which must come after one dated tomorrow. */
 export const entryDay = (updates, today) => {
   const tomorrow = latestTrueDay(today);

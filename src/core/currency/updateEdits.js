@@ -1,7 +1,7 @@
 import { amend, mustFind, without } from "../records/lists";
 import { ofCurrency } from "../records/lookup";
 import { refusal } from "../refusal";
-import { inOrder, latestUpdate } from "./balances";
+import { copiedUpdate } from "./balances";
 import { dropExpectedChange } from "./expectedChangeEdits";
 import { newOneOff, withAnswer } from "./oddChanges";
 import { withOneOffsInPlace } from "./oneOffPlaces";
@@ -9,7 +9,7 @@ import { withOneOffsInPlace } from "./oneOffPlaces";
 /** Stores new updates, and keeps the currency's own balance equal to its latest one. */
 const withUpdates = (data, currencyId, balanceUpdates, today, change) => {
   const own = ofCurrency(balanceUpdates, currencyId);
-  const { balance } = latestUpdate(own, today) ?? inOrder(own).pop();
+  const { balance } = copiedUpdate(own, today);
   return {
     currencies: amend(data.currencies, currencyId, "currency", {
       balance,

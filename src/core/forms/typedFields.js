@@ -38,9 +38,7 @@ export const unused = v.pipe(
 export const typedName = (most) =>
   v.pipe(
     v.string(),
-    v.transform((name) =>
-      field.withoutControls(name).replace(/\s+/g, " ").trim().normalize("NFC"),
-    ),
+    v.transform((name) => field.tidyName(name).normalize("NFC")),
     field.nameUpTo(most),
   );
 

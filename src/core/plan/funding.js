@@ -5,22 +5,31 @@ import {
   pointsReceived,
   pointsToTransfer,
 } from "../transfers/linkTerms";
+import { runLedger } from "./ledger";
 import { accountIn } from "./scenario";
 import { firstMonthAfter } from "./timeline";
 
-/** A source: a counted `link`, the `account` that it draws on, that account's `ledger`, and `bonusEndsAt`, a month t. */
-export const sourcesOf = (terms, scenario, ledgerOf) =>
+/**
+ * A source: a counted `link`, the `account` that it draws on, that account's `ledger` with the
+ * earlier trips' `entries`, `bonusEndsAt`, a month t, and the most that it `brings` in each month.
+ */
+export const sourcesOf = (terms, scenario, entries) =>
   (terms.links ?? []).map((link) => {
     const account = accountIn(scenario, link.fromCurrencyId);
-    return {
+    const source = {
       link,
       account,
-      ledger: ledgerOf(account, account.rate),
+      ledger: runLedger(account, scenario, {
+        rate: account.rate ?? 0,
+        bookings: entries.get(account.id),
+      }),
       bonusEndsAt:
         link.bonusUntil && link.bonusPct
           ? firstMonthAfter(scenario.today, link.bonusUntil)
           : Infinity,
     };
+    const brings = source.ledger.map((month, t) => reachOfSource(source, t));
+    return Object.assign(source, { brings });
   });
 
 export const linkInMonth = ({ link, bonusEndsAt }, t) =>
@@ -55,7 +64,7 @@ export const fundBooking = (sources, { t, own, price }) => {
   const transfers = [];
   let needed = price - own;
   for (const source of cheapestFirst(sources, t)) {
-    const wanted = Math.min(needed, reachOfSource(source, t));
+    const wanted = Math.min(needed, source.brings[t]);
     if (wanted <= 0) continue;
     const { link, ledger } = source;
     const sent = pointsToTransfer(wanted, link);

@@ -1,4 +1,5 @@
 import { shiftDays } from "../dates/calendar";
+import { oncePer } from "../records/lookup";
 import { averageYield } from "../transfers/linkTerms";
 import { reachOfSource } from "./funding";
 import { datedEntries } from "./ledger";
@@ -22,8 +23,7 @@ const bonusJump = (source, months) => {
   const { account, link, bonusEndsAt: t } = source;
   if (!t || !months[t]) return [];
   const size =
-    reachOfSource(source, t) -
-    reachOfSource({ ...source, bonusEndsAt: Infinity }, t);
+    source.brings[t] - reachOfSource({ ...source, bonusEndsAt: Infinity }, t);
   return [
     {
       t,
@@ -43,7 +43,7 @@ const bonusJump = (source, months) => {
  * It is a ledger entry with its `account`, or has the kind "bonusEnd" or "price". It moves the `line`
  * "own", "transfers" or "cost" by `size` in month `t`. `lastDay` is the last day before it, if known.
  */
-export const jumpsOf = (outcome) => {
+export const jumpsOf = oncePer((outcome) => {
   const { today, months, trip, sources } = outcome;
   const priceJumps = announcedPrices(trip, today)
     .filter(({ from }) => from && months[from])
@@ -68,7 +68,7 @@ export const jumpsOf = (outcome) => {
     .map((jump, place) => ({ jump, place }))
     .sort((a, b) => a.jump.t - b.jump.t || a.place - b.place)
     .map(({ jump }) => jump);
-};
+});
 
 const harmOf = ({ line, size }) => (line === "cost" ? size : -size);
 
@@ -87,12 +87,15 @@ export const closingJump = (jumps, last) => {
 };
 
 /** How the first window ends: its last month `t`, and the `jump` that closes it, if one does. */
-export const closingOf = (outcome, jumps = jumpsOf(outcome)) =>
+export const closingOf = (outcome) =>
   outcome.lastBookable === null
     ? null
     : {
         t: outcome.lastBookable,
-        jump: closingJump(jumps, outcome.months[outcome.lastBookable]),
+        jump: closingJump(
+          jumpsOf(outcome),
+          outcome.months[outcome.lastBookable],
+        ),
       };
 
 /** The largest of some jumps, and then the first if that is another, so that neither hides the other. */
@@ -102,9 +105,9 @@ export const largestAndFirst = (jumps) => {
 };
 
 /** The announced rises that booking in the first window would beat, in order. */
-export const risesToBeat = (outcome, jumps = jumpsOf(outcome)) => {
+export const risesToBeat = (outcome) => {
   const [window] = outcome.windows;
-  return jumps.filter(
+  return jumpsOf(outcome).filter(
     (jump) =>
       jump.kind === "price" &&
       jump.size > 0 &&

@@ -1,4 +1,5 @@
 import { HORIZON_MONTHS } from "../limits";
+import { oncePer } from "../records/lookup";
 
 const sentIn = ({ booking }) =>
   booking?.transfers.map(({ link, sent }) => [link.id, sent]).join();
@@ -14,12 +15,13 @@ const isLeftAlone = ({ booking, sources }, { account }) =>
  * each account, and `cause` the largest that comes in time to matter, among the accounts that the
  * booking uses if it can. `expiredInUse` is one of those that has already passed.
  */
-export const lapseEffect = (plan) => {
+export const lapseEffect = oncePer((plan) => {
   const { lapsed, answer, today } = plan;
   if (!lapsed) return { lapses: [] };
   const lapses = lapsed.lapses.filter(
     (lapse) =>
-      lapse === lapsed.lapses.find(({ account }) => account === lapse.account),
+      lapse ===
+      lapsed.lapses.find(({ account }) => account.id === lapse.account.id),
   );
   const movesMonth = answer.lapsesFirst;
   const closesWindow = answer.lastBookableMonthIfLapsed !== null;
@@ -45,4 +47,4 @@ export const lapseEffect = (plan) => {
     movesTarget: plan.target?.shortfall !== lapsed.target?.shortfall,
     movesRate: !movesMonth && plan.toReach?.rate !== lapsed.toReach?.rate,
   };
-};
+});

@@ -2,11 +2,11 @@ import { keepsItsValue } from "../currency/describeCurrency";
 import { monthsApart } from "../dates/calendar";
 import { HORIZON_MONTHS } from "../limits";
 import { addDollars } from "../numbers/rounding";
+import { backdropOf } from "./backdrop";
 import { fundBooking } from "./funding";
 import { neededRate } from "./neededRate";
 import { compareWithCash } from "./pointsAgainstCash";
 import { project } from "./projection";
-import { scheduleEarlierTrips } from "./schedule";
 import { costOfWaiting } from "./waitingCost";
 
 /** Each unbroken run of bookable months, as `{ from, to }`. */
@@ -69,8 +69,8 @@ const recommend = ({ cash, worthHolding, booking, reach }) => {
  */
 export const outcomeOf = (scenario) => {
   const { today, trip } = scenario;
-  const schedule = scheduleEarlierTrips(scenario);
-  const run = Object.assign(project(trip, scenario, schedule), {
+  const { schedule, sources } = backdropOf(scenario);
+  const run = Object.assign(project(trip, scenario, schedule, sources), {
     today,
     trip,
     schedule,

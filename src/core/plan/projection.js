@@ -1,4 +1,3 @@
-import { reachOfSource, sourcesOf } from "./funding";
 import { datedEntries, runLedger } from "./ledger";
 import { priceAt, priceSteps } from "./price";
 import { accountIn } from "./scenario";
@@ -9,22 +8,15 @@ import { accountIn } from "./scenario";
  * Each of `months` is `{ t, own, held, price, gap, isBookable }`. `held` is the `own` points
  * plus what the `sources` could bring. Months count from `firstMonth`; with no `rate`, only that one does.
  */
-export const project = (terms, scenario, { entries, firstMonth }) => {
-  const ledgerOf = (account, rate) =>
-    runLedger(account, scenario, {
-      rate: rate ?? 0,
-      bookings: entries.get(account.id),
-    });
+export const project = (terms, scenario, { entries, firstMonth }, sources) => {
   const account = accountIn(scenario, terms.currencyId);
+  const ledgerAtRate = (rate) =>
+    runLedger(account, scenario, { rate, bookings: entries.get(account.id) });
   const rate = terms.rateOverride ?? account.rate;
-  const ledger = ledgerOf(account, rate);
-  const sources = sourcesOf(terms, scenario, ledgerOf);
+  const ledger = ledgerAtRate(rate ?? 0);
   const steps = priceSteps(terms, scenario.today);
   const months = ledger.map(({ closing: own }, t) => {
-    const held = sources.reduce(
-      (sum, source) => sum + reachOfSource(source, t),
-      own,
-    );
+    const held = sources.reduce((sum, { brings }) => sum + brings[t], own);
     const price = priceAt(steps, terms.awardInflationPct, t);
     const counts = rate === null ? t === firstMonth : t >= firstMonth;
     return {
@@ -44,7 +36,7 @@ export const project = (terms, scenario, { entries, firstMonth }) => {
     steps,
     months,
     firstMonth,
-    ledgerAtRate: (other) => ledgerOf(account, other),
+    ledgerAtRate,
   };
 };
 

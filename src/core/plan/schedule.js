@@ -1,4 +1,4 @@
-import { fundBooking } from "./funding";
+import { fundBooking, sourcesOf } from "./funding";
 import { lapsesIn, project } from "./projection";
 import { accountIn } from "./scenario";
 
@@ -40,7 +40,12 @@ export const scheduleEarlierTrips = (scenario) => {
   for (const terms of scenario.earlierTrips ?? []) {
     const projection =
       accountIn(scenario, terms.currencyId) &&
-      project(terms, scenario, schedule);
+      project(
+        terms,
+        scenario,
+        schedule,
+        sourcesOf(terms, scenario, schedule.entries),
+      );
     const month = projection?.months.find(({ isBookable }) => isBookable);
     if (projection && scenario.lapses)
       schedule.lapses.push(...lapsesIn(projection, month?.t));

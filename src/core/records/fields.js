@@ -41,8 +41,11 @@ const CONTROLS =
   // eslint-disable-next-line no-control-regex
   /[\u0000-\u001f\u007f-\u009f\u061c\u200e\u200f\u202a-\u202e\u2066-\u206f\ufeff\ufff9-\ufffb]/g;
 
-export const withoutControls = (name) =>
+const withoutControls = (name) =>
   name.replace(/[\t-\r\u0085\u2028\u2029]+/g, " ").replace(CONTROLS, "");
+
+export const tidyName = (name) =>
+  withoutControls(name).replace(/\s+/g, " ").trim();
 
 const isFilled = (name) => /[^\s\u200b-\u200f\u2060\u2800\u3164]/.test(name);
 

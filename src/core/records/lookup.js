@@ -1,14 +1,16 @@
-/**
- * Remembers what `derive` makes of a list or record. Only a frozen one is sure
- * not to change, and the store freezes each collection.
- */
-export const keptWhileFrozen = (derive) => {
+/** Remembers what `derive` makes of a value that never changes, such as a plan. */
+export const oncePer = (derive) => {
   const kept = new WeakMap();
   return (source) => {
-    if (!Object.isFrozen(source)) return derive(source);
     if (!kept.has(source)) kept.set(source, derive(source));
     return kept.get(source);
   };
+};
+
+/** The same for a list or record. Only a frozen one is sure not to change, and the store freezes each collection. */
+export const keptWhileFrozen = (derive) => {
+  const deriveOnce = oncePer(derive);
+  return (source) => (Object.isFrozen(source) ? deriveOnce : derive)(source);
 };
 
 const NONE = Object.freeze([]);

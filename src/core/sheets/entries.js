@@ -3,7 +3,8 @@ import { readNumber } from "../numbers/readNumber";
 import * as field from "../records/fields";
 import { groupBy } from "../records/lookup";
 import { readHeader } from "./headings";
-import { foldName, isTotal, LONGEST_NAME, tidyName, withLabel } from "./names";
+import { foldName, isTotal, LONGEST_NAME, withLabel } from "./names";
+import { tidyName } from "../records/fields";
 
 const NAME = field.nameUpTo(LONGEST_NAME);
 

@@ -1,9 +1,6 @@
-import { withoutControls } from "../records/fields";
+import { tidyName } from "../records/fields";
 
 export const LONGEST_NAME = 40;
-
-export const tidyName = (name) =>
-  withoutControls(name).replace(/\s+/g, " ").trim();
 
 /** The same for names that differ only in case, accents, apostrophes or spacing. */
 export const foldName = (name) =>

@@ -1,4 +1,4 @@
-import { inOrder, latestUpdate } from "../currency/balances";
+import { copiedUpdate } from "../currency/balances";
 import { withOneOffsInPlace } from "../currency/oneOffPlaces";
 import { readHolding } from "../currency/holding";
 import { findProgramme, startingFields } from "../programmes/index";
@@ -110,7 +110,7 @@ export const addTable = (data, table, { today, now, newId }) => {
       isRedemption: false,
     }));
     const own = [...ofCurrency(data.balanceUpdates, base.id), ...added];
-    const { balance } = latestUpdate(own, today) ?? inOrder(own).pop() ?? base;
+    const { balance } = copiedUpdate(own, today) ?? base;
     currencies.set(base.id, { ...base, ...fields, balance });
     if (added.length) balanceUpdates = balanceUpdates.concat(added);
   }

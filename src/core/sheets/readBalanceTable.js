@@ -4,7 +4,7 @@ import { splitTable } from "./csv";
 import { readDateColumn } from "./dateColumn";
 import { readEntries } from "./entries";
 import { withRowForEachBalance } from "./monthColumns";
-import { tidyName } from "./names";
+import { tidyName } from "../records/fields";
 import { MOST_ROWS, SHEET_BYTES, tooMany } from "./sheetLimits";
 
 export const WHAT_TO_SAVE =

@@ -133,7 +133,7 @@ const pathOf = (stored, source, { plan, price, topUp }) => {
 export const tellPaths = ({ records, today, dollarSign }, plan) => {
   const { own, price } = plan.months[0];
   const topUp = Math.max(0, price - own);
-  const held = `You hold ${formatPoints(own)} of ${formatPoints(price)} in ${plan.account.name}${lapseEffect(plan).lapses.some(({ account, t }) => !t && account === plan.account) ? ", if the expired points are restored" : ""}`;
+  const held = `You hold ${formatPoints(own)} of ${formatPoints(price)} in ${plan.account.name}${lapseEffect(plan).lapses.some(({ account, t }) => !t && account.id === plan.account.id) ? ", if the expired points are restored" : ""}`;
   return {
     held: topUp
       ? `${held}, so the top-up is ${formatPoints(topUp)}.`

@@ -1,5 +1,6 @@
 import { dayOf, monthOf } from "../dates/calendar";
 import { readSnapshot, takeSnapshot } from "../plan/snapshot";
+import { oncePer } from "../records/lookup";
 
 /** Paying cash, and holding points that could book already, name no month to act in. */
 const leavesMonthOpen = (recommendation, bookableMonth, day) =>
@@ -26,13 +27,9 @@ export const verdictFromPlan = (plan, { id, tripId, createdAt }) => {
 };
 
 // A stored snapshot never changes, and checking one costs more than grading it.
-const alreadyRead = new WeakMap();
+const readOnce = oncePer(readSnapshot);
 
-export const snapshotOf = ({ inputsSnapshot }) => {
-  if (!alreadyRead.has(inputsSnapshot))
-    alreadyRead.set(inputsSnapshot, readSnapshot(inputsSnapshot));
-  return alreadyRead.get(inputsSnapshot);
-};
+export const snapshotOf = ({ inputsSnapshot }) => readOnce(inputsSnapshot);
 
 export const verdictDay = (verdict) =>
   snapshotOf(verdict)?.today ?? dayOf(new Date(verdict.createdAt));

@@ -104,11 +104,12 @@ const testLines = (verdict) => {
 
 export const tellLoggedVerdict = (verdict, dollarSign) => {
   const inputs = snapshotOf(verdict);
-  const summary = inputs && summarisePlan(inputs.replan(dollarSign));
+  const plan = inputs?.replan(dollarSign);
+  const summary = plan && summarisePlan(plan);
   const agrees = summary?.recommendation === verdict.recommendation;
   const saved = `Saved ${formatDay(verdictDay(verdict))}`;
   return {
-    inputs,
+    plan,
     title: inputs?.tripName ?? "A trip",
     saved: inputs ? `${saved} · ${inputs.currencyName}` : saved,
     status: STATUS_LABELS[verdict.status],

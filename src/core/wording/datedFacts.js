@@ -62,7 +62,9 @@ const bonusFacts = ({ booking }, jumps, closer) =>
           ...fact,
           text: `The ${bonus} ends on ${day}, too soon to count: this plan sends points only when you book. It is worth up to ${countOf(-size, "point")} to someone who sends early, which cannot be undone.`,
         };
-      return booking.transfers.some((transfer) => transfer.account === account)
+      return booking.transfers.some(
+        (transfer) => transfer.account.id === account.id,
+      )
         ? {
             ...fact,
             isPressing: true,
@@ -99,7 +101,7 @@ const crowdedSpendFact = (plan) => {
 export const datedFacts = (plan) => {
   const jumps = jumpsOf(plan);
   // What closes the window is told with the window.
-  const closer = closingOf(plan, jumps)?.jump;
+  const closer = closingOf(plan)?.jump;
   return [
     crowdedSpendFact(plan),
     ...batchFacts(plan, jumps, closer),

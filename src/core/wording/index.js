@@ -5,7 +5,7 @@ export { cashFigures, pointsFigures } from "./headline";
 export { tellHolding } from "./holding";
 export { monthTeller, tellEarlierTrips } from "./monthWords";
 export { monthName } from "./phrases";
-export { tellBalanceAge, tellOverrides, tellRateSource } from "./rateWords";
+export { tellOldBalance, tellOverrides, tellRateSource } from "./rateWords";
 export { tellResult } from "./resultFacts";
 export { secondOpinion } from "./opinion/secondOpinion";
 export { planTotals, summarisePlan } from "./summary";

@@ -49,7 +49,7 @@ export const tellRateSource = ({
 };
 
 /** A month or two without an update moves the answer too, well before the balance counts as stale. */
-export const tellBalanceAge = ({
+export const tellOldBalance = ({
   account: { balanceDate },
   today,
   rate,

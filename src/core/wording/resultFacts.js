@@ -1,4 +1,5 @@
 import { cautiousPlan } from "../plan/cautiousPlan";
+import { oncePer } from "../records/lookup";
 import { datedFacts } from "./datedFacts";
 import { expiryFacts } from "./expiryFacts";
 import {
@@ -20,7 +21,7 @@ const MOST_BESIDE_VERDICT = 2;
  * `title`, be a warning (`isWarning`), name the currency whose activity would help (`activityOf`),
  * and set a `deadline`. One that qualifies the answer has a `short` form, for lists and the log.
  */
-export const tellResult = (plan) => {
+export const tellResult = oncePer((plan) => {
   const cautious = cautiousPlan(plan);
   const expiry = expiryFacts(cautious, plan);
   const { deadlines, overtaking, missedRise, otherRises, reopening } =
@@ -61,4 +62,4 @@ export const tellResult = (plan) => {
       ...expiry.others,
     ].filter(Boolean),
   };
-};
+});

@@ -69,10 +69,10 @@ const riseFact = (plan, rise, closing) => {
 };
 
 /** An announced rise that comes before the points do. */
-const missedRiseFact = (plan, jumps) => {
+const missedRiseFact = (plan) => {
   const { booking, months, rate, reach } = plan;
   const [rise] = largestAndFirst(
-    jumps.filter(
+    jumpsOf(plan).filter(
       ({ kind, size, t }) => kind === "price" && size > 0 && !(t > booking?.t),
     ),
   );
@@ -101,9 +101,8 @@ const reopeningFact = (plan) => {
  * inflation alone closes, a `missedRise`, `otherRises` and a `reopening`.
  */
 export const windowFacts = (plan) => {
-  const jumps = jumpsOf(plan);
-  const rises = risesToBeat(plan, jumps);
-  const closed = closingOf(plan, jumps);
+  const rises = risesToBeat(plan);
+  const closed = closingOf(plan);
   const rise = rises.includes(closed?.jump)
     ? closed.jump
     : largestAndFirst(rises)[0];
@@ -117,7 +116,7 @@ export const windowFacts = (plan) => {
       .filter((other) => other !== rise)
       .map((other) => riseFact(plan, other)),
     overtaking: isSettled && !closed?.jump && closing,
-    missedRise: missedRiseFact(plan, jumps),
+    missedRise: missedRiseFact(plan),
     reopening: isSettled && reopeningFact(plan),
   };
 };

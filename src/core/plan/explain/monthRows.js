@@ -9,7 +9,7 @@ import {
 import { receivedRow } from "../../transfers/linkRows";
 import { mostSendable } from "../../transfers/linkTerms";
 import { monthName } from "../../wording/phrases";
-import { linkInMonth, reachOfSource } from "../funding";
+import { linkInMonth } from "../funding";
 import { priceStepAt } from "../price";
 import { isHeldKnown } from "../projection";
 import { heldRow } from "./ledgerRows";
@@ -69,10 +69,7 @@ const heldRows = (outcome, t) => {
       id: "Held",
       label: `Points held in ${monthName(outcome, t)}`,
       formula: "own points + what each link could bring",
-      arithmetic: [
-        months[t].own,
-        ...sources.map((source) => reachOfSource(source, t)),
-      ]
+      arithmetic: [months[t].own, ...sources.map(({ brings }) => brings[t])]
         .map(formatPoints)
         .join(" + "),
       result: formatPoints(months[t].held),

@@ -32,7 +32,7 @@ const LoggedVerdict = ({ verdict }) => {
   const dollarSign = useFocusedSelector(selectDollarSign);
   const overdueText = useFocusedSelector(selectOverdueText, verdict);
   const {
-    inputs,
+    plan,
     title,
     saved,
     status,
@@ -95,7 +95,7 @@ const LoggedVerdict = ({ verdict }) => {
             navigation.navigate(routes.outcomeEdit, { verdictId: verdict.id })
           }
         />
-        {inputs && (
+        {plan && (
           <Button
             look="small"
             label="How this was worked out"

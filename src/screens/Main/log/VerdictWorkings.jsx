@@ -9,10 +9,10 @@ const VerdictWorkings = ({ route }) => {
   const dollarSign = useFocusedSelector(selectDollarSign);
   if (!verdict) return <MissingRecordPage noun="verdict" />;
 
-  const { inputs, title, saved } = tellLoggedVerdict(verdict, dollarSign);
+  const { plan, title, saved } = tellLoggedVerdict(verdict, dollarSign);
   return (
     <ReadOnlyWorkings
-      plan={inputs.replan(dollarSign)}
+      plan={plan}
       intro={`${title} · ${saved}. These are that day's figures, and later edits do not change them.`}
     />
   );

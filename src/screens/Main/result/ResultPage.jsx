@@ -12,7 +12,7 @@ import StyledText from "@components/StyledText";
 import routes from "@config/routes";
 import {
   CONFIRM_WITH_PROGRAMME,
-  tellBalanceAge,
+  tellOldBalance,
   tellHolding,
   tellRateSource,
   tellResult,
@@ -49,7 +49,7 @@ const ResultPage = ({ tripId, plan }) => {
   const { lead, notes } = tellResult(plan);
   const holding = tellHolding(plan);
   const rateSource = tellRateSource(plan);
-  const balanceAge = tellBalanceAge(plan);
+  const oldBalance = tellOldBalance(plan);
   const needsRate = reach === "needs_rate";
 
   return (
@@ -85,8 +85,8 @@ const ResultPage = ({ tripId, plan }) => {
           }
         />
         {rateSource && <StyledText look="muted">{rateSource}</StyledText>}
-        {balanceAge && (
-          <Notice tone="plain" text={balanceAge}>
+        {oldBalance && (
+          <Notice tone="plain" text={oldBalance}>
             <Button look="small" label="Update balance" onPress={openSheet} />
           </Notice>
         )}
