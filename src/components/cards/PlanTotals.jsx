@@ -15,12 +15,8 @@ const Figure = memo(({ label, value, caption, style }) => (
 /** A plan's month and cost, from `summarisePlan`. */
 const PlanTotals = ({ figures, isStacked = false }) => (
   <View style={isStacked ? styles.stacked : styles.totals}>
-    {figures.map((figure) => (
-      <Figure
-        key={figure.label}
-        {...figure}
-        style={!isStacked && styles.figure}
-      />
+    {figures.map((figure, at) => (
+      <Figure key={at} {...figure} style={!isStacked && styles.figure} />
     ))}
   </View>
 );

@@ -4,13 +4,21 @@ import { GUTTER, themedStyles } from "@assets/theme";
 import PlanTotals from "@components/cards/PlanTotals";
 import StyledText from "@components/StyledText";
 import { useColumn } from "@utils/useColumn";
+import { useGreatestHeight } from "@utils/useGreatestHeight";
 
 /** Stays above the rows, so that the answer is in view while an assumption is edited. */
 const PinnedTotals = ({ figures }) => {
   const styles = useStyles();
   const { fitsPairs } = useColumn();
+  // A strip that shrank again would move the field that is being typed in, key after key.
+  const [minHeight, handleLayout] = useGreatestHeight();
   return (
-    <View aria-live="polite" testID="pinned-totals" style={styles.strip}>
+    <View
+      aria-live="polite"
+      testID="pinned-totals"
+      onLayout={handleLayout}
+      style={[styles.strip, { minHeight }]}
+    >
       {fitsPairs ? (
         <PlanTotals figures={figures} />
       ) : (
