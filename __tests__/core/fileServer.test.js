@@ -1,11 +1,14 @@
 import { once } from "node:events";
+import fs from "node:fs";
 import http from "node:http";
+import os from "node:os";
 import path from "node:path";
 import { fileServer } from "../../bin/fileServer";
 
 let server;
+let folder;
 
-const statusOf = (options) =>
+const responseTo = (options) =>
   new Promise((resolve, reject) =>
     http
       .request(
@@ -15,18 +18,36 @@ const statusOf = (options) =>
           agent: false,
           ...options,
         },
-        (response) => resolve(response.resume().statusCode),
+        (response) => resolve(response.resume()),
       )
       .on("error", reject)
       .end(),
   );
 
+const statusOf = async (options) => (await responseTo(options)).statusCode;
+
 beforeAll(() => {
-  server = fileServer(path.join(__dirname, "../../web")).listen(0, "127.0.0.1");
+  folder = fs.mkdtempSync(path.join(os.tmpdir(), "served-"));
+  fs.mkdirSync(path.join(folder, "assets"));
+  for (const file of ["index.html", "assets/app-1a2b.js"])
+    fs.writeFileSync(path.join(folder, file), "Some content");
+  server = fileServer(folder).listen(0, "127.0.0.1");
   return once(server, "listening");
 });
 
-afterAll(() => new Promise((resolve) => server.close(resolve)));
+afterAll(async () => {
+  await new Promise((resolve) => server.close(resolve));
+  fs.rmSync(folder, { recursive: true });
+});
+
+test.each([
+  ["/", "no-store"],
+  ["/assets/app-1a2b.js", "max-age=31536000, immutable"],
+  ["/assets/app-gone.js", undefined],
+])("a browser may keep %s: %s", async (address, rule) => {
+  const { headers } = await responseTo({ path: address });
+  expect(headers["cache-control"]).toBe(rule);
+});
 
 test.each([
   [{ headers: { range: "bytes=5-2" } }, 200],
