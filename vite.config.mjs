@@ -3,11 +3,11 @@ import { defineConfig } from "vite";
 import { rnw } from "vite-plugin-rnw";
 import alias from "./aliases.js";
 
-// The core only defines things. Saying so lets each part load with the first screen that uses it.
-const pureCore = () => ({
-  name: "pure-core",
+// The core and the store only define things. Saying so lets each part load with the first screen that uses it.
+const pureDefinitions = () => ({
+  name: "pure-definitions",
   transform: {
-    filter: { id: /\/src\/core\// },
+    filter: { id: /\/src\/(core|redux)\// },
     handler: () => ({ moduleSideEffects: false }),
   },
 });
@@ -17,11 +17,12 @@ const LAUNCH_PARTS = [
   { name: "react", test: /node_modules\/(react|react-dom|scheduler)\// },
   { name: "native", test: /node_modules\/react-native-web\// },
   { name: "libraries", test: /node_modules/ },
+  { name: "app", test: /\/src\// },
 ].map((part) => ({ ...part, tags: ["$initial"] }));
 
 export default defineConfig({
   root: "web",
-  plugins: [rnw(), pureCore()],
+  plugins: [rnw(), pureDefinitions()],
   resolve: {
     alias: {
       ...alias,

@@ -1,4 +1,11 @@
-import { findById, isProAt, tellSubscription } from "@core";
+import { createSelector } from "@reduxjs/toolkit";
+import {
+  canAddTrip,
+  findById,
+  isProAt,
+  tellSubscription,
+  visibleTrips,
+} from "@core";
 
 export const selectRecords = (state) => state.records;
 export const selectToday = (state) => state.clock.today;
@@ -10,6 +17,14 @@ export const selectIsPro = (state) =>
   isProAt(state.records.entitlement, state.clock.now);
 export const selectSubscriptionText = (state) =>
   tellSubscription(state.records.entitlement, state.clock.now);
+
+export const selectCanAddTrip = (state) =>
+  canAddTrip(state.records.trips, selectIsPro(state));
+
+export const selectVisibleTrips = createSelector(
+  [(state) => state.records.trips, selectIsPro],
+  visibleTrips,
+);
 
 const finderIn = (name) => (state, id) => findById(state.records[name], id);
 

@@ -1,27 +1,14 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import {
-  canAddTrip,
-  planTrip,
-  sharedPoints,
-  suggestLinks,
-  visibleTrips,
-} from "@core";
+import { planTrip, sharedPoints, suggestLinks } from "@core";
 import {
   selectDollarSign,
   selectIsPro,
   selectToday,
   selectTrip,
+  selectVisibleTrips,
 } from "./basics";
 
 const NO_LINKS = Object.freeze([]);
-
-export const selectCanAddTrip = (state) =>
-  canAddTrip(state.records.trips, selectIsPro(state));
-
-export const selectVisibleTrips = createSelector(
-  [(state) => state.records.trips, selectIsPro],
-  visibleTrips,
-);
 
 /**
  * What `planTrip` is handed, but for the trip's id. It stays the same object until one of these
