@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { pressAll } from "../__tests__/journeys/steps";
 import {
+  asHousehold,
   generateData,
   lopsidedShapes,
   times,
@@ -96,4 +97,44 @@ test("a list draws a few rows, wherever the screen's edge falls between them", a
     await page.waitForTimeout(300);
     expect(await page.getByText(/^Programme \d+$/).count()).toBeLessThan(18);
   }
+});
+
+test("a list draws a few rows under a header that is taller than the screen", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await app.start({ data: generateData(times(10, USUAL)), pro: true });
+  await pressAll(app, "Trips", "Compare");
+  await app.see("When each can be booked");
+  await page.waitForTimeout(1000);
+  const rows = page.getByRole("button", { name: /^Journey \d+/ });
+  expect(await rows.count()).toBeLessThan(12);
+});
+
+test("the page under the chart stays still once its readout has been at its tallest", async ({
+  app,
+  page,
+}) => {
+  await app.start({ data: asHousehold(generateData(USUAL)), pro: true });
+  await pressAll(app, "Trips", "Journey 1");
+  const readings = async () => {
+    const [tops, lines] = [new Set(), new Set()];
+    const chart = page.getByRole("slider");
+    await chart.press("Home");
+    for (let month = 0; month < 12; month += 1) {
+      await chart.press("ArrowRight");
+      await page.waitForTimeout(50);
+      const readout = await app.control("Points held").boundingBox();
+      const below = await app.control("How this was worked out").boundingBox();
+      expect(below.y).toBeGreaterThan(readout.y + readout.height);
+      tops.add(below.y - readout.y);
+      lines.add(readout.height);
+    }
+    return { places: tops.size, heights: lines.size };
+  };
+  await readings();
+  const { places, heights } = await readings();
+  expect(heights).toBeGreaterThan(1);
+  expect(places).toBe(1);
 });

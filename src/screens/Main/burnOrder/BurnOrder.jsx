@@ -27,7 +27,7 @@ const BurnOrder = () => {
     <ProPage title="Burn Order">
       <PageList
         data={[...ranked, ...apart]}
-        keyExtractor={({ currency }) => currency.id}
+        keyOf={({ currency }) => currency.id}
         renderItem={renderPlace}
         header={
           <>

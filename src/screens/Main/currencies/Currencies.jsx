@@ -50,9 +50,9 @@ const Currencies = ({ navigation }) => {
       <PageList
         {...scrolling}
         data={holdings}
-        keyExtractor={idOf}
+        keyOf={idOf}
         renderItem={renderRow}
-        initialNumToRender={ROWS_ON_A_SCREEN}
+        rowsAtFirst={ROWS_ON_A_SCREEN}
         header={header}
         footer={<NextSteps count={holdings.length} />}
         empty={

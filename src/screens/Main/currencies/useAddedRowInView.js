@@ -7,24 +7,27 @@ export const useAddedRowInView = (holdings) => {
   const list = useRef(null);
   const before = useRef(holdings);
   const timer = useRef(null);
+  const addedId = useRef(null);
 
-  const show = (index) => {
+  const showAdded = () => {
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
-      if (index < before.current.length)
-        list.current.scrollToIndex({
-          index,
-          viewPosition: 0.5,
-          animated: false,
-        });
+      const item = before.current.find(
+        ({ currency }) => currency.id === addedId.current,
+      );
+      if (item)
+        list.current.scrollToItem({ item, viewPosition: 0.5, animated: false });
     }, TIME_TO_DRAW_MS);
   };
 
   useEffect(() => {
     const known = new Set(before.current.map(({ currency }) => currency.id));
     before.current = holdings;
-    if (known.size > 0 && holdings.length === known.size + 1)
-      show(holdings.findIndex(({ currency }) => !known.has(currency.id)));
+    if (known.size === 0 || holdings.length !== known.size + 1) return;
+    addedId.current = holdings.find(
+      ({ currency }) => !known.has(currency.id),
+    ).currency.id;
+    showAdded();
   }, [holdings]);
 
   useEffect(() => () => clearTimeout(timer.current), []);
@@ -36,7 +39,7 @@ export const useAddedRowInView = (holdings) => {
       offset: index * averageItemLength * 2,
       animated: false,
     });
-    show(index);
+    showAdded();
   };
 
   return { ref: list, onScrollToIndexFailed };

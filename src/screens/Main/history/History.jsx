@@ -75,8 +75,8 @@ const History = () => {
     <Page title="History" isTab>
       <PageList
         data={shown}
-        keyExtractor={({ month }) => month}
-        initialNumToRender={14}
+        keyOf={({ month }) => month}
+        rowsAtFirst={14}
         renderItem={renderMonth}
         header={header}
         footer={<HiddenCount count={hidden} noun="earlier month" />}

@@ -16,7 +16,7 @@ const DecisionLog = () => {
     <Page title="Decision Log" isTab>
       <PageList
         data={shown}
-        initialNumToRender={4}
+        rowsAtFirst={4}
         renderItem={renderVerdict}
         header={<TroubleNotice />}
         footer={<HiddenCount count={hidden} noun="earlier verdict" />}

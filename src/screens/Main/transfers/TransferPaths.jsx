@@ -29,7 +29,7 @@ const TransferPaths = ({ navigation }) => {
     >
       <PageList
         data={trips}
-        initialNumToRender={2}
+        rowsAtFirst={2}
         renderItem={renderTrip}
         header={
           <ShowMoreList

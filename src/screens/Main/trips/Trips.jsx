@@ -66,7 +66,7 @@ const Trips = ({ navigation, route }) => {
       <PageList
         key={String(isComparing)}
         data={shown}
-        initialNumToRender={4}
+        rowsAtFirst={isComparing ? 5 : 4}
         renderItem={isComparing ? renderRow : renderCard}
         header={header}
         footer={<HiddenCount count={hidden} noun="trip" />}

@@ -15,12 +15,6 @@ const WindowTimeline = ({ trips }) => {
   return (
     <Card>
       <StyledText look="title">When each can be booked</StyledText>
-      <ShowMoreList
-        items={trips}
-        count={5}
-        noun="trips on the timeline"
-        renderItem={renderLane}
-      />
       <View style={styles.axis} aria-hidden>
         {[0, HORIZON_MONTHS / 2, HORIZON_MONTHS].map((t) => (
           <StyledText key={t} look="caption" style={styles.tick}>
@@ -28,6 +22,12 @@ const WindowTimeline = ({ trips }) => {
           </StyledText>
         ))}
       </View>
+      <ShowMoreList
+        items={trips}
+        count={5}
+        noun="trips on the timeline"
+        renderItem={renderLane}
+      />
     </Card>
   );
 };
