@@ -21,6 +21,19 @@ export const neededRate = (
       month && { rate, t: month.t, unearned: heldAt(month) - rate * month.t }
     );
   };
+  // Right unless a spend or an expiry takes some of the earning, and far quicker than the search.
+  const atOne = ledgerAtRate(1);
+  const guess = Math.max(
+    1,
+    Math.min(
+      ...open.map(
+        ({ t, own, held, price }) =>
+          1 + Math.ceil((price - (held - own + atOne[t].closing)) / t),
+      ),
+    ),
+  );
+  const guessed = coveredAt(guess);
+  if (guessed && !coveredAt(guess - 1)) return guessed;
   // Spends can swallow any amount of earning, so the bound is found by trial.
   let enough = Math.max(1, open[0].price);
   while (!coveredAt(enough)) enough *= 2;
