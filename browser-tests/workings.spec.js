@@ -23,7 +23,11 @@ const holdStorage = (page) =>
       new Promise((held) => {
         navigator.locks.request(
           "travel-points-tracker",
-          () => new Promise(held),
+          () =>
+            new Promise((release) => {
+              window.releaseStorage = release;
+              held();
+            }),
         );
       }),
   );
@@ -61,6 +65,56 @@ test("an edit left by a closed tab never undoes a later one", async ({
   await app.see("Sky Miles Club");
   await expect.poll(() => notes(page)).toEqual([]);
   await app.seeStored("trips", [{ awardPoints: 70000 }]);
+});
+
+test("a second press of ± before the first is stored brings the figure back", async ({
+  app,
+  page,
+}) => {
+  await openTrip(app, { data: example() });
+  await app.press("How this was worked out");
+  await app.type("Award inflation", "6.5");
+  await holdStorage(page);
+  await app.leave("Award inflation");
+  await app.press("Change the sign of Award inflation");
+  await app.press("Change the sign of Award inflation");
+  await page.evaluate(() => window.releaseStorage());
+  await expect.poll(() => notes(page)).toEqual([]);
+  await app.seeStored("trips", [{ awardInflationPct: 6.5 }]);
+  await app.seeValue("Award inflation", "6.5");
+});
+
+test("a sum in view follows a key with no pause", async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 5000 });
+  await openTrip(app, { data: example() });
+  await app.press("How this was worked out");
+  await app.type("Cash price", "140");
+  await app.see("($140.00 − $50.00)");
+  const textAfterKey = page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        addEventListener("keyup", () => resolve(document.body.textContent)),
+      ),
+  );
+  await page.keyboard.press("5");
+  expect(await textAfterKey).toContain("($1,405.00 − $50.00)");
+});
+
+test("the field stays where it is while the totals grow and shrink", async ({
+  app,
+  page,
+}) => {
+  await openTrip(app, { data: example() });
+  await app.press("How this was worked out");
+  const place = () =>
+    page.getByRole("textbox", { name: "Earning rate" }).boundingBox();
+  await app.type("Earning rate", "15");
+  await app.see("Earning needed");
+  await page.waitForTimeout(100);
+  const whileTall = await place();
+  await page.keyboard.type("00");
+  await app.seeNo("Earning needed");
+  expect(await place()).toEqual(whileTall);
 });
 
 testScreens({

@@ -206,3 +206,29 @@ test("the rate that reaches an unreachable trip is the lowest that does", () =>
       reachAt(answer.rateToReach),
     ]).toEqual(["unreachable", "reachable"]);
   }));
+
+test("a plan is the same whichever plan was made before it", () =>
+  forAny(
+    householdInput,
+    (first, input, other, name) => {
+      const { workings } = first;
+      const trips = input.records.trips.map((trip) => ({
+        ...trip,
+        awardPoints: trip.awardPoints + 1000,
+      }));
+      const neighbours = {
+        trips,
+        currencies: input.records.currencies.map((each) => ({
+          ...each,
+          rateEstimate: 777,
+        })),
+        transferLinks: other.records.transferLinks,
+        expectedChanges: other.records.expectedChanges,
+      };
+      planTrip(other);
+      replan(input, { [name]: neighbours[name] });
+      expect(planTrip(input).workings).toEqual(workings);
+    },
+    householdInput,
+    fc.constantFrom("trips", "currencies", "transferLinks", "expectedChanges"),
+  ));

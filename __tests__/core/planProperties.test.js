@@ -4,6 +4,7 @@ import {
   cautiousPlan,
   compareRow,
   describeCurrency,
+  explainPlan,
   labelVerdict,
   listComing,
   monthTeller,
@@ -183,3 +184,8 @@ test("the trip's own expired points are never a plain book or hold", () =>
         .join(),
     ).toMatch(/expired/);
   }));
+
+test("the first rows of workings are the same when no more are made", () =>
+  forAnyPlan((plan, input, most) => {
+    expect(explainPlan(plan, most)).toEqual(plan.workings.slice(0, most));
+  }, anyMonth));

@@ -2,8 +2,8 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import StyledText from "./StyledText";
 
-const Section = ({ title, onLayout, children }) => (
-  <View style={styles.section} onLayout={onLayout}>
+const Section = ({ title, children }) => (
+  <View style={styles.section}>
     <StyledText look="section" role="heading" aria-level={2}>
       {title}
     </StyledText>

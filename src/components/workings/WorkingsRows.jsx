@@ -20,8 +20,8 @@ const sectionsOf = (rows) => {
   return sections;
 };
 
-/** Rows under their section titles, with no wrapper, so that each is measured from the top of the page. */
-const WorkingsRows = ({ rows, rowId, onFound, onTopLayout, ...handlers }) => {
+/** Rows under their section titles, with no wrapper, so that each is measured from the top of the list. */
+const WorkingsRows = ({ rows, rowId, onFound, ...handlers }) => {
   const renderRow = (row) => (
     <WorkingsRow
       key={row.id}
@@ -30,9 +30,9 @@ const WorkingsRows = ({ rows, rowId, onFound, onTopLayout, ...handlers }) => {
       onFound={row.id === rowId ? onFound : undefined}
     />
   );
-  return sectionsOf(rows).map(({ key, title, items }, at) => (
+  return sectionsOf(rows).map(({ key, title, items }) => (
     <Fragment key={key}>
-      <Section title={title} onLayout={at ? undefined : onTopLayout} />
+      <Section title={title} />
       <ShowMoreList
         items={items}
         count={Math.max(

@@ -1,5 +1,5 @@
 export { cautiousPlan } from "./cautiousPlan";
-export { monthWorkings } from "./explain/explainPlan";
+export { explainPlan, monthWorkings } from "./explain/explainPlan";
 export { lapseEffect } from "./lapseEffect";
 export { planTrip } from "./planTrip";
 export { rateForm } from "./rateForm";

@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 import { planTrip, sharedPoints, suggestLinks } from "@core";
 import {
   selectDollarSign,
@@ -48,13 +48,17 @@ export const selectPlanInput = createSelector(
   }),
 );
 
-const planOf = weakMapMemoize((input, tripId) =>
-  planTrip({ ...input, tripId }),
-);
+const makePlan = (input, tripId) => planTrip({ ...input, tripId });
+const planOf = weakMapMemoize(makePlan);
+const latestPlanOf = lruMemoize(makePlan);
 
 /** Undefined once the trip or its currency is deleted, or the trip is hidden. */
 export const selectPlan = (state, tripId) =>
   planOf(selectPlanInput(state), tripId);
+
+/** The same for a trip that is being typed. Keeping each key's plan would busy the garbage collector. */
+export const selectTriedPlan = (state, tripId) =>
+  latestPlanOf(selectPlanInput(state), tripId);
 
 export const selectLinkSuggestion = createSelector(
   [selectPlanInput, selectPlan, (state, tripId) => tripId],

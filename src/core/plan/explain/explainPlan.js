@@ -77,28 +77,34 @@ const verdictRows = (plan) => {
   ];
 };
 
-/** A plan's workings, in reading order. */
-export const explainPlan = (plan) => {
+/** A plan's workings, in reading order. With `most`, only the first so many are made. */
+export const explainPlan = (plan, most = Infinity) => {
   const { booking, toReach, origins, dollarSign } = plan;
   const cautious = cautiousPlan(plan);
   const caveat = cautious.assumesNoEarning ? ", earning nothing" : "";
   return [
-    ...assumptionRows(plan),
-    ...(origins?.earning.rows ?? []),
-    ...ledgerSections(plan, booking?.t ?? (toReach ? HORIZON_MONTHS : 0)),
-    ...inSection("Earliest month", reachRows(plan)),
-    ...inSection(
-      "Transfers",
-      withPrefix("transfer", transferRows(plan, dollarSign)),
-    ),
-    ...inSection(`Last bookable month${caveat}`, closingRows(cautious)),
-    ...inSection("The announced price", riseRows(cautious)),
-    ...waitSections(plan),
-    ...inSection(`If the points lapse${caveat}`, lapseRows(cautious)),
-    ...inSection("Target month", targetRows(plan)),
-    ...inSection("Points against cash", cashRows(plan, dollarSign)),
-    ...inSection("Verdict", verdictRows(plan)),
-  ];
+    () => assumptionRows(plan),
+    () => origins?.earning.rows ?? [],
+    () => ledgerSections(plan, booking?.t ?? (toReach ? HORIZON_MONTHS : 0)),
+    () => inSection("Earliest month", reachRows(plan)),
+    () =>
+      inSection(
+        "Transfers",
+        withPrefix("transfer", transferRows(plan, dollarSign)),
+      ),
+    () => inSection(`Last bookable month${caveat}`, closingRows(cautious)),
+    () => inSection("The announced price", riseRows(cautious)),
+    () => waitSections(plan),
+    () => inSection(`If the points lapse${caveat}`, lapseRows(cautious)),
+    () => inSection("Target month", targetRows(plan)),
+    () => inSection("Points against cash", cashRows(plan, dollarSign)),
+    () => inSection("Verdict", verdictRows(plan)),
+  ]
+    .reduce(
+      (rows, make) => (rows.length < most ? rows.concat(make()) : rows),
+      [],
+    )
+    .slice(0, most);
 };
 
 /** The workings of any month that the chart or the table shows. */

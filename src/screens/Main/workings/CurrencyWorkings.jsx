@@ -16,8 +16,10 @@ const CURRENCY = {
         { label: "Earning rate", value: rate, caption: "points a month" },
       ],
       assumptions: description.assumptions,
-      readSums: () =>
-        description.workings.slice(description.assumptions.length),
+      readSums: (count) =>
+        description.workings
+          .slice(description.assumptions.length)
+          .slice(0, count),
     };
   },
 };

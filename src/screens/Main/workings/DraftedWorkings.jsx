@@ -9,7 +9,7 @@ import { useSteadyRows } from "./useSteadyRows";
 /**
  * The workings of the record `id`, with its assumptions edited in place. `subject` is
  * `{ noun, collection, selector, tell }`: `tell` turns what the selector gives into `totals`,
- * the `assumptions`, and `readSums`, which makes the rows that follow from them.
+ * the `assumptions`, and `readSums(count)`, which makes that many of the rows after them.
  */
 const DraftedWorkings = ({ subject, id, ...list }) => {
   const { noun, collection, selector, tell } = subject;

@@ -1,19 +1,20 @@
-import { assumptionRows, planTotals } from "@core";
-import { selectPlan } from "@redux/selectors";
+import { assumptionRows, explainPlan, planTotals } from "@core";
+import { selectTriedPlan } from "@redux/selectors";
 import PlanGate from "../result/PlanGate";
 import WorkingsPage from "./WorkingsPage";
 
 const TRIP = {
   noun: "trip",
   collection: "trips",
-  selector: selectPlan,
+  selector: selectTriedPlan,
   tell: (plan) => {
     const assumptions = assumptionRows(plan);
     return {
       totals: planTotals(plan),
       assumptions,
       // The sums cost far more than the assumptions, so they are made only when asked for.
-      readSums: () => plan.workings.slice(assumptions.length),
+      readSums: (count) =>
+        explainPlan(plan, assumptions.length + count).slice(assumptions.length),
     };
   },
 };
