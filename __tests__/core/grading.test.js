@@ -420,7 +420,7 @@ test("an imported verdict with a partial snapshot is still listed", () => {
   expect(
     tellLoggedVerdict(aVerdict({ inputsSnapshot: {} }), "$"),
   ).toMatchObject({
-    inputs: null,
+    plan: null,
     prediction:
       "Hold. Predicted Mar 2027 at 44,000 points. Cost of waiting: $11.49.",
   });

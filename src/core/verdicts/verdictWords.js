@@ -104,7 +104,7 @@ const testLines = (verdict) => {
 
 export const tellLoggedVerdict = (verdict, dollarSign) => {
   const inputs = snapshotOf(verdict);
-  const plan = inputs?.replan(dollarSign);
+  const plan = inputs && inputs.replan(dollarSign);
   const summary = plan && summarisePlan(plan);
   const agrees = summary?.recommendation === verdict.recommendation;
   const saved = `Saved ${formatDay(verdictDay(verdict))}`;
