@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import {
+  monthTeller,
   orderTrips,
   planWhatIf,
   secondOpinion,
@@ -7,6 +8,7 @@ import {
   tellOldBalance,
   tellResult,
   tellWindow,
+  tracePlan,
   whatIfsOf,
 } from "@core";
 import { planOf } from "../support/plans";
@@ -157,4 +159,43 @@ test("an answer that rests on an unexplained drop says so first, and in lists", 
   expect(summarisePlan(plan).conditions).toEqual([
     "A question about its balance is still open.",
   ]);
+});
+
+test("a list gives the next window beside the deadline", () => {
+  // 56,000 after April's spend, and 62,000 against 61,482 in July.
+  const expectedChanges = [
+    aChange("arrive", 20000, "2027-02"),
+    aChange("spend", 10000, "2027-04"),
+  ];
+  expect(
+    summarisePlan(planOf(example({ expectedChanges }))).conditions,
+  ).toEqual(["Bookable until 31 Mar 2027.", "Bookable again from Jul 2027."]);
+});
+
+test("the readout says why spare points cannot book before an earlier trip", () => {
+  // Lisbon's 50,000 are there in month 5.
+  const trips = [
+    aTrip({ awardPoints: 30000, afterTripId: "t2" }),
+    aTrip({
+      id: "t2",
+      name: "Lisbon",
+      awardPoints: 50000,
+      awardInflationPct: 0,
+    }),
+  ];
+  const tellMonth = monthTeller(planOf(example({ trips })));
+  expect(tellMonth(4).remarks).toEqual(["Not bookable: Lisbon comes first"]);
+  expect(tellMonth(30).remarks).toEqual([]);
+});
+
+test("the line takes in a month's arrival before the spend that it pays for", () => {
+  const expectedChanges = [
+    aChange("arrive", 30000, "2027-04"),
+    aChange("spend", 60000, "2027-04"),
+  ];
+  const { points } = tracePlan(planOf(example({ expectedChanges }))).lines.held;
+  // March's 44,000 + 30,000 − 60,000, and part of April's 2,000.
+  const lowest = Math.min(...points.map(([, held]) => held));
+  expect(lowest).toBeGreaterThan(14000);
+  expect(lowest).toBeLessThan(16000);
 });

@@ -13,11 +13,24 @@ const placeOf = ({ t, lastDay }, today) => {
   );
 };
 
-const placedJumps = (outcome) =>
-  jumpsOf(outcome).map((jump) => ({
+const PAYMENTS = ["spend", "book", "send"];
+
+// Points that come in a month help to pay for what goes out in it, so they are drawn no later.
+const placedJumps = (outcome) => {
+  const jumps = jumpsOf(outcome);
+  const paymentIn = new Map(
+    jumps
+      .filter(({ kind }) => PAYMENTS.includes(kind))
+      .map((jump) => [jump.t, jump]),
+  );
+  return jumps.map((jump) => ({
     ...jump,
-    at: placeOf(jump, outcome.today),
+    at: placeOf(
+      (jump.points > 0 && paymentIn.get(jump.t)) || jump,
+      outcome.today,
+    ),
   }));
+};
 
 /** A line through each month's value, as `[time, points]`, upright at each jump. `marks` are the jumps' ends. */
 const traceLine = (months, key, jumps) => {

@@ -20,7 +20,7 @@ const jumpText = (jump) => {
 
 /** Makes the words of any month t, as the chart's readout, the table and a screen reader all give them. */
 export const monthTeller = (plan) => {
-  const { months, lapsed, sources, dollarSign } = plan;
+  const { months, lapsed, sources, schedule, firstMonth, dollarSign } = plan;
   const jumps = jumpsOf(plan);
   const usd = (dollars) => formatUsd(dollars, dollarSign);
   return (t) => {
@@ -38,6 +38,10 @@ export const monthTeller = (plan) => {
       total: usd(cost.waitingCostUsd),
       remarks: [
         ...jumps.filter((jump) => jump.t === t).map(jumpText),
+        isKnown &&
+          gap >= 0 &&
+          t < firstMonth &&
+          `Not bookable: ${schedule.blockedBy ?? schedule.booked.find((trip) => trip.t > t).name} comes first`,
         isKnown &&
           sources.length > 0 &&
           `Your own points: ${formatPoints(own)}`,

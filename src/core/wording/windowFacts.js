@@ -92,6 +92,7 @@ const reopeningFact = (plan) => {
       id: "reopening",
       month: next.from,
       text: `If you miss that window, the next opens in ${monthName(plan, next.from)}.`,
+      short: `Bookable again from ${monthName(plan, next.from)}.`,
     }
   );
 };
