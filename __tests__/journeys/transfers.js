@@ -88,7 +88,7 @@ export const journeys = {
       );
       await app.press("Put them in order");
       await app.see("Lisbon in Jan 2027, then Tokyo in Dec 2028.");
-      await pressAll(app, "Lisbon first", "Compare");
+      await pressAll(app, "Lisbon first", "Compare", "Log", "Trips");
       // 20,000 + 2,000 × 23 first passes the price, 65,882.
       await seeAll(app, "From Dec 2028", "Booked after Lisbon.");
       await app.seeNo("Together they need");

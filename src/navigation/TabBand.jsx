@@ -31,7 +31,7 @@ const TabBand = ({ state, navigation, insets }) => {
       role="tablist"
       style={[styles.band, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map(({ key, name }, at) => {
+      {state.routes.map(({ key, name, params }, at) => {
         const isActive = at === state.index;
         const Icon = ICONS[name];
         return (
@@ -40,7 +40,7 @@ const TabBand = ({ state, navigation, insets }) => {
             role={TAB_ROLE}
             aria-label={name}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, params)}
             style={styles.tab}
           >
             {isActive && (
