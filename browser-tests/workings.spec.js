@@ -82,20 +82,38 @@ test("a second press of ± before the first is stored brings the figure back", a
   await app.seeValue("Award inflation", "5");
 });
 
+test("keys that come straight after the tap replace the old figure", async ({
+  app,
+  page,
+}) => {
+  await openTrip(app, { data: example() });
+  await app.press("How this was worked out");
+  await app.seeValue("Award price", "60,000");
+  // On a busy device a key is handled before a timer that is due.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await page.getByRole("textbox", { name: "Award price" }).focus();
+  await page.keyboard.press("4");
+  await page.clock.resume();
+  await page.waitForTimeout(100);
+  await page.keyboard.type("5000");
+  await app.seeValue("Award price", "45000");
+});
+
 test("a sum in view follows a key with no pause", async ({ app, page }) => {
   await page.setViewportSize({ width: 375, height: 5000 });
   await openTrip(app, { data: example() });
   await app.press("How this was worked out");
   await app.type("Cash price", "140");
   await app.see("($140.00 − $50.00)");
-  const textAfterKey = page.evaluate(
-    () =>
-      new Promise((resolve) =>
-        addEventListener("keyup", () => resolve(document.body.textContent)),
-      ),
+  await page.evaluate(() =>
+    addEventListener("keyup", () => {
+      window.textAfterKey = document.body.textContent;
+    }),
   );
   await page.keyboard.press("5");
-  expect(await textAfterKey).toContain("($1,405.00 − $50.00)");
+  expect(await page.evaluate(() => window.textAfterKey)).toContain(
+    "($1,405.00 − $50.00)",
+  );
 });
 
 test("the field stays where it is while the totals grow and shrink", async ({

@@ -1,1 +1,1 @@
-export { TextInput as default } from "react-native";
+export { default } from "./PlainInput";

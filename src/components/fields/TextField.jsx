@@ -1,9 +1,10 @@
 import { memo, useState } from "react";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 import { sized, themedStyles, typeStyles, useColors } from "@assets/theme";
 import StyledText from "../StyledText";
 import FieldMessage from "./FieldMessage";
 import { useFieldStyles } from "./fieldStyles";
+import PlainInput from "./PlainInput";
 
 const Head = memo(({ label, tag }) => {
   const styles = useStyles();
@@ -31,7 +32,7 @@ const TextField = ({
   tidy,
   accessory,
   selectTextOnFocus = false,
-  Input = TextInput,
+  Input = PlainInput,
   ...inputProps
 }) => {
   const colors = useColors();

@@ -42,6 +42,7 @@ export default memo(PinnedTotals, showsTheSame);
 
 const useStyles = themedStyles((colors) => ({
   strip: {
+    justifyContent: "center",
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
     backgroundColor: colors.highlight,
