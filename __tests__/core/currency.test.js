@@ -16,6 +16,7 @@ import {
   aCurrency,
   anUpdate,
   example,
+  fullExample,
   TODAY,
 } from "../support/records";
 
@@ -294,4 +295,20 @@ describe("batches", () => {
       ),
     ).toEqual([30000, 36000, 36000]);
   });
+});
+
+test("a save works out again only the currency that it touched", () => {
+  const before = fullExample();
+  Object.freeze(before.balanceUpdates);
+  const after = {
+    ...before,
+    balanceUpdates: Object.freeze([
+      ...before.balanceUpdates,
+      anUpdate("2027-01-05", 120000, { currencyId: "c2" }),
+    ]),
+  };
+  const { earning } = descriptionOf(before, "c1");
+  expect(descriptionOf(before, "c2").balance).toBe(118500);
+  expect(descriptionOf(after, "c1").earning).toBe(earning);
+  expect(descriptionOf(after, "c2").balance).toBe(120000);
 });

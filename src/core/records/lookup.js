@@ -32,10 +32,25 @@ export const groupBy = (items, keyOf) => {
   return groups;
 };
 
+const lastGroupFrom = new WeakMap();
+
+/** The list from before a save if it holds the same records, so that what was worked out from it is kept. */
+const sameAsBefore = (group) => {
+  const last = lastGroupFrom.get(group[0]);
+  if (
+    last?.length === group.length &&
+    last.every((record, at) => record === group[at])
+  )
+    return last;
+  lastGroupFrom.set(group[0], group);
+  return Object.freeze(group);
+};
+
 /** Records by their `currencyId`, in order of entry. */
 export const groupByCurrency = keptWhileFrozen((records) => {
   const groups = groupBy(records, ({ currencyId }) => currencyId);
-  if (Object.isFrozen(records)) groups.forEach(Object.freeze);
+  if (Object.isFrozen(records))
+    groups.forEach((group, id) => groups.set(id, sameAsBefore(group)));
   return groups;
 });
 

@@ -4,7 +4,7 @@ import { SOON_DAYS } from "../currency/burnOrder";
 import { SAFE_DATE_LABELS } from "../currency/expiry";
 import { countOf } from "../numbers/format";
 import { planTrip } from "../plan/planTrip";
-import { summarisePlan } from "../wording/summary";
+import { planTotals, summarisePlan } from "../wording/summary";
 
 const tellShift = (before, after) => {
   const [was, now] = [before, after].map(({ answer }) => answer.earliestMonth);
@@ -37,10 +37,10 @@ const tellFigure = (now, was) => {
 export const tellMove = ({ before, after, tripId }) => {
   const plans = [before, after].map((input) => planTrip({ ...input, tripId }));
   if (!plans.every(Boolean)) return undefined;
-  const [was, now] = plans.map(summarisePlan);
+  const [was, now] = [planTotals(plans[0]), summarisePlan(plans[1])];
   return {
     shift: tellShift(...plans),
-    figures: now.totals.map((total, at) => tellFigure(total, was.totals[at])),
+    figures: now.totals.map((total, at) => tellFigure(total, was[at])),
     conditions: now.conditions,
   };
 };
