@@ -1,11 +1,8 @@
 import { byDate, shiftDays } from "../dates/calendar";
+import { sortedStably } from "../records/order";
 
-/** By date, then by order of entry, which is their stored order. Hermes does not promise a stable sort. */
-export const inOrder = (updates) =>
-  updates
-    .map((update, entry) => ({ update, entry }))
-    .sort((a, b) => byDate(a.update, b.update) || a.entry - b.entry)
-    .map(({ update }) => update);
+/** By date, then by order of entry, which is their stored order. */
+export const inOrder = (updates) => sortedStably(updates, byDate);
 
 /** A flight west can leave a true date one day ahead. Only a wrong clock or an import leaves more. */
 export const latestTrueDay = (today) => shiftDays(today, 1);

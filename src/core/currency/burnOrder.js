@@ -1,5 +1,6 @@
 import { formatDay } from "../dates/format";
 import { formatCents, formatPercent, formatUsd } from "../numbers/format";
+import { sortedStably } from "../records/order";
 import { batchFact, expiresIn } from "./currencyWords";
 import { readHoldings } from "./holding";
 
@@ -57,13 +58,10 @@ export const burnOrder = ({ records, today }) => {
   const hasPoints = ({ facts, deadlines }) =>
     facts.balance > 0 && !deadlines.isExpired;
   return {
-    ranked: holdings
-      .filter(hasPoints)
-      .map((holding, entry) => ({ ...holding, entry }))
-      .sort((a, b) => {
-        const rank = RULES[decidingRule(a, b)];
-        return rank ? rank(a) - rank(b) : a.entry - b.entry;
-      }),
+    ranked: sortedStably(holdings.filter(hasPoints), (a, b) => {
+      const rank = RULES[decidingRule(a, b)];
+      return rank ? rank(a) - rank(b) : 0;
+    }),
     apart: holdings.filter((holding) => !hasPoints(holding)),
   };
 };

@@ -1,4 +1,4 @@
-import { groupByCurrency } from "../records/lookup";
+import { groupByCurrency, holdSameRecords } from "../records/lookup";
 import { inOrder } from "./balances";
 import { isOddAt, paceAt } from "./oddChanges";
 
@@ -95,9 +95,7 @@ export const withOneOffsInPlace = (before, after) => {
   const earlier = groupByCurrency(before);
   for (const [currencyId, own] of groupByCurrency(after)) {
     const old = earlier.get(currencyId) ?? [];
-    const isUntouched =
-      old.length === own.length &&
-      old.every((update, at) => update === own[at]);
+    const isUntouched = holdSameRecords(old, own);
     if (isUntouched || !old.some(({ isRedemption }) => isRedemption)) continue;
     const ordered = inOrder(own);
     placeFlags(inOrder(old), ordered).forEach((update, at) => {

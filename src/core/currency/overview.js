@@ -2,6 +2,7 @@ import { daysBetween, monthSpan } from "../dates/calendar";
 import { countOf, formatPoints, formatUsd } from "../numbers/format";
 import { addDollars, worthInDollars } from "../numbers/rounding";
 import { programmeAgainstNoExpiry } from "../programmes/listedRule";
+import { sortedStably } from "../records/order";
 import { SOON_DAYS, urgency } from "./burnOrder";
 import { STALE_AFTER_DAYS, tellCurrency } from "./currencyWords";
 import { monthlyLossOf } from "./describeCurrency";
@@ -37,10 +38,7 @@ export const currencyOverview = ({ records, today, dollarSign }) => {
     worthInDollars(points, cppCents),
   );
   return {
-    holdings: holdings
-      .map((holding, entry) => ({ holding, entry }))
-      .sort((a, b) => place(a.holding) - place(b.holding) || a.entry - b.entry)
-      .map(({ holding }) => holding),
+    holdings: sortedStably(holdings, (a, b) => place(a) - place(b)),
     value: `Worth ${formatUsd(valueUsd, dollarSign)}`,
     loss: tellTotalLoss(total(monthlyLossOf), dollarSign),
   };

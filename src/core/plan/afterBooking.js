@@ -6,18 +6,13 @@ export const spendsLeftShort = (plan) => {
   const { booking, scenario, schedule, trip } = plan;
   if (!booking) return [];
   const entries = withBooking(schedule.entries, trip, booking);
-  return [plan, ...booking.transfers].flatMap(
-    ({ account, rate = account.rate }) => {
-      if (!account.changes) return [];
-      const ledger = runLedger(account, scenario, {
-        rate: rate ?? 0,
-        bookings: entries.get(account.id),
-      });
-      return datedEntries(ledger)
-        .filter(
-          ({ kind, t, short }) => kind === "spend" && t > booking.t && short,
-        )
-        .map((spend) => ({ ...spend, account }));
-    },
-  );
+  return [plan, ...booking.transfers].flatMap(({ account, rate }) => {
+    if (!account.changes) return [];
+    const ledger = runLedger(account, scenario, entries, rate);
+    return datedEntries(ledger)
+      .filter(
+        ({ kind, t, short }) => kind === "spend" && t > booking.t && short,
+      )
+      .map((spend) => ({ ...spend, account }));
+  });
 };

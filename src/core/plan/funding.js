@@ -1,3 +1,4 @@
+import { sortedStably } from "../records/order";
 import {
   centsPerPointReceived,
   feeUsdFor,
@@ -19,10 +20,7 @@ export const sourcesOf = (terms, scenario, entries) =>
     const source = {
       link,
       account,
-      ledger: runLedger(account, scenario, {
-        rate: account.rate ?? 0,
-        bookings: entries.get(account.id),
-      }),
+      ledger: runLedger(account, scenario, entries),
       bonusEndsAt:
         link.bonusUntil && link.bonusPct
           ? firstMonthAfter(scenario.today, link.bonusUntil)
@@ -44,17 +42,17 @@ export const reachOfSource = (source, t) =>
 
 /** Each source with its `link` as it is in month t, and the `cents` that a point received costs, cheapest first. */
 const cheapestFirst = (sources, t) =>
-  sources
-    .map((source, place) => {
+  sortedStably(
+    sources.map((source) => {
       const link = linkInMonth(source, t);
       return {
         ...source,
         link,
-        place,
         cents: centsPerPointReceived(link, source.account.cppCents),
       };
-    })
-    .sort((a, b) => a.cents - b.cents || a.place - b.place);
+    }),
+    (a, b) => a.cents - b.cents,
+  );
 
 /**
  * The transfers that make up what own points lack in this month. Each is a source, with

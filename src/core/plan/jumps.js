@@ -1,5 +1,6 @@
 import { shiftDays } from "../dates/calendar";
 import { oncePer } from "../records/lookup";
+import { sortedStably } from "../records/order";
 import { averageYield } from "../transfers/linkTerms";
 import { reachOfSource } from "./funding";
 import { datedEntries } from "./ledger";
@@ -60,14 +61,12 @@ export const jumpsOf = oncePer((outcome) => {
           : months[t - 1].price),
       lastDay: shiftDays(date, -1),
     }));
-  return [
+  const jumps = [
     ...[outcome, ...sources].flatMap((each) => ledgerJumps(each, today)),
     ...sources.flatMap((source) => bonusJump(source, months)),
     ...priceJumps,
-  ]
-    .map((jump, place) => ({ jump, place }))
-    .sort((a, b) => a.jump.t - b.jump.t || a.place - b.place)
-    .map(({ jump }) => jump);
+  ];
+  return sortedStably(jumps, (a, b) => a.t - b.t);
 });
 
 const harmOf = ({ line, size }) => (line === "cost" ? size : -size);

@@ -48,16 +48,21 @@ const plannedByMonth = ({ changes = NOTHING }, today, bookings) => {
 };
 
 /**
- * An account's ledger: for each month 0 to 60, `{ opening, entries, closing }`.
+ * An account's ledger: for each month 0 to 60, `{ opening, entries, closing }`. `booked` holds
+ * earlier trips' entries by currency. A null `rate` earns nothing.
  *
  * An entry is `{ kind, points }`, with signed points and, but for earning, its `t`. Its kind is "expire" (a batch) or "lapse"
  * (the expiry rule), each with its last `date`; "earn"; "arrive" or "spend"; or "book", "send" or
  * "receive", for the earlier trip in its `label`. One that stopped at zero says how far it fell `short`.
  */
-export const runLedger = (account, scenario, { rate, bookings = NOTHING }) => {
+export const runLedger = (account, scenario, booked, rate = account.rate) => {
   const { today, lapses } = scenario;
   const idleMonths = lapses && account.inactivityMonths;
-  const planned = plannedByMonth(account, today, bookings);
+  const planned = plannedByMonth(
+    account,
+    today,
+    booked.get(account.id) ?? NOTHING,
+  );
   const earning = { kind: "earn", points: rate };
   let lots = lotsOf(account, scenario);
   let held = account.balance;

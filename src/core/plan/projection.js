@@ -10,10 +10,9 @@ import { accountIn } from "./scenario";
  */
 export const project = (terms, scenario, { entries, firstMonth }, sources) => {
   const account = accountIn(scenario, terms.currencyId);
-  const ledgerAtRate = (rate) =>
-    runLedger(account, scenario, { rate, bookings: entries.get(account.id) });
+  const ledgerAtRate = (rate) => runLedger(account, scenario, entries, rate);
   const rate = terms.rateOverride ?? account.rate;
-  const ledger = ledgerAtRate(rate ?? 0);
+  const ledger = ledgerAtRate(rate);
   const steps = priceSteps(terms, scenario.today);
   const months = ledger.map(({ closing: own }, t) => {
     const held = sources.reduce((sum, { brings }) => sum + brings[t], own);

@@ -32,16 +32,16 @@ export const groupBy = (items, keyOf) => {
   return groups;
 };
 
+export const holdSameRecords = (list, other) =>
+  list.length === other.length &&
+  list.every((record, at) => record === other[at]);
+
 const lastGroupFrom = new WeakMap();
 
 /** The list from before a save if it holds the same records, so that what was worked out from it is kept. */
 const sameAsBefore = (group) => {
   const last = lastGroupFrom.get(group[0]);
-  if (
-    last?.length === group.length &&
-    last.every((record, at) => record === group[at])
-  )
-    return last;
+  if (last && holdSameRecords(last, group)) return last;
   lastGroupFrom.set(group[0], group);
   return Object.freeze(group);
 };

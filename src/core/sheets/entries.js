@@ -4,7 +4,6 @@ import * as field from "../records/fields";
 import { groupBy } from "../records/lookup";
 import { readHeader } from "./headings";
 import { foldName, isTotal, LONGEST_NAME, withLabel } from "./names";
-import { tidyName } from "../records/fields";
 
 const NAME = field.nameUpTo(LONGEST_NAME);
 
@@ -42,7 +41,7 @@ const isSplitNumber = (cells, { headings, columns }) => {
 
 const readEntry = (cells, header, separator) => {
   const cell = (column) => cellOf(cells, header, column);
-  const name = tidyName(cell("name"));
+  const name = field.tidyName(cell("name"));
   if (isTotal(name)) return { reason: "A total." };
   if (cell("account").startsWith("/"))
     return { reason: "A sub-account, such as a free night." };
@@ -70,7 +69,7 @@ const readEntry = (cells, header, separator) => {
   return {
     name,
     balance: value,
-    owner: tidyName(cell("owner")),
+    owner: field.tidyName(cell("owner")),
     account: cell("account"),
   };
 };

@@ -1,3 +1,5 @@
+import { sortedStably } from "../records/order";
+
 // What the free plan shows. Everything past a limit is kept, and only hidden.
 export const FREE_LIMITS = { trips: 1, historyMonths: 3, verdicts: 3 };
 
@@ -21,14 +23,10 @@ const withinLimit = (items, limit, isPro) =>
     : { shown: items.slice(0, limit), hidden: items.length - limit };
 
 const oldestFirst = (records) =>
-  records
-    .map((record, entry) => ({
-      record,
-      entry,
-      time: Date.parse(record.createdAt),
-    }))
-    .sort((a, b) => a.time - b.time || a.entry - b.entry)
-    .map(({ record }) => record);
+  sortedStably(
+    records.map((record) => ({ record, time: Date.parse(record.createdAt) })),
+    (a, b) => a.time - b.time,
+  ).map(({ record }) => record);
 
 export const visibleTrips = (trips, isPro) =>
   withinLimit(oldestFirst(trips), FREE_LIMITS.trips, isPro);

@@ -11,6 +11,7 @@ import { addDollars, worthInDollars } from "../numbers/rounding";
 import { lapseEffect } from "../plan/lapseEffect";
 import { feeRow, receivedRow } from "./linkRows";
 import { feeUsdFor, hasExtra, linkOn, pointsToTransfer } from "./linkTerms";
+import { sortedStably } from "../records/order";
 import { ratioSides } from "./ratio";
 import { linksInto } from "./suggestion";
 
@@ -20,15 +21,10 @@ export const transferPaths = (trips, links) => {
   const priced = new Set(trips.map(({ currencyId }) => currencyId));
   return {
     idleLinks: links.filter((link) => !priced.has(link.toCurrencyId)).reverse(),
-    trips: trips
-      .filter(({ currencyId }) => newestInto.has(currencyId))
-      .map((trip, at) => ({
-        trip,
-        at,
-        newest: newestInto.get(trip.currencyId),
-      }))
-      .sort((a, b) => b.newest - a.newest || a.at - b.at)
-      .map(({ trip }) => trip),
+    trips: sortedStably(
+      trips.filter(({ currencyId }) => newestInto.has(currencyId)),
+      (a, b) => newestInto.get(b.currencyId) - newestInto.get(a.currencyId),
+    ),
   };
 };
 

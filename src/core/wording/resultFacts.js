@@ -63,3 +63,8 @@ export const tellResult = oncePer((plan) => {
     ].filter(Boolean),
   };
 });
+
+export const factsOf = (plan) => {
+  const { lead, notes } = tellResult(plan);
+  return [...lead, ...notes];
+};

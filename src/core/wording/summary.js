@@ -5,7 +5,7 @@ import { cashVerdictOf } from "./cashWords";
 import { costLabel, pointsFigures } from "./headline";
 import { earliestText, keptCondition, listed, tripNames } from "./phrases";
 import { sourceNames } from "./progressFacts";
-import { tellResult } from "./resultFacts";
+import { factsOf } from "./resultFacts";
 import { labelVerdict } from "./verdictLabel";
 
 /** The month and the cost of waiting for it. With no month, the second figure is what is missing. */
@@ -43,8 +43,7 @@ const overridesText = ({ trip, account }) => {
 /** A plan in a few words, for lists and the log, with the same `conditions` as its result. */
 export const summarisePlan = (plan) => {
   const { booking, schedule, months, cash, dollarSign } = plan;
-  const { lead, notes } = tellResult(plan);
-  const facts = [...lead, ...notes];
+  const facts = factsOf(plan);
   const { label, kind } = labelVerdict(plan);
   const [deadline] = facts.flatMap((fact) => fact.deadline ?? []).sort();
   // After an earlier trip, what counts is what that trip leaves.

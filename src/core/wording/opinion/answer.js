@@ -4,14 +4,11 @@ import { formatUsd } from "../../numbers/format";
 import { lapseEffect } from "../../plan/lapseEffect";
 import { effectText, monthName, sentences } from "../phrases";
 import { sourceNames } from "../progressFacts";
-import { tellResult } from "../resultFacts";
-import { NOT_WITHIN, whenText } from "./clauses";
+import { factsOf } from "../resultFacts";
+import { closesWindow, NOT_WITHIN, whenText } from "./clauses";
 
 const deadlineText = (plan) => {
-  const { lead, notes } = tellResult(plan);
-  const closing = [...lead, ...notes].find(
-    ({ id }) => id === "closing" || id === "untilLapse",
-  );
+  const closing = factsOf(plan).find(closesWindow);
   return (
     closing?.deadline &&
     `The last day for that is ${formatDay(closing.deadline)}${closing.id === "untilLapse" ? ", unless the points are kept alive" : ""}.`

@@ -9,3 +9,5 @@ export const whenText = (outcome) => {
     ? `in ${monthName(outcome, outcome.booking.t)}`
     : "today";
 };
+
+export const closesWindow = ({ id }) => id === "closing" || id === "untilLapse";

@@ -2,9 +2,10 @@ import { pricedWait } from "../../plan/horizons";
 import { CONFIRM_WITH_PROGRAMME } from "../disclaimer";
 import { tellHalves } from "../halves";
 import { effectText, monthName, sentences } from "../phrases";
-import { tellResult } from "../resultFacts";
+import { factsOf } from "../resultFacts";
 import { theAnswer } from "./answer";
 import { theAssumption } from "./assumption";
+import { closesWindow } from "./clauses";
 import { theReasons } from "./reasons";
 
 const theCost = (plan) => {
@@ -24,14 +25,9 @@ const theCost = (plan) => {
 const TOLD_ELSEWHERE = ["today", "cash"];
 
 const theNextStep = (plan) => {
-  const { lead, notes } = tellResult(plan);
-  const facts = [...lead, ...notes].filter(
-    ({ id }) => !TOLD_ELSEWHERE.includes(id),
-  );
+  const facts = factsOf(plan).filter(({ id }) => !TOLD_ELSEWHERE.includes(id));
   const { booking, reach, cash } = plan;
-  const hasDeadline = facts.some(
-    ({ deadline, id }) => deadline || id === "closing" || id === "untilLapse",
-  );
+  const hasDeadline = facts.some((fact) => fact.deadline || closesWindow(fact));
   return sentences(
     reach === "needs_rate" &&
       "Type what you earn a month on the trip's result, or add an older balance.",
